@@ -1,0 +1,99 @@
+import * as z from 'zod';
+import { defineAction } from '../actions/action';
+import type { Draft } from '../actions/draft';
+import * as field from '../input/fields';
+import { refuse } from '../input/refusal';
+import { sum } from '../money/sums';
+import { PAYMENT_METHODS, PAYMENT_TARGETS } from '../records/kinds';
+import type { Payment } from '../records/schemas';
+import { takeDeposit, voidDeposit } from '../repairs/deposits';
+import { addPayment } from './cash';
+import { addDebt, changeDue, duesOfSale, dueType, oldestDueFirst, outstanding, spread, type Due } from './dues';
+
+export const createDebt = defineAction({
+  summary: 'Record a debt by hand. It is not revenue',
+  method: 'POST',
+  path: '/debts',
+  returns: 'debt',
+  input: { id: field.id, customerId: field.id, amountCents: field.positiveAmount, note: field.blankable() },
+  run: (draft, { id, ...fields }) => addDebt(draft, { ...fields, sourceType: 'manual', sourceId: null }, id),
+});
+
+type Target = { type: Exclude<Payment['targetType'], 'repair'>; id: string } | null;
+
+async function payableDues(draft: Draft, customerId: string, target: Target): Promise<Due[]> {
+  if (!target) {
+    const unpaid = { customerId, status: 'due' } as const;
+    return [...(await draft.find('debt', unpaid)), ...(await draft.find('installment', unpaid))].sort(oldestDueFirst);
+  }
+  const record = await draft.need(target.type, target.id, 'targetId');
+  if (record.customerId !== customerId) refuse('not_found', 'targetId');
+  return 'payType' in record ? duesOfSale(draft, record.id) : [record];
+}
+
+export const recordPayment = defineAction({
+  summary: 'Take a payment. Without a target it settles the oldest due first; on a repair it tops up the deposit',
+  method: 'POST',
+  path: '/payments',
+  returns: 'payment',
+  input: {
+    id: field.id,
+    customerId: field.id,
+    amountCents: field.positiveAmount,
+    method: z.enum(PAYMENT_METHODS).default('cash'),
+    targetType: z.enum(PAYMENT_TARGETS).optional(),
+    targetId: field.id.optional(),
+    at: field.time.optional(),
+  },
+  async run(draft, { customerId, targetType, targetId, ...taken }) {
+    if (!targetType !== !targetId) refuse('required', targetType ? 'targetId' : 'targetType');
+    const payment = { ...taken, at: taken.at && taken.at < draft.context.at ? taken.at : draft.context.at };
+    await draft.need('customer', customerId, 'customerId');
+    if (targetType === 'repair') {
+      const repair = await draft.need('repair', targetId ?? '', 'targetId');
+      return repair.customerId === customerId ? takeDeposit(draft, repair, payment) : refuse('not_found', 'targetId');
+    }
+    const dues = await payableDues(
+      draft,
+      customerId,
+      targetType && targetId ? { type: targetType, id: targetId } : null,
+    );
+    const shares = spread(payment.amountCents, dues);
+    const [first] = shares;
+    if (!first || payment.amountCents > sum(dues, outstanding)) refuse('overpayment', 'amountCents');
+    for (const { due, cents } of shares) await changeDue(draft, due, { paidCents: due.paidCents + cents });
+    const allocations = shares.map(({ due, cents }) => ({ type: dueType(due), id: due.id, amountCents: cents }));
+    return addPayment(draft, {
+      ...payment,
+      customerId,
+      kind: 'settlement',
+      targetType: dueType(first.due),
+      targetId: first.due.id,
+      allocations,
+    });
+  },
+});
+
+export function isVoidable(payment: Payment): boolean {
+  return !payment.voidedAt && (payment.kind === 'settlement' || payment.kind === 'deposit');
+}
+
+export const voidPayment = defineAction({
+  summary: 'Void a wrong payment. The record stays, and the amount is owed again',
+  method: 'DELETE',
+  path: '/payments/:id',
+  returns: 'payment',
+  ownerOnly: true,
+  input: { id: field.id },
+  async run(draft, { id }) {
+    const payment = await draft.need('payment', id);
+    if (payment.voidedAt) return payment;
+    if (!isVoidable(payment)) refuse('cannot_void', 'id');
+    if (payment.kind === 'deposit') await voidDeposit(draft, payment);
+    for (const share of payment.allocations) {
+      const due = await draft.need(share.type, share.id);
+      await changeDue(draft, due, { paidCents: due.paidCents - share.amountCents });
+    }
+    return draft.update('payment', payment, { voidedAt: draft.context.at });
+  },
+});
