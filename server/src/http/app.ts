@@ -1,0 +1,138 @@
+import fastifyStatic from '@fastify/static';
+import { checked, fields, LIMITS, pathFields, Refusal, refuse } from '@repair-shop/core';
+import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import { callerOf, type Caller } from '../accounts/sessions';
+import { routes } from '../routes';
+import type { Database } from '../store/database';
+import { sendError } from './errors';
+import { News } from './news';
+import { bearerToken, type Route, type Services } from './route';
+import { Throttle } from './throttle';
+
+export interface AppOptions {
+  database: Database;
+  rateLimit?: boolean;
+  /** The addresses of reverse proxies whose X-Forwarded-For is believed. */
+  trustProxy?: string;
+  /** The browser build. Without it, only the API is served. */
+  webRoot?: string;
+  logErrors?: boolean;
+  clock?: () => number;
+}
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | undefined;
+  }
+}
+
+const SECURITY_HEADERS = {
+  // Slips print from an inline frame, with inline styles and the logo as data.
+  'content-security-policy':
+    "default-src 'self'; style-src 'self' 'unsafe-inline'; img-src 'self' data: blob:; object-src 'none'; base-uri 'none'; frame-ancestors 'none'",
+  'x-content-type-options': 'nosniff',
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000',
+  'cache-control': 'no-store',
+};
+const API_PATHS = /^\/(shops|auth|members)\b/;
+
+/** Runs before the body is read, so a stranger is turned away at once. */
+async function admit(
+  { access }: Route,
+  { database, throttle, clock }: Services,
+  request: FastifyRequest,
+): Promise<void> {
+  if (access === 'open') return throttle.spend('strangerRequests', request.ip);
+  const caller = await callerOf(database.direct, bearerToken(request), 'access', clock());
+  await throttle.spend('memberRequests', caller.memberId);
+  const { shopId = caller.shopId } = request.params as { shopId?: string };
+  if (shopId.toLowerCase() !== caller.shopId) refuse('not_found');
+  if (access === 'owner' && caller.role !== 'owner') refuse('owner_only');
+  request.caller = caller;
+}
+
+function register(app: FastifyInstance, route: Route, services: Services): void {
+  const idNames = pathFields(route.path).filter((name) => name !== 'shopId');
+  app.route({
+    method: route.method,
+    url: route.path,
+    onRequest: (request) => admit(route, services, request),
+    async handler(request, reply) {
+      const params: Record<string, string> = {};
+      for (const name of idNames)
+        params[name] = fields.id.safeParse((request.params as typeof params)[name]).data ?? refuse('not_found');
+      const query = route.query ? checked(route.query, request.query) : {};
+      const body = route.body ? checked(route.body, request.body) : {};
+      return route.handle({
+        ...services,
+        caller: request.caller,
+        params,
+        query,
+        body,
+        now: services.clock(),
+        request,
+        reply,
+      });
+    },
+  });
+}
+
+export function buildApp({
+  database,
+  rateLimit = true,
+  trustProxy = 'loopback',
+  webRoot,
+  logErrors = false,
+  clock = Date.now,
+}: AppOptions): FastifyInstance {
+  const app = Fastify({
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 60_000,
+    trustProxy,
+    exposeHeadRoutes: false,
+    logger: logErrors && { level: 'error' },
+    frameworkErrors: sendError,
+  });
+  const services: Services = {
+    database,
+    news: new News(),
+    throttle: new Throttle(rateLimit),
+    clock: () => new Date(clock()).toISOString(),
+  };
+  database.listen((shopId) => services.news.tell(shopId));
+
+  // Clients often send a JSON content type on a DELETE that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text: string, done) =>
+    text ? parseJson(request, text, done) : done(null, undefined),
+  );
+  app.decorateRequest('caller');
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
+    done();
+  });
+  app.addHook('preClose', async () => services.news.close());
+  app.setErrorHandler(sendError);
+  for (const route of routes) register(app, route, services);
+
+  if (webRoot) {
+    app.register(fastifyStatic, {
+      root: webRoot,
+      preCompressed: true,
+      cacheControl: false,
+      // Bundles and assets have their content's hash in their names.
+      setHeaders: (reply, path) =>
+        reply.header('cache-control', /[\da-f]{32}/.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache'),
+    });
+  }
+  app.setNotFoundHandler((request, reply) => {
+    const isAppLink =
+      webRoot &&
+      request.method === 'GET' &&
+      !API_PATHS.test(request.url) &&
+      request.headers.accept?.includes('text/html');
+    return isAppLink ? reply.sendFile('index.html') : sendError(new Refusal([{ code: 'not_found' }]), request, reply);
+  });
+  return app;
+}

@@ -1,0 +1,126 @@
+import { accountInputs, fields, recordSchemas, refuse, type SessionReply } from '@repair-shop/core';
+import * as z from 'zod';
+import { findAccount, setPassword, signUp, verifiedAccount } from '../accounts/accounts';
+import { createInvite } from '../accounts/invites';
+import { passwordMatches } from '../accounts/secrets';
+import { endSession, renewSession, startSession, type MemberKey, type Tokens } from '../accounts/sessions';
+import { route, type Route } from '../http/route';
+import type { Connection } from '../store/connection';
+import type { Database } from '../store/database';
+import { ShopReader } from '../store/reader';
+import { asOf } from './present';
+
+const answers = (): z.ZodType =>
+  z.object({
+    token: z.string(),
+    refreshToken: z.string(),
+    member: recordSchemas.member,
+    shop: recordSchemas.shop,
+    serverTime: z.string(),
+  });
+
+async function sessionReply(
+  connection: Connection,
+  { shopId, memberId, token, refreshToken }: MemberKey & Tokens,
+  now: string,
+): Promise<SessionReply> {
+  const reader = new ShopReader(connection, shopId);
+  const [member, shop] = [await reader.get('member', memberId), await reader.get('shop', shopId)];
+  if (!member?.active || !shop) refuse('deactivated');
+  return { token, refreshToken, member, shop: asOf('shop', shop, now, shop.timeZone), serverTime: now };
+}
+
+function signIn(database: Database, { shopId, memberId }: MemberKey, now: string): Promise<SessionReply> {
+  return database.write(async (connection) =>
+    sessionReply(connection, { shopId, memberId, ...(await startSession(connection, { shopId, memberId }, now)) }, now),
+  );
+}
+
+export const accountRoutes: Route[] = [
+  route({
+    summary: 'Found a shop on trial, or join one with an invite code',
+    method: 'POST',
+    path: '/auth/signup',
+    access: 'open',
+    body: accountInputs.signUp,
+    answers,
+    async handle({ database, news, throttle, body, now, request, reply }) {
+      const key = fields.id.safeParse(request.headers['idempotency-key']).data;
+      const account = await throttle.guess(request.ip, body.email, async () => {
+        await throttle.spend('addressSignUps', request.ip);
+        return signUp(database, body, now, key);
+      });
+      news.tell(account.shopId);
+      reply.code(201);
+      return signIn(database, account, now);
+    },
+  }),
+  route({
+    summary: 'Sign in',
+    method: 'POST',
+    path: '/auth/signin',
+    access: 'open',
+    body: accountInputs.signIn,
+    answers,
+    async handle({ database, throttle, body: { email, password }, now, request }) {
+      return signIn(
+        database,
+        await throttle.guess(request.ip, email, () => verifiedAccount(database, email, password)),
+        now,
+      );
+    },
+  }),
+  route({
+    summary: 'Get a new access token',
+    method: 'POST',
+    path: '/auth/refresh',
+    access: 'open',
+    body: accountInputs.refresh,
+    answers,
+    handle: ({ database, body, now }) =>
+      database.write(async (connection) =>
+        sessionReply(connection, await renewSession(connection, body.refreshToken, now), now),
+      ),
+  }),
+  route({
+    summary: 'Change the password and sign out other devices',
+    method: 'POST',
+    path: '/auth/password',
+    access: 'member',
+    body: accountInputs.changePassword,
+    answers,
+    async handle({ database, throttle, caller, body, now, request }) {
+      const member = await new ShopReader(database.direct, caller.shopId).get('member', caller.memberId);
+      const account = (member && (await findAccount(database.direct, 'id', member.authUserId))) ?? refuse('signed_out');
+      await throttle.guess(request.ip, account.email, async () => {
+        if (!(await passwordMatches(account.passwordHash, body.password))) refuse('wrong_password', 'password');
+      });
+      await setPassword(database, account, body.newPassword);
+      return signIn(database, account, now);
+    },
+  }),
+  route({
+    summary: 'End this session',
+    method: 'POST',
+    path: '/auth/signout',
+    access: 'open',
+    body: accountInputs.refresh,
+    async handle({ database, body }) {
+      await database.write((connection) => endSession(connection, body.refreshToken));
+      return {};
+    },
+  }),
+  route({
+    summary: 'Make a single-use invite code',
+    method: 'POST',
+    path: '/members/invite',
+    access: 'owner',
+    body: accountInputs.invite,
+    answers: () => z.object({ code: z.string(), expiresAt: z.string() }),
+    async handle({ database, throttle, caller, body, now, reply }) {
+      await throttle.spend('invites', caller.shopId);
+      reply.code(201);
+      return database.write((connection) => createInvite(connection, caller, body, now));
+    },
+  }),
+];

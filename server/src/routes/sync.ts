@@ -1,0 +1,111 @@
+import {
+  dayOf,
+  fields,
+  refuse,
+  type Bundle,
+  type FeedReply,
+  type SnapshotReply,
+  type Tallies,
+} from '@repair-shop/core';
+import * as z from 'zod';
+import { callerOf, type Caller } from '../accounts/sessions';
+import { bearerToken, flag, route, SHOP, type Route } from '../http/route';
+import { appliedAmong, readBundle, readWorkingSet } from '../store/bundles';
+import { cursorAt, readCounter } from '../store/counter';
+import { readFeed } from '../store/feed';
+import { ShopReader } from '../store/reader';
+import { deviceBuckets, readTallies } from '../store/tallies';
+import { limit } from './lists';
+
+const LONGEST_WAIT_SECONDS = 10;
+const MOST_PENDING_KEYS = 64;
+
+function deviceTallies(reader: ShopReader, { role, timeZone }: Caller, now: string): Promise<Tallies> {
+  return readTallies(reader.connection, reader.shopId, role, deviceBuckets(dayOf(now, timeZone)));
+}
+
+async function headCursor({ connection, shopId }: ShopReader): Promise<string> {
+  const counter = await readCounter(connection, shopId);
+  return cursorAt(counter, counter.position);
+}
+
+const changes = route({
+  summary: 'The changes after a cursor, oldest first',
+  method: 'GET',
+  path: `${SHOP}/changes`,
+  access: 'member',
+  query: z.object({
+    since: z
+      .string()
+      .regex(/^[\da-f]{8}\.\d{1,16}$/, 'bad_cursor')
+      .optional(),
+    limit,
+    wait: z.coerce.number().min(0).max(LONGEST_WAIT_SECONDS).default(0),
+    tallies: flag.default(false),
+  }),
+  async handle({ database, news, caller, query, now, clock, request }) {
+    const read = (who: Caller, serverTime: string): Promise<FeedReply> =>
+      database.read(async (connection) => {
+        const reader = new ShopReader(connection, who.shopId);
+        const feed = await readFeed(reader, who.role, query.since, query.limit);
+        const tallies = query.tallies && !feed.more ? await deviceTallies(reader, who, serverTime) : undefined;
+        return { ...feed, tallies, role: who.role, serverTime };
+      });
+    if (query.wait === 0 || news.closed) return read(caller, now);
+    const watch = news.watch(caller.shopId, query.wait * 1000);
+    try {
+      const first = await read(caller, now);
+      if (first.nextCursor !== query.since) return first;
+      await watch.arrived;
+      // The news may be that this member was demoted or switched off.
+      return await read(await callerOf(database.direct, bearerToken(request), 'access', now), clock());
+    } finally {
+      watch.stop();
+    }
+  },
+});
+
+const snapshot = route({
+  summary: 'All that a device needs to work offline, and the cursor to follow from',
+  method: 'GET',
+  path: `${SHOP}/snapshot`,
+  access: 'member',
+  query: z.object({
+    pending: z
+      .string()
+      .transform((keys) => keys.split(',').filter(Boolean))
+      .pipe(z.array(fields.id).max(MOST_PENDING_KEYS))
+      .default([]),
+  }),
+  handle: ({ database, caller, query, now, clock }) =>
+    database.read(async (connection): Promise<SnapshotReply> => {
+      const reader = new ShopReader(connection, caller.shopId);
+      return {
+        records: await readWorkingSet(reader, caller.role),
+        cursor: await headCursor(reader),
+        tallies: await deviceTallies(reader, caller, now),
+        appliedKeys: await appliedAmong(reader, query.pending),
+        role: caller.role,
+        serverTime: clock(),
+      };
+    }),
+});
+
+const bundles = (['repair', 'sale', 'customer'] as const).map((type) =>
+  route({
+    summary: `A whole ${type}, as a device caches it`,
+    method: 'GET',
+    path: `${SHOP}/${type}s/:${type}Id/bundle`,
+    access: 'member',
+    handle: ({ database, caller, params }) =>
+      database.read(async (connection): Promise<Bundle> => {
+        const reader = new ShopReader(connection, caller.shopId);
+        return {
+          records: (await readBundle(reader, type, params[`${type}Id`] ?? '')) ?? refuse('not_found'),
+          cursor: await headCursor(reader),
+        };
+      }),
+  }),
+);
+
+export const syncRoutes: Route[] = [changes, snapshot, ...bundles];

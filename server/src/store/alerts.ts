@@ -1,0 +1,21 @@
+import { alertsAt, dayOf, refuse, type Alert, type Page, type Shop } from '@repair-shop/core';
+import type { ShopReader } from './reader';
+
+const CURSOR = /^[\dT:.Z-]{24}_[\da-f-]{36}$/;
+const cursorOf = (alert: Alert): string => `${alert.createdAt}_${alert.refId}`;
+
+export async function readAlerts(reader: ShopReader, shop: Pick<Shop, 'timeZone'>, now: string): Promise<Alert[]> {
+  const items = await reader.select('item', 'low', {}, (query) => query.where('r.lowSince', 'is not', null));
+  const repairs = await reader.find('repair', { status: 'ready' });
+  const installments = await reader.select('installment', 'due by', { today: dayOf(now, shop.timeZone) }, (query, $) =>
+    query.where('r.status', '=', 'due').where('r.dueDate', '<=', $('today')),
+  );
+  return alertsAt({ items, repairs, installments }, now, shop.timeZone);
+}
+
+export function pageOfAlerts(alerts: Alert[], limit: number, cursor?: string): Page<Alert> {
+  if (cursor !== undefined && !CURSOR.test(cursor)) refuse('bad_cursor', 'cursor');
+  const rest = cursor ? alerts.filter((alert) => cursorOf(alert) < cursor) : alerts;
+  const last = rest.length > limit ? rest[limit - 1] : undefined;
+  return { items: rest.slice(0, limit), nextCursor: last ? cursorOf(last) : null };
+}

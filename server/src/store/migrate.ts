@@ -1,0 +1,49 @@
+import { sql } from 'kysely';
+import type { Connection } from './connection';
+import type { Database } from './database';
+import * as firstRelease from './migrations/001-first-release';
+
+/** A database's version is how many of these it has had. Released ones never change. */
+const MIGRATIONS = [firstRelease];
+export const SCHEMA_VERSION = MIGRATIONS.length;
+const SERVER_WIDE_LOCK = 7_261_001;
+
+export class NewerDatabaseError extends Error {
+  constructor() {
+    super('This database is from a newer release. Install that release, or restore a backup made with this one.');
+  }
+}
+
+/** Within a write: keeps out every other server until it ends. On SQLite each write already does. */
+export async function lockAllServers(connection: Connection): Promise<void> {
+  if (connection.kind === 'postgres')
+    await sql`select pg_advisory_xact_lock(${SERVER_WIDE_LOCK})`.execute(connection.sql);
+}
+
+async function lockedVersion(connection: Connection): Promise<number> {
+  await lockAllServers(connection);
+  await connection.sql.schema
+    .createTable('migration')
+    .ifNotExists()
+    .addColumn('version', 'integer', (it) => it.primaryKey())
+    .execute();
+  const version = (await connection.sql.selectFrom('migration').select('version').execute()).length;
+  if (version > SCHEMA_VERSION) throw new NewerDatabaseError();
+  return version;
+}
+
+export function schemaVersion(database: Database): Promise<number> {
+  return database.write(lockedVersion);
+}
+
+/** All in one transaction, which Kysely's own migrator does not give on SQLite. */
+export function migrate(database: Database): Promise<void> {
+  return database.write(async (connection) => {
+    const version = await lockedVersion(connection);
+    for (const [index, migration] of MIGRATIONS.entries()) {
+      if (index < version) continue;
+      await migration.up(connection);
+      await connection.insert('migration', { version: index + 1 });
+    }
+  });
+}

@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { Connection } from './connection';
+import { transactions, type Database, type SearchIndex, type Select } from './database';
+
+const CHANNEL = 'shop_news';
+const RELISTEN_MS = 500;
+const CONNECT_TIMEOUT_MS = 5000;
+
+// A pg_trgm index on the column serves `like`, so there is nothing to keep up by hand.
+const postgresSearch: SearchIndex = {
+  put: async () => undefined,
+  select: (connection, type, $) =>
+    connection.sql
+      .selectFrom(`${type} as r`)
+      .where('r.search', 'like', $('pattern'))
+      .where('r.position', '>', $('after'))
+      .where('r.position', '<', $('before'))
+      .orderBy('r.position', 'desc') as unknown as Select,
+  valuesFor: (text) => ({ pattern: `%${text.replace(/[\\%_]/g, '\\$&')}%` }),
+};
+
+export function openPostgres(connectionString: string): Database {
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  const settings = { connectionString, types, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
+  const pool = new pg.Pool(settings);
+  // The query in flight reports a lost connection. Left unheard, the same event would end the process.
+  const ignore = (): void => undefined;
+  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
+  const direct = new Connection('postgres', new Kysely({ dialect: new PostgresDialect({ pool }) }));
+  const read = transactions(direct, 'begin isolation level repeatable read read only');
+  const serverId = randomUUID();
+  let listener: pg.Client | undefined;
+  let closed = false;
+
+  function listen(onNews: (shopId: string | null) => void): void {
+    if (closed) return;
+    const client = (listener = new pg.Client(settings));
+    client.on('error', ignore).once('end', () => setTimeout(listen, RELISTEN_MS, onNews).unref());
+    client.on('notification', ({ payload = '' }) => {
+      const [from, shopId = null] = payload.split(' ');
+      if (from !== serverId) onNews(shopId);
+    });
+    client
+      .connect()
+      .then(() => client.query(`listen ${CHANNEL}`))
+      .then(
+        () => onNews(null),
+        () => client.end(),
+      );
+  }
+
+  return {
+    direct,
+    search: postgresSearch,
+    read,
+    longRead: read,
+    write: transactions(direct, 'begin'),
+    async announce(connection, shopId) {
+      await connection.run('announce', { news: `${serverId} ${shopId}` }, (sql, $) =>
+        sql.selectNoFrom((eb) => eb.fn('pg_notify', [eb.val(CHANNEL), eb.val($('news'))]).as('sent')),
+      );
+    },
+    listen,
+    async close() {
+      closed = true;
+      await Promise.all([listener?.end(), pool.end()]);
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import type { Match, Records, RecordType } from '@repair-shop/core';
+import { valueList, type Bind, type Connection, type Row } from './connection';
+import type { Select } from './database';
+import { columnsOf, fromRow, toColumn } from './rows';
+
+const MOST_IN_LIST = 256;
+
+/** Reads one shop's records. Every query it makes is limited to that shop. */
+export class ShopReader {
+  constructor(
+    readonly connection: Connection,
+    readonly shopId: string,
+  ) {}
+
+  /** Runs a query on the type's table, which is named `r`. */
+  async select<T extends RecordType>(
+    type: T,
+    name: string,
+    values: Row,
+    narrow: (query: Select, $: Bind) => Select,
+    from?: ($: Bind) => Select,
+  ): Promise<Records[T][]> {
+    const rows = await this.connection.all(`${type} ${name}`, { ...values, shopId: this.shopId }, (sql, $) => {
+      const source = from?.($) ?? (sql.selectFrom(`${type} as r`) as unknown as Select);
+      return narrow(
+        source.select(columnsOf(type).map((column) => `r.${column}`)).where('r.shopId', '=', $('shopId')) as Select,
+        $,
+      );
+    });
+    return rows.map((row) => fromRow(type, row));
+  }
+
+  async get<T extends RecordType>(type: T, id: string): Promise<Records[T] | undefined> {
+    return (await this.select(type, 'by id', { id }, (query, $) => query.where('r.id', '=', $('id'))))[0];
+  }
+
+  find<T extends RecordType>(type: T, match: Match<T>): Promise<Records[T][]> {
+    const columns = Object.keys(match);
+    const values = Object.fromEntries(Object.entries(match).map(([column, value]) => [column, toColumn(value)]));
+    return this.select(type, `where ${columns.join()}`, values, (query, $) =>
+      columns.reduce((narrowed, column) => narrowed.where(`r.${column}`, '=', $(column)), query),
+    );
+  }
+
+  async findAny<T extends RecordType>(
+    type: T,
+    column: keyof Records[T] & string,
+    wanted: Iterable<string>,
+  ): Promise<Records[T][]> {
+    const all = [...new Set(wanted)];
+    const found: Records[T][] = [];
+    for (let start = 0; start < all.length; start += MOST_IN_LIST) {
+      const list = valueList(all.slice(start, start + MOST_IN_LIST));
+      found.push(
+        ...(await this.select(type, `${column} in ${list.size}`, list.values, (query, $) =>
+          query.where(`r.${column}`, 'in', list.slots($)),
+        )),
+      );
+    }
+    return found;
+  }
+}

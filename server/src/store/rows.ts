@@ -1,0 +1,43 @@
+import { RECORD_TYPES, recordSchemas, type Records, type RecordType } from '@repair-shop/core';
+import * as z from 'zod';
+import type { Row } from './connection';
+
+interface Layout {
+  columns: string[];
+  flags: string[];
+  nested: string[];
+}
+
+function layoutOf(type: RecordType): Layout {
+  const fields = Object.entries<z.ZodType>(recordSchemas[type].shape);
+  const ofKinds = (...kinds: string[]): string[] =>
+    fields
+      .filter(([, schema]) =>
+        kinds.includes((schema instanceof z.ZodNullable ? (schema.unwrap() as z.ZodType) : schema).type),
+      )
+      .map(([name]) => name);
+  return {
+    columns: fields.map(([name]) => name),
+    flags: ofKinds('boolean'),
+    nested: ofKinds('object', 'array', 'record'),
+  };
+}
+
+const LAYOUTS = Object.fromEntries(RECORD_TYPES.map((type) => [type, layoutOf(type)])) as Record<RecordType, Layout>;
+
+export function columnsOf(type: RecordType): string[] {
+  return LAYOUTS[type].columns;
+}
+
+export function toColumn(value: unknown): unknown {
+  if (typeof value === 'boolean') return Number(value);
+  return typeof value === 'object' && value !== null ? JSON.stringify(value) : value;
+}
+
+/** Turns a row into its record, in place. */
+export function fromRow<T extends RecordType>(type: T, row: Row): Records[T] {
+  const { flags, nested } = LAYOUTS[type];
+  for (const column of flags) row[column] = row[column] === 1;
+  for (const column of nested) if (row[column] !== null) row[column] = JSON.parse(row[column] as string);
+  return row as Records[T];
+}

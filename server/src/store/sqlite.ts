@@ -1,0 +1,56 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
+import { Connection } from './connection';
+import { transactions, type Database } from './database';
+import { sqliteSearch } from './sqlite-search';
+
+const MOST_STATEMENTS = 2000;
+
+function connect(handle: Sqlite.Database): Connection {
+  const statements = new Map<string, SqliteStatement>();
+  const prepare = (sql: string): SqliteStatement => {
+    let statement = statements.get(sql);
+    if (!statement) {
+      if (statements.size >= MOST_STATEMENTS) statements.clear();
+      statements.set(sql, (statement = handle.prepare(sql)));
+    }
+    return statement;
+  };
+  return new Connection(
+    'sqlite',
+    new Kysely({ dialect: new SqliteDialect({ database: { prepare, close: () => handle.close() } }) }),
+  );
+}
+
+/** `file` may be `:memory:`. */
+export function openSqlite(file: string): Database {
+  const handle = new Sqlite(file);
+  handle.pragma('journal_mode = WAL');
+  // In WAL mode the default does not flush each commit.
+  handle.pragma('synchronous = FULL');
+  handle.pragma('fullfsync = ON');
+  // An erased passcode must not linger in free space.
+  handle.pragma('secure_delete = ON');
+  const direct = connect(handle);
+  return {
+    direct,
+    search: sqliteSearch,
+    read: transactions(direct, 'begin'),
+    write: transactions(direct, 'begin immediate'),
+    async longRead(work) {
+      const reader = connect(handle.memory ? new Sqlite(handle.serialize()) : new Sqlite(file, { readonly: true }));
+      try {
+        return await transactions(reader, 'begin')(work);
+      } finally {
+        await reader.sql.destroy();
+      }
+    },
+    // One server has a SQLite file to itself, so there is no other to tell or to hear.
+    announce: async () => undefined,
+    listen: () => undefined,
+    async close() {
+      await direct.sql.destroy();
+      handle.close();
+    },
+  };
+}

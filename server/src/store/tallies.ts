@@ -1,0 +1,51 @@
+import { addDays, maySeeMeasure, monthOf, NOW, type Role, type Tallies } from '@repair-shop/core';
+import { sql } from 'kysely';
+import { slots, valueList, type Connection } from './connection';
+
+/** A device keeps this many coming days, so "due today" stays right while it is offline. */
+const DAYS_AHEAD = 7;
+
+export async function addTallies(connection: Connection, shopId: string, deltas: Tallies): Promise<void> {
+  for (const [bucket, measures] of Object.entries(deltas)) {
+    for (const [measure, amount] of Object.entries(measures)) {
+      await connection.run('add tally', { shopId, bucket, measure, amount }, (db, $) =>
+        db
+          .insertInto('tally')
+          .values(slots(['shopId', 'bucket', 'measure', 'amount'], $))
+          .onConflict((conflict) =>
+            conflict
+              .columns(['shopId', 'bucket', 'measure'])
+              .doUpdateSet({ amount: sql`tally.amount + excluded.amount` }),
+          ),
+      );
+    }
+  }
+}
+
+export async function readTallies(
+  connection: Connection,
+  shopId: string,
+  role: Role,
+  buckets: string[],
+): Promise<Tallies> {
+  const list = valueList([NOW, ...buckets]);
+  const rows = await connection.all<{ bucket: string; measure: string; amount: number }>(
+    `tallies ${list.size}`,
+    { ...list.values, shopId },
+    (db, $) =>
+      db
+        .selectFrom('tally')
+        .select(['bucket', 'measure', 'amount'])
+        .where('shopId', '=', $('shopId'))
+        .where('bucket', 'in', list.slots($)),
+  );
+  const tallies: Tallies = {};
+  for (const { bucket, measure, amount } of rows) {
+    if (amount !== 0 && maySeeMeasure(role, measure)) (tallies[bucket] ??= {})[measure] = amount;
+  }
+  return tallies;
+}
+
+export function deviceBuckets(today: string): string[] {
+  return [monthOf(today), ...Array.from({ length: DAYS_AHEAD + 1 }, (_, days) => addDays(today, days))];
+}

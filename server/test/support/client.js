@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import { actions, requestFor } from '@repair-shop/core';
+
+export const PASSWORD = 'correct horse battery';
+
+export async function call(url, method, path, { token, body, headers } = {}) {
+  const response = await fetch(url + path, {
+    method,
+    headers: {
+      ...(token && { authorization: `Bearer ${token}` }),
+      ...(body && { 'content-type': 'application/json' }),
+      ...headers,
+    },
+    body: body && JSON.stringify(body),
+  });
+  const isJson = response.headers.get('content-type')?.includes('json');
+  return {
+    status: response.status,
+    headers: response.headers,
+    body: isJson ? await response.json() : Buffer.from(await response.arrayBuffer()),
+  };
+}
+
+function succeeded({ status, body }) {
+  if (status >= 300) throw new Error(`${status} ${JSON.stringify(body)}`);
+  return body;
+}
+
+/** A signed-in member of a shop, calling over HTTP. `server` needs only a `url`. */
+export function clientFor(server, session, email) {
+  const base = `/shops/${session.shop.id}`;
+  const client = {
+    ...session,
+    email,
+    tryGet: (path) => call(server.url, 'GET', base + path, { token: client.token }),
+    get: async (path) => succeeded(await client.tryGet(path)),
+    /** Sends an action by its name. Creates get a fresh id unless given one. */
+    tryWrite(
+      name,
+      input = {},
+      { key = randomUUID(), at = new Date(server.now?.() ?? Date.now()).toISOString(), headers } = {},
+    ) {
+      const action = actions[name];
+      const id = action.method === 'POST' && 'id' in action.input.shape ? { id: key } : {};
+      const { method, url, body } = requestFor(action, session.shop.id, { ...id, ...input }, at);
+      return call(server.url, method, url, {
+        token: client.token,
+        body,
+        headers: { 'idempotency-key': key, ...headers },
+      });
+    },
+    write: async (...write) => succeeded(await client.tryWrite(...write)).record,
+    async invite(role = 'staff', name = 'Sami') {
+      const { code } = succeeded(
+        await call(server.url, 'POST', '/members/invite', { token: client.token, body: { name, role } }),
+      );
+      return signUp(server, { inviteCode: code });
+    },
+  };
+  return client;
+}
+
+export async function signUp(server, fields = {}) {
+  const body = { email: `${randomUUID()}@example.com`, password: PASSWORD, ...fields };
+  return clientFor(server, succeeded(await call(server.url, 'POST', '/auth/signup', { body })), body.email);
+}
+
+/** The owner of a shop that has been set up, in Riyadh and SAR unless told otherwise. */
+export async function openShop(server, settings = {}) {
+  const owner = await signUp(server, { name: 'Noura' });
+  owner.shop = await owner.write('editShop', { name: 'Noor Mobile', ...settings });
+  return owner;
+}
