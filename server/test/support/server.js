@@ -1,12 +1,13 @@
 import { buildApp } from '../../src/http/app';
 import { migrate } from '../../src/store/migrate';
-import { openSqlite } from '../../src/store/sqlite';
+import { newDatabase } from './databases';
 
 /**
- * The real server on a loopback port, on an in-memory database unless given one.
+ * The real server on a loopback port, on a fresh database unless given one.
  * `failWith` is the switch for tests: 401, 402, 422, 500, 'never' or null.
  */
-export async function startServer({ database = openSqlite(':memory:'), ...options } = {}) {
+export async function startServer({ database, ...options } = {}) {
+  database ??= await newDatabase();
   await migrate(database);
   const server = { database, clockOffset: 0, failWith: null, now: () => Date.now() + server.clockOffset };
   const app = buildApp({ database, rateLimit: false, clock: server.now, ...options });
