@@ -13,7 +13,10 @@ export const text = (max: number = LIMITS.text): z.ZodString =>
     .trim()
     .max(max)
     .refine((value) => !UNSTORABLE.test(value), 'bad_characters');
-export const requiredText = (max: number = LIMITS.text): z.ZodString => text(max).min(1, 'required');
+export const requiredText = (max: number = LIMITS.text): z.ZodString =>
+  text(max)
+    .overwrite((value) => (plainText(value) ? value : ''))
+    .min(1, 'required');
 export const name = requiredText(LIMITS.name);
 /** Text that may be left out; empty text is stored as null. */
 export const blankable = (max: number = LIMITS.text): z.ZodOptional<z.ZodType<string | null, string | null>> =>

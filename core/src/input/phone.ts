@@ -6,13 +6,18 @@ export function isCountry(code: string): boolean {
   return isSupportedCountry(code);
 }
 
-/** A phone number as typed in the shop's country, in E.164. */
-export function readPhone(typed: string, country: string): string {
+/** A phone number in E.164, if it is one. Without a country, only the international form is understood. */
+export function validPhone(typed: string, country?: string): string | undefined {
   const phone = parsePhoneNumberFromString(plainText(typed).replace(/^00/, '+'), {
     defaultCountry: country as CountryCode,
     extract: false,
   });
-  return phone?.isValid() ? phone.number : refuse('bad_phone', 'phone');
+  return phone?.isValid() ? phone.number : undefined;
+}
+
+/** A phone number as typed in the shop's country, in E.164. */
+export function readPhone(typed: string, country: string): string {
+  return validPhone(typed, country) ?? refuse('bad_phone', 'phone');
 }
 
 export function formatPhone(e164: string): string {

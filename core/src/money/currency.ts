@@ -1,10 +1,18 @@
 import { code as currencyByCode } from 'currency-codes';
+import { refuse } from '../input/refusal';
 import { readScaled } from '../input/typed-number';
 import { plainText } from '../input/typed-text';
 
 const FRACTION_UNUSED = new Set(['IQD', 'YER', 'SYP', 'LBP']);
-// The currency as it is written beside an amount in Arabic, or as a sign.
-const CURRENCY_WORDS = /(?:ريال|درهم|دينار|جنيه|ليرة|دولار|[ردجل]\.\s?[\u0621-\u064A]\.?|[$€£﷼])/;
+/** How currencies are written beside an amount. Another currency's word is not dropped, so it is refused. */
+const CURRENCY_WORDS: [written: RegExp, codes: RegExp][] = [
+  [/ريال(?:ات)?|﷼|ر\.\s?[سقعي]\.?|RIYALS?|[SQ]R/, /SAR|QAR|OMR|YER|IRR/],
+  [/درهم|دراهم|د\.\s?[إام]\.?|DHS?/, /AED|MAD/],
+  [/دينار|دنانير|د\.\s?[كبأاعلتج]\.?|[KBJ]D/, /KWD|BHD|JOD|IQD|LYD|TND|DZD/],
+  [/جنيه|ليرة|[جل]\.\s?[مسل]\.?|£/, /EGP|SDG|SYP|LBP|TRY|GBP/],
+  [/دولار|\$/, /USD|CAD|AUD|NZD|SGD/],
+  [/يورو|€/, /EUR/],
+];
 const placesByCurrency = new Map<string, number>();
 
 export function isCurrency(code: string): boolean {
@@ -19,7 +27,15 @@ export function decimalsOf(currency: string): number {
 }
 
 export function readAmount(typed: string, currency: string, field?: string): number {
-  const digits = plainText(typed).toUpperCase().replace(currency, '').replace(CURRENCY_WORDS, '');
+  const word = CURRENCY_WORDS.find(([, codes]) => codes.test(currency))?.[0] ?? currency;
+  // A space takes the word's place, so that digits on both sides of it are not joined.
+  const digits = plainText(typed).toUpperCase().replace(currency, ' ').replace(word, ' ').trim();
+  if (FRACTION_UNUSED.has(currency)) {
+    // Here 25,000 is plainly thousands, and 25.000 probably is.
+    if (/^[1-9]\d{0,2},\d{3}$/.test(digits)) return readAmount(digits.replace(',', ''), currency, field);
+    const [, whole] = /^([1-9]\d{0,2})\.000$/.exec(digits) ?? [];
+    if (whole) refuse('ambiguous_amount', field, { whole: `${whole}000`, fraction: whole });
+  }
   return readScaled(digits, decimalsOf(currency), field);
 }
 

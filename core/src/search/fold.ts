@@ -1,4 +1,4 @@
-import { nationalDigits } from '../input/phone';
+import { nationalDigits, validPhone } from '../input/phone';
 import { plainText } from '../input/typed-text';
 import type { Customer, Item, Repair } from '../records/schemas';
 
@@ -28,7 +28,7 @@ export interface Query {
 }
 
 export function readQuery(typed: string): Query {
-  const folded = fold(typed);
+  const folded = fold(validPhone(typed) ?? typed);
   const number = /^#?(\d{1,9})$/.exec(folded)?.[1];
   // 00 before a whole number is the international prefix, which is not stored.
   const text = folded.replace(/^#(?=\d)/, '').replace(/^00(?=[1-9]\d{7})/, '');
