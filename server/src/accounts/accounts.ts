@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { foundShop, refuse, runWrite, type WriteContext } from '@repair-shop/core';
 import type { Connection } from '../store/connection';
-import { startCounter } from '../store/counter';
+import { lockShop, startCounter } from '../store/counter';
 import type { Database } from '../store/database';
 import { lockAllServers } from '../store/migrate';
 import { ShopWriter } from '../store/writer';
@@ -80,10 +80,12 @@ export async function signUp(
 }
 
 /** Also signs the account out everywhere. */
-export async function setPassword(database: Database, account: Account, password: string): Promise<void> {
+export async function setPassword(database: Database, account: Account, password: string): Promise<Account> {
   const passwordHash = await hashPassword(password);
   await database.write(async (connection) => {
+    await lockShop(connection, account.shopId);
     await connection.sql.updateTable('account').set({ passwordHash }).where('id', '=', account.id).execute();
     await endAllSessions(connection, account);
   });
+  return { ...account, passwordHash };
 }

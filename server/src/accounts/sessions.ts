@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, isoTime, refuse, type Role, type Shop } from '@repair-shop/core';
 import type { Connection } from '../store/connection';
+import { lockShop } from '../store/counter';
 import { randomToken, sha256 } from './secrets';
 
 const LIFETIME_MS = { access: HOUR_MS, refresh: 90 * DAY_MS };
@@ -82,6 +83,8 @@ export async function renewSession(
   refreshToken: string,
   now: string,
 ): Promise<MemberKey & Tokens> {
+  await lockShop(connection, (await callerOf(connection, refreshToken, 'refresh', now)).shopId);
+  // Again under the lock, or a renewal could outlive a change of password made at the same moment.
   const caller = await callerOf(connection, refreshToken, 'refresh', now);
   await connection.run('extend token', { hash: sha256(refreshToken), expiresAt: expiry('refresh', now) }, (sql, $) =>
     sql

@@ -1,16 +1,20 @@
-import { fileURLToPath } from 'node:url';
 import { PLAN_STATUSES, type PlanStatus } from '@repair-shop/core';
-import { Argument, program } from 'commander';
+import { Argument, InvalidArgumentError, program } from 'commander';
+import { version } from '../../../package.json';
 import { resetPassword, setPlan } from '../accounts/operator';
-import { buildApp } from '../http/app';
+import { backUp } from '../backup/backup';
+import { restore } from '../backup/restore';
+import { addDemoShop } from '../demo/demo';
 import type { Database } from '../store/database';
-import { openDatabase, readSettings } from './settings';
+import { serve } from './serve';
+import { readSettings, settingsHelp } from './settings';
+import { openAsItIs, openMigrated } from './storage';
 
 // The database and its backups are private to the user who runs the server.
 process.umask(0o077);
 
-async function withDatabase(work: (database: Database) => Promise<string>): Promise<void> {
-  const database = await openDatabase(readSettings());
+async function withDatabase(work: (database: Database) => Promise<string>, open = openMigrated): Promise<void> {
+  const database = await open(readSettings());
   try {
     console.log(await work(database));
   } finally {
@@ -18,28 +22,33 @@ async function withDatabase(work: (database: Database) => Promise<string>): Prom
   }
 }
 
-program.name('repair-shop');
+function wholeNumber(typed: string): number {
+  if (!/^\d{1,9}$/.test(typed)) throw new InvalidArgumentError('Use a whole number.');
+  return Number(typed);
+}
+
+program.name('repair-shop').version(version).addHelpText('after', settingsHelp);
 program
   .command('serve', { isDefault: true })
-  .description('migrate the database and serve the API and the browser build')
-  .action(async () => {
-    const settings = readSettings();
-    const database = await openDatabase(settings);
-    const webRoot = fileURLToPath(new URL('web', import.meta.url));
-    const app = buildApp({
-      database,
-      webRoot,
-      rateLimit: settings.RATE_LIMIT === 'on',
-      trustProxy: settings.TRUST_PROXY,
-      logErrors: true,
-    });
-    console.log(`Repair Shop is at ${await app.listen({ port: settings.PORT, host: settings.HOST })}`);
-    for (const signal of ['SIGTERM', 'SIGINT'])
-      process.once(signal, () => void app.close().then(() => database.close()));
-  });
+  .description('migrate the database and serve the API and the browser build (the default)')
+  .allowExcessArguments()
+  .action((_options, { args: [mistyped] }) =>
+    mistyped ? program.error(`There is no command "${mistyped}". See repair-shop --help.`) : serve(readSettings()),
+  );
+program
+  .command('demo')
+  .description('add a demo shop and print its sign-in; takes --repairs N and --seed S')
+  .option('--repairs <n>', 'how many repairs it has', wholeNumber, 60)
+  .option('--seed <s>', 'the same seed gives the same shop', wholeNumber, 1)
+  .action((options: { repairs: number; seed: number }) =>
+    withDatabase(async (database) => {
+      const { email, password } = await addDemoShop(database, { ...options, now: new Date().toISOString() });
+      return `E-mail: ${email}\nPassword: ${password}`;
+    }),
+  );
 program
   .command('plan')
-  .description("set an owner's plan, at once")
+  .description(`set an owner's plan, at once: ${PLAN_STATUSES.join(', ')}`)
   .argument('<email>')
   .addArgument(new Argument('<status>').choices(PLAN_STATUSES))
   .action((email: string, status: PlanStatus) =>
@@ -53,5 +62,20 @@ program
   .description('print a new random password and sign that account out everywhere')
   .argument('<email>')
   .action((email: string) => withDatabase(async (database) => `Password: ${await resetPassword(database, email)}`));
+program
+  .command('backup')
+  .description('write a consistent copy to a new file, also while serving')
+  .argument('<file>')
+  .action((file: string) =>
+    withDatabase(async (database) => {
+      await backUp(database, file);
+      return `Backed up to ${file}.`;
+    }, openAsItIs),
+  );
+program
+  .command('restore')
+  .description('restore a backup into a database of either kind that has no shops')
+  .argument('<file>')
+  .action((file: string) => withDatabase(async (database) => `Shops restored: ${await restore(database, file)}.`));
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -1,6 +1,6 @@
 import fastifyStatic from '@fastify/static';
 import { checked, fields, LIMITS, pathFields, Refusal, refuse } from '@repair-shop/core';
-import Fastify, { type FastifyInstance, type FastifyRequest } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { callerOf, type Caller } from '../accounts/sessions';
 import { routes } from '../routes';
 import type { Database } from '../store/database';
@@ -16,7 +16,8 @@ export interface AppOptions {
   trustProxy?: string;
   /** The browser build. Without it, only the API is served. */
   webRoot?: string;
-  logErrors?: boolean;
+  /** Where server errors are written. Nothing else is logged. */
+  errorLog?: { write(line: string): void };
   clock?: () => number;
 }
 
@@ -29,7 +30,7 @@ declare module 'fastify' {
 const SECURITY_HEADERS = {
   // Slips print from an inline frame, with inline styles and the logo as data.
   'content-security-policy':
-    "default-src 'self'; style-src 'self' 'unsafe-inline'; img-src 'self' data: blob:; object-src 'none'; base-uri 'none'; frame-ancestors 'none'",
+    "default-src 'self'; style-src 'self' 'unsafe-inline'; img-src 'self' data: blob:; connect-src 'self' data: blob:; form-action 'self'; object-src 'none'; base-uri 'none'; frame-ancestors 'none'",
   'x-content-type-options': 'nosniff',
   'referrer-policy': 'no-referrer',
   'strict-transport-security': 'max-age=31536000',
@@ -44,7 +45,11 @@ async function admit(
   request: FastifyRequest,
 ): Promise<void> {
   if (access === 'open') return throttle.spend('strangerRequests', request.ip);
-  const caller = await callerOf(database.direct, bearerToken(request), 'access', clock());
+  const caller = await callerOf(database.direct, bearerToken(request), 'access', clock()).catch(async (error) => {
+    // Counted apart from the open routes, so that a device with a dead token cannot keep others from signing in.
+    if (error instanceof Refusal) await throttle.spend('badTokens', request.ip);
+    throw error;
+  });
   await throttle.spend('memberRequests', caller.memberId);
   const { shopId = caller.shopId } = request.params as { shopId?: string };
   if (shopId.toLowerCase() !== caller.shopId) refuse('not_found');
@@ -83,7 +88,7 @@ export function buildApp({
   rateLimit = true,
   trustProxy = 'loopback',
   webRoot,
-  logErrors = false,
+  errorLog,
   clock = Date.now,
 }: AppOptions): FastifyInstance {
   const app = Fastify({
@@ -91,8 +96,9 @@ export function buildApp({
     requestTimeout: 60_000,
     trustProxy,
     exposeHeadRoutes: false,
-    logger: logErrors && { level: 'error' },
-    frameworkErrors: sendError,
+    logger: errorLog ? { level: 'error', stream: errorLog } : false,
+    frameworkErrors: (error, request, reply) =>
+      sendError(error, request, (reply as FastifyReply).headers(SECURITY_HEADERS)),
   });
   const services: Services = {
     database,

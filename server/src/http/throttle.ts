@@ -7,6 +7,7 @@ const QUARTER_HOUR = 15 * 60;
 export const RATES = {
   memberRequests: { points: 6000, duration: 60 },
   strangerRequests: { points: 1200, duration: 60 },
+  badTokens: { points: 600, duration: 60 },
   /** Wrong passwords or codes for one e-mail from one address. */
   personGuesses: { points: 10, duration: QUARTER_HOUR },
   addressGuesses: { points: 100, duration: QUARTER_HOUR },

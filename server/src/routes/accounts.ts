@@ -1,11 +1,12 @@
 import { accountInputs, fields, recordSchemas, refuse, type SessionReply } from '@repair-shop/core';
 import * as z from 'zod';
-import { findAccount, setPassword, signUp, verifiedAccount } from '../accounts/accounts';
+import { findAccount, setPassword, signUp, verifiedAccount, type Account } from '../accounts/accounts';
 import { createInvite } from '../accounts/invites';
 import { passwordMatches } from '../accounts/secrets';
 import { endSession, renewSession, startSession, type MemberKey, type Tokens } from '../accounts/sessions';
 import { route, type Route } from '../http/route';
 import type { Connection } from '../store/connection';
+import { lockShop } from '../store/counter';
 import type { Database } from '../store/database';
 import { ShopReader } from '../store/reader';
 import { asOf } from './present';
@@ -30,10 +31,14 @@ async function sessionReply(
   return { token, refreshToken, member, shop: asOf('shop', shop, now, shop.timeZone), serverTime: now };
 }
 
-function signIn(database: Database, { shopId, memberId }: MemberKey, now: string): Promise<SessionReply> {
-  return database.write(async (connection) =>
-    sessionReply(connection, { shopId, memberId, ...(await startSession(connection, { shopId, memberId }, now)) }, now),
-  );
+function signIn(database: Database, account: Account, now: string): Promise<SessionReply> {
+  return database.write(async (connection) => {
+    await lockShop(connection, account.shopId);
+    // The password may have been changed while it was being checked.
+    if ((await findAccount(connection, 'id', account.id))?.passwordHash !== account.passwordHash)
+      refuse('bad_credentials');
+    return sessionReply(connection, { ...account, ...(await startSession(connection, account, now)) }, now);
+  });
 }
 
 export const accountRoutes: Route[] = [
@@ -95,8 +100,7 @@ export const accountRoutes: Route[] = [
       await throttle.guess(request.ip, account.email, async () => {
         if (!(await passwordMatches(account.passwordHash, body.password))) refuse('wrong_password', 'password');
       });
-      await setPassword(database, account, body.newPassword);
-      return signIn(database, account, now);
+      return signIn(database, await setPassword(database, account, body.newPassword), now);
     },
   }),
   route({

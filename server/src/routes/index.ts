@@ -2,6 +2,7 @@ import { openApiDocument } from '../http/openapi';
 import { route, type Route } from '../http/route';
 import { accountRoutes } from './accounts';
 import { detailRoutes } from './details';
+import { exportRoute } from './export';
 import { figureRoutes } from './figures';
 import { listRoutes } from './lists';
 import { syncRoutes } from './sync';
@@ -33,4 +34,5 @@ export const routes: Route[] = [
   ...detailRoutes,
   ...figureRoutes,
   ...syncRoutes,
+  exportRoute,
 ];

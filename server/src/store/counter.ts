@@ -37,6 +37,10 @@ export async function readCounter(connection: Connection, shopId: string, lock =
   return counter ?? refuse('not_found');
 }
 
+export function lockShop(connection: Connection, shopId: string): Promise<Counter> {
+  return readCounter(connection, shopId, true);
+}
+
 export async function saveCounter(connection: Connection, counter: Counter): Promise<void> {
   await connection.run('save counter', { ...counter }, (sql, $) =>
     sql

@@ -28,6 +28,8 @@ export interface Database {
   announce(connection: Connection, shopId: string): Promise<void>;
   /** Hears other servers' news. Null means that some may have been missed. */
   listen(onNews: (shopId: string | null) => void): void;
+  /** Clears, soon, the copies of erased values that the database's own log still holds. */
+  wipeErased(): void;
   close(): Promise<void>;
 }
 

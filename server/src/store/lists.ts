@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import type { Bind, Row } from './connection';
 import { rangeAround } from './counter';
 import type { SearchIndex, Select } from './database';
+import { withLabels } from './labels';
 import type { ShopReader } from './reader';
 import { toColumn } from './rows';
 import { isSearched } from './search-text';
@@ -84,14 +85,7 @@ export async function readList<T extends RecordType>(
   };
   const filtered: Narrow = (query, $) => {
     // An order's row is of little use without its customer's name.
-    const named =
-      type === 'repair' || type === 'sale'
-        ? (query.select(
-            sql`(select c.name from customer c where c."shopId" = r."shopId" and c.id = r."customerId")`.as(
-              'customerName',
-            ),
-          ) as Select)
-        : query;
+    const named = withLabels(query, type === 'repair' || type === 'sale' ? ['customerId'] : []);
     return filters
       .reduce(
         (narrowed, [filter]) => NAMED_FILTERS[filter]?.(narrowed, $) ?? narrowed.where(`r.${filter}`, '=', $(filter)),

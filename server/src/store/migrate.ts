@@ -4,8 +4,7 @@ import type { Database } from './database';
 import * as firstRelease from './migrations/001-first-release';
 
 /** A database's version is how many of these it has had. Released ones never change. */
-const MIGRATIONS = [firstRelease];
-export const SCHEMA_VERSION = MIGRATIONS.length;
+export const MIGRATIONS: { up(connection: Connection): Promise<void> }[] = [firstRelease];
 const SERVER_WIDE_LOCK = 7_261_001;
 
 export class NewerDatabaseError extends Error {
@@ -28,7 +27,7 @@ async function lockedVersion(connection: Connection): Promise<number> {
     .addColumn('version', 'integer', (it) => it.primaryKey())
     .execute();
   const version = (await connection.sql.selectFrom('migration').select('version').execute()).length;
-  if (version > SCHEMA_VERSION) throw new NewerDatabaseError();
+  if (version > MIGRATIONS.length) throw new NewerDatabaseError();
   return version;
 }
 
@@ -37,10 +36,10 @@ export function schemaVersion(database: Database): Promise<number> {
 }
 
 /** All in one transaction, which Kysely's own migrator does not give on SQLite. */
-export function migrate(database: Database): Promise<void> {
+export function migrate(database: Database, migrations = MIGRATIONS): Promise<void> {
   return database.write(async (connection) => {
     const version = await lockedVersion(connection);
-    for (const [index, migration] of MIGRATIONS.entries()) {
+    for (const [index, migration] of migrations.entries()) {
       if (index < version) continue;
       await migration.up(connection);
       await connection.insert('migration', { version: index + 1 });

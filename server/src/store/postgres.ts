@@ -64,6 +64,8 @@ export function openPostgres(connectionString: string): Database {
       );
     },
     listen,
+    // PostgreSQL reuses its log and its dead rows in its own time.
+    wipeErased: () => undefined,
     async close() {
       closed = true;
       await Promise.all([listener?.end(), pool.end()]);

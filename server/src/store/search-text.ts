@@ -1,15 +1,8 @@
-import {
-  customerSearchText,
-  itemSearchText,
-  repairSearchText,
-  type Customer,
-  type Records,
-  type RecordType,
-} from '@repair-shop/core';
+import { customerSearchText, itemSearchText, repairSearchText, type Customer, type Records } from '@repair-shop/core';
 import type { SearchedType, SearchIndex } from './database';
 import type { ShopReader } from './reader';
 
-export function isSearched(type: RecordType): type is SearchedType {
+export function isSearched(type: string): type is SearchedType {
   return type === 'repair' || type === 'customer' || type === 'item';
 }
 

@@ -5,6 +5,8 @@ import { transactions, type Database } from './database';
 import { sqliteSearch } from './sqlite-search';
 
 const MOST_STATEMENTS = 2000;
+const BUSY_TIMEOUT_MS = 5000;
+export const WIPE_AFTER_MS = 30_000;
 
 function connect(handle: Sqlite.Database): Connection {
   const statements = new Map<string, SqliteStatement>();
@@ -22,9 +24,21 @@ function connect(handle: Sqlite.Database): Connection {
   );
 }
 
+/** Empties the write-ahead log, which holds earlier versions of pages. Fails at once while something else reads it. */
+function emptyLog(handle: Sqlite.Database): boolean {
+  handle.pragma('busy_timeout = 0');
+  try {
+    return handle.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
+  } catch {
+    return false;
+  } finally {
+    handle.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
+  }
+}
+
 /** `file` may be `:memory:`. */
 export function openSqlite(file: string): Database {
-  const handle = new Sqlite(file);
+  const handle = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
   handle.pragma('journal_mode = WAL');
   // In WAL mode the default does not flush each commit.
   handle.pragma('synchronous = FULL');
@@ -32,6 +46,15 @@ export function openSqlite(file: string): Database {
   // An erased passcode must not linger in free space.
   handle.pragma('secure_delete = ON');
   const direct = connect(handle);
+  let wiping: NodeJS.Timeout | undefined;
+  function wipeErased(): void {
+    wiping ??= setTimeout(() => {
+      wiping = undefined;
+      if (!emptyLog(handle)) wipeErased();
+    }, WIPE_AFTER_MS).unref();
+  }
+  // A server that was killed may have left something in the log.
+  wipeErased();
   return {
     direct,
     search: sqliteSearch,
@@ -48,7 +71,9 @@ export function openSqlite(file: string): Database {
     // One server has a SQLite file to itself, so there is no other to tell or to hear.
     announce: async () => undefined,
     listen: () => undefined,
+    wipeErased,
     async close() {
+      clearTimeout(wiping);
       await direct.sql.destroy();
       handle.close();
     },

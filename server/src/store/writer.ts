@@ -9,7 +9,7 @@ import {
   type WriteContext,
 } from '@repair-shop/core';
 import { slots, type Connection, type Row } from './connection';
-import { cursorAt, readCounter, saveCounter, type Counter } from './counter';
+import { cursorAt, lockShop, saveCounter, type Counter } from './counter';
 import type { Database, SearchedType } from './database';
 import { ShopReader } from './reader';
 import { columnsOf, toColumn } from './rows';
@@ -32,7 +32,7 @@ export class ShopWriter extends ShopReader implements Books {
   }
 
   static async lock(database: Database, connection: Connection, shopId: string): Promise<ShopWriter> {
-    return new ShopWriter(database, connection, await readCounter(connection, shopId, true));
+    return new ShopWriter(database, connection, await lockShop(connection, shopId));
   }
 
   /** Where the feed stands once this write is in it. A write that changes nothing still takes a position. */
@@ -57,6 +57,7 @@ export class ShopWriter extends ShopReader implements Books {
     await addTallies(this.connection, this.shopId, tallied({}, changes, timeZone));
     const { passcode, logo } = attachments;
     if (passcode) await this.replace('passcode', { repairId: passcode.repairId }, 'note', passcode.note);
+    if (passcode) this.database.wipeErased();
     if (logo) await this.replace('logo', {}, 'base64', logo.base64);
   }
 

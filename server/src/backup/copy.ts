@@ -1,0 +1,51 @@
+import { sql } from 'kysely';
+import type { Connection, Row } from '../store/connection';
+import type { SearchIndex } from '../store/database';
+import { isSearched } from '../store/search-text';
+
+const PAGE = 400;
+
+export interface TableKey {
+  table: string;
+  key: string[];
+}
+
+/** Asks a SQLite database for its tables, so that none can be forgotten. Search indexes are not among them. */
+export async function tablesOf(sqlite: Connection): Promise<TableKey[]> {
+  const { rows } = await sql<{ name: string; key: string }>`
+    select t.name, (select group_concat(name order by pk) from pragma_table_info(t.name) where pk > 0) as key
+    from pragma_table_list t
+    where t.type = 'table' and t.name not like 'sqlite_%' and t.name <> 'migration'
+    order by t.name`.execute(sqlite.sql);
+  return rows.map(({ name, key }) => ({ table: name, key: key.split(',') }));
+}
+
+export async function* rowsOf(connection: Connection, { table, key }: TableKey): AsyncGenerator<Row[]> {
+  const inOrder = key.reduce((query, column) => query.orderBy(column), connection.sql.selectFrom(table).selectAll());
+  const columns = sql.join(key.map((column) => sql.id(column)));
+  let query = inOrder;
+  for (;;) {
+    const rows = await query.limit(PAGE).execute();
+    const last = rows.at(-1);
+    if (!last) return;
+    yield rows;
+    query = inOrder.where(sql<boolean>`(${columns}) > (${sql.join(key.map((column) => last[column]))})`);
+  }
+}
+
+/** Copies every row into an empty database of either kind, and builds that kind's search index. */
+export async function copyTables(
+  tables: TableKey[],
+  from: Connection,
+  to: Connection,
+  index: SearchIndex,
+): Promise<void> {
+  for (const tableKey of tables) {
+    const { table } = tableKey;
+    for await (const rows of rowsOf(from, tableKey)) {
+      await to.sql.insertInto(table).values(rows).execute();
+      if (isSearched(table))
+        for (const row of rows) await index.put(to, table, row.position as number, row.search as string, true);
+    }
+  }
+}

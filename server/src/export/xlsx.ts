@@ -1,0 +1,152 @@
+import { PassThrough, type Writable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { DAY_MS } from '@repair-shop/core';
+import escapeXml from 'xml-escape';
+import { ZipFile } from 'yazl';
+
+const HEAD = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
+const SCHEMAS = 'http://schemas.openxmlformats.org';
+const MAIN = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
+const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
+const MEDIA = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
+export const XLSX_CONTENT_TYPE = `${MEDIA}.sheet`;
+
+const MOST_ROWS = 1_048_576;
+const MOST_CELL_CHARACTERS = 32_767;
+const DAY_ZERO = Date.UTC(1899, 11, 30);
+// Characters that XML cannot hold, and text that would be read as the escape for one.
+const NEEDS_ESCAPE = /[\0-\x08\x0B-\x1F\uFFFE\uFFFF]|_(?=x[\da-fA-F]{4}_)/g;
+/** Places in the list of cell formats below. */
+const STYLE = { heading: 1, day: 2, time: 3, amount: 4 };
+
+function textCell(text: string, style = ''): string {
+  const safe = text
+    .slice(0, MOST_CELL_CHARACTERS)
+    .replace(NEEDS_ESCAPE, (mark) => `_x${mark.charCodeAt(0).toString(16).padStart(4, '0')}_`);
+  return `${style} t="inlineStr"><is><t xml:space="preserve">${escapeXml(safe)}</t></is>`;
+}
+const numberCell = (value: number | string, style: number): string => ` s="${style}"><v>${value}</v>`;
+
+/** Each gives a cell's XML, less its address. Text is typed as text, so nothing in it is run or read as a number. */
+export const cell = {
+  text: (text: string): string => textCell(text),
+  flag: (on: boolean): string => ` t="b"><v>${Number(on)}</v>`,
+  number: (value: number): string => numberCell(value, 0),
+  amount: (decimal: string): string => numberCell(decimal, STYLE.amount),
+  day: (day: string): string => numberCell((Date.parse(day) - DAY_ZERO) / DAY_MS, STYLE.day),
+  time: (wallClock: string): string => numberCell((Date.parse(`${wallClock}Z`) - DAY_ZERO) / DAY_MS, STYLE.time),
+};
+
+export interface Table {
+  name: string;
+  headings: string[];
+  /** Batches of rows of cells. An empty cell is null. */
+  rows: AsyncIterator<(string | null)[][]>;
+}
+
+export interface Workbook {
+  tables: Iterable<Table>;
+  amountDecimals: number;
+  rowsPerSheet?: number;
+}
+
+const columnName = (index: number): string =>
+  (index < 26 ? '' : columnName(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
+
+/** The XML of each sheet of a table: one sheet, or more where the rows do not fit. Read each to its end. */
+function* sheetsOf({ headings, rows }: Table, rowsPerSheet: number): Generator<AsyncGenerator<string>> {
+  const columns = headings.map((_, index) => columnName(index));
+  const rowXml = (cells: (string | null)[], number: number): string =>
+    `<row r="${number}">${cells.map((xml, index) => (xml ? `<c r="${columns[index]}${number}"${xml}</c>` : '')).join('')}</row>`;
+  let waiting: (string | null)[][] = [];
+
+  async function* sheet(): AsyncGenerator<string> {
+    yield `${HEAD}<worksheet ${MAIN}><sheetViews><sheetView workbookViewId="0">
+      <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>
+      <cols><col min="1" max="${headings.length}" width="20" customWidth="1"/></cols><sheetData>`;
+    let written = 1;
+    yield rowXml(
+      headings.map((heading) => textCell(heading, ` s="${STYLE.heading}"`)),
+      written,
+    );
+    for (;;) {
+      if (waiting.length === 0) waiting = (await rows.next()).value ?? [];
+      const batch = waiting.splice(0, rowsPerSheet - written);
+      if (batch.length === 0) break;
+      yield batch.map((cells) => rowXml(cells, ++written)).join('');
+    }
+    yield '</sheetData></worksheet>';
+  }
+
+  do yield sheet();
+  while (waiting.length > 0);
+}
+
+function relationships(targets: [type: string, target: string][]): string {
+  const links = targets.map(
+    ([type, target], index) => `<Relationship Id="rId${index + 1}" Type="${RELATIONS}/${type}" Target="${target}"/>`,
+  );
+  return `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${links.join('')}</Relationships>`;
+}
+
+function styles(amountDecimals: number): string {
+  const formats = ['yyyy-mm-dd', 'yyyy-mm-dd hh:mm', `#,##${(0).toFixed(amountDecimals)}`];
+  const font = '<sz val="11"/><name val="Calibri"/>';
+  return `<styleSheet ${MAIN}>
+    <numFmts count="3">${formats.map((code, index) => `<numFmt numFmtId="${164 + index}" formatCode="${code}"/>`).join('')}</numFmts>
+    <fonts count="2"><font>${font}</font><font><b/>${font}</font></fonts>
+    <fills count="2"><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills>
+    <borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
+    <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
+    <cellXfs count="5"><xf numFmtId="0" fontId="0"/><xf numFmtId="0" fontId="1" applyFont="1"/>
+    ${formats.map((_, index) => `<xf numFmtId="${164 + index}" fontId="0" applyNumberFormat="1"/>`).join('')}</cellXfs>
+    </styleSheet>`;
+}
+
+const sheetPath = (index: number): string => `worksheets/sheet${index + 1}.xml`;
+
+function otherParts(sheetNames: string[], amountDecimals: number): Record<string, string> {
+  const override = (part: string, type: string): string =>
+    `<Override PartName="/xl/${part}" ContentType="${MEDIA}.${type}+xml"/>`;
+  const sheets = sheetNames.map(
+    (name, index) => `<sheet name="${name}" sheetId="${index + 1}" r:id="rId${index + 1}"/>`,
+  );
+  return {
+    '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types">
+      <Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>
+      <Default Extension="xml" ContentType="application/xml"/>
+      ${override('workbook.xml', 'sheet.main')}${override('styles.xml', 'styles')}
+      ${sheetNames.map((_, index) => override(sheetPath(index), 'worksheet')).join('')}</Types>`,
+    '_rels/.rels': relationships([['officeDocument', 'xl/workbook.xml']]),
+    'xl/workbook.xml': `<workbook ${MAIN} xmlns:r="${RELATIONS}"><sheets>${sheets.join('')}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': relationships([
+      ...sheetNames.map((_, index): [string, string] => ['worksheet', sheetPath(index)]),
+      ['styles', 'styles.xml'],
+    ]),
+    'xl/styles.xml': styles(amountDecimals),
+  };
+}
+
+/** Streams a workbook, reading rows no faster than `out` takes them. */
+export async function writeXlsx(
+  { tables, amountDecimals, rowsPerSheet = MOST_ROWS }: Workbook,
+  out: Writable,
+): Promise<void> {
+  const zip = new ZipFile();
+  const gone = new AbortController();
+  const sent = pipeline(zip.outputStream, out).catch((error) => gone.abort(error));
+  const sheetNames: string[] = [];
+  for (const table of tables) {
+    let part = 0;
+    for (const xml of sheetsOf(table, rowsPerSheet)) {
+      const entry = new PassThrough();
+      zip.addReadStream(entry, `xl/${sheetPath(sheetNames.length)}`, { compressionLevel: 3 });
+      sheetNames.push(++part === 1 ? table.name : `${table.name} ${part}`);
+      await pipeline(xml, entry, { signal: gone.signal });
+    }
+  }
+  for (const [path, xml] of Object.entries(otherParts(sheetNames, amountDecimals)))
+    zip.addBuffer(Buffer.from(HEAD + xml), path);
+  zip.end();
+  await sent;
+}

@@ -1,0 +1,160 @@
+import { randomInt, randomUUID as newId } from 'node:crypto';
+import { PNG } from 'pngjs';
+
+const USES_OF_AN_ORDER = 4;
+const digits = (count) => Array.from({ length: count }, () => randomInt(10)).join('');
+
+export const pngOf = (width, height = width) => PNG.sync.write(new PNG({ width, height }));
+
+/** A valid input for every action, with every id that it can take. Each first makes the records that it needs. */
+const INPUTS = {
+  createRepair: async (shop) => ({
+    id: newId(),
+    customerId: await shop.customerId(),
+    technicianId: shop.client.member.id,
+    brand: 'Samsung',
+    model: 'A52',
+    imei: `35260911${digits(7)}`,
+    reportedFault: 'The screen is cracked',
+    laborCents: 10_000,
+  }),
+  editRepair: async (shop) => ({
+    repairId: await shop.repairId(),
+    technicianId: shop.client.member.id,
+    laborCents: randomInt(1, 50_000),
+  }),
+  moveRepair: async (shop) => ({ repairId: await shop.idOf('createRepair'), status: 'diagnosing' }),
+  addRepairEvent: async (shop) => ({ repairId: await shop.repairId(), id: newId(), kind: 'note', note: 'Called' }),
+  addFinding: async (shop) => ({ repairId: await shop.repairId(), id: newId(), area: 'screen', note: 'No touch' }),
+  async editFinding(shop) {
+    const { repairId, id } = await shop.make('addFinding');
+    return { repairId, id, outcome: 'fixed' };
+  },
+  async addPart(shop) {
+    const { repairId, id: findingId } = await shop.make('addFinding');
+    return { repairId, id: newId(), itemId: await shop.itemId(), qty: 1, findingId };
+  },
+  async editPart(shop) {
+    const { repairId, id, findingId } = await shop.make('addPart');
+    return { repairId, id, findingId, qty: 2 };
+  },
+  async removePart(shop) {
+    const { repairId, id } = await shop.make('addPart');
+    return { repairId, id };
+  },
+  createCategory: () => ({ id: newId(), name: `Shelf ${digits(12)}`, kind: 'accessory' }),
+  editCategory: async (shop) => ({ id: await shop.categoryId(), name: `Parts ${digits(12)}` }),
+  deleteCategory: async (shop) => ({ id: await shop.idOf('createCategory') }),
+  createItem: async (shop) => ({
+    id: newId(),
+    categoryId: await shop.categoryId(),
+    name: `Screen ${digits(4)}`,
+    costCents: 3000,
+    priceCents: 5000,
+    qty: 100_000,
+  }),
+  editItem: async (shop) => ({
+    id: await shop.itemId(),
+    categoryId: await shop.categoryId(),
+    priceCents: randomInt(4000, 6000),
+  }),
+  deleteItem: async (shop) => ({ id: await shop.idOf('createItem') }),
+  adjustStock: async (shop) => ({ id: newId(), itemId: await shop.itemId(), type: 'purchase', qtyDelta: 5 }),
+  createSale: async (shop) => ({
+    id: newId(),
+    customerId: await shop.customerId(),
+    payType: 'cash',
+    lines: [{ id: newId(), itemId: await shop.itemId(), qty: 2 }],
+  }),
+  async returnSale(shop) {
+    const sale = await shop.input('createSale');
+    await shop.client.write('createSale', sale);
+    return { saleId: sale.id, id: newId(), lines: [{ saleLineId: sale.lines[0].id, qty: 1 }] };
+  },
+  createCustomer: () => ({ id: newId(), name: 'أحمد الغامدي', phone: `050${digits(7)}` }),
+  editCustomer: async (shop) => ({ id: await shop.customerId(), notes: `Call after ${digits(2)}` }),
+  deleteCustomer: async (shop) => ({ id: await shop.idOf('createCustomer') }),
+  createDebt: async (shop) => ({ id: newId(), customerId: await shop.customerId(), amountCents: 30_000 }),
+  async recordPayment(shop) {
+    const { customerId, id: targetId, amountCents } = await shop.make('createDebt');
+    return { id: newId(), customerId, amountCents, method: 'cash', targetType: 'debt', targetId };
+  },
+  voidPayment: async (shop) => ({ id: await shop.idOf('recordPayment') }),
+  createExpense: () => ({ id: newId(), category: 'Rent', amountCents: 90_000 }),
+  editExpense: async (shop) => ({ id: await shop.idOf('createExpense'), amountCents: 95_000 }),
+  deleteExpense: async (shop) => ({ id: await shop.idOf('createExpense') }),
+  async markAlert(shop) {
+    const id = await shop.once('alert', async () => {
+      const item = await shop.make('createItem', { qty: 1, minQty: 2 });
+      return (await shop.client.get('/alerts')).items.find(({ refId }) => refId === item.id).id;
+    });
+    return { id, readAt: new Date().toISOString() };
+  },
+  editShop: () => ({ name: `Noor Mobile ${digits(3)}` }),
+  setLogo: () => ({ base64: pngOf(64).toString('base64') }),
+  removeLogo: () => ({}),
+  editMember: async (shop) => ({
+    id: await shop.once('member', async () => (await shop.client.invite()).member.id),
+    active: true,
+  }),
+};
+
+/** Makes valid writes in the shop of this owner. */
+export class SampleShop {
+  #kept = new Map();
+  #orderUses = 0;
+
+  constructor(client) {
+    this.client = client;
+  }
+
+  async input(action) {
+    if (!INPUTS[action]) throw new Error(`Add a sample input for ${action}.`);
+    return INPUTS[action](this);
+  }
+
+  async make(action, changes) {
+    return this.client.write(action, { ...(await this.input(action)), ...changes });
+  }
+
+  async idOf(action) {
+    return (await this.make(action)).id;
+  }
+
+  once(name, make) {
+    if (!this.#kept.has(name)) this.#kept.set(name, make());
+    return this.#kept.get(name);
+  }
+
+  customerId() {
+    return this.once('customer', () => this.idOf('createCustomer'));
+  }
+
+  categoryId() {
+    return this.once('category', () => this.idOf('createCategory'));
+  }
+
+  itemId() {
+    return this.once('item', () => this.idOf('createItem'));
+  }
+
+  /** An open order, changed for a new one before it grows longer than real ones do. */
+  repairId() {
+    return this.once(`repair ${Math.floor(this.#orderUses++ / USES_OF_AN_ORDER)}`, () => this.idOf('createRepair'));
+  }
+
+  /** The id of one of the records under this path. */
+  async anyId(resource) {
+    return (await this.client.get(`/${resource}?limit=1`)).items[0].id;
+  }
+
+  /** Gives the shop at least one record of every type, a logo and a passcode. */
+  async fill() {
+    await this.make('createRepair', { passcodeNote: '2580', depositCents: 3000 });
+    const plan = { downCents: 2000, ratePct: 10, count: 4, period: 'month' };
+    await this.make('createSale', { payType: 'installment', plan });
+    for (const action of ['addPart', 'returnSale', 'recordPayment', 'createExpense', 'setLogo'])
+      await this.make(action);
+    return this;
+  }
+}
