@@ -1,4 +1,4 @@
-import { compareText, type ActionName, type Problem } from '@repair-shop/core';
+import { actions, compareText, type ActionName, type Problem } from '@repair-shop/core';
 import { keysUnder, StorageFull, type KeyValueStorage } from './ports';
 
 export const QUEUE_FORMAT = 1;
@@ -25,7 +25,7 @@ export interface QueuedWrite {
 function parse(stored: string | null): QueuedWrite | undefined {
   try {
     const write = JSON.parse(stored ?? '') as QueuedWrite;
-    return write.format === QUEUE_FORMAT ? write : undefined;
+    return write.format === QUEUE_FORMAT && write.action in actions ? write : undefined;
   } catch {
     return undefined;
   }
@@ -41,11 +41,13 @@ export class StoredQueue {
   ) {}
 
   /** Catches up with what another tab has added, corrected or finished. True if anything changed. */
-  async load(): Promise<boolean> {
+  async load(recheck?: string): Promise<boolean> {
     const keys = new Set(await keysUnder(this.storage, this.prefix));
     const before = new Map(this.writes.map((write) => [write.key, write]));
-    // Only a refused write is ever rewritten.
-    const kept = this.writes.filter((write) => !write.problems && keys.delete(this.prefix + write.key));
+    // Only a refused write is ever rewritten, but it may be another tab that heard the refusal.
+    const kept = this.writes.filter(
+      ({ key, problems }) => !problems && key !== recheck && keys.delete(this.prefix + key),
+    );
     const read =
       keys.size > 0 ? (await this.storage.multiGet([...keys])).flatMap(([, value]) => parse(value) ?? []) : [];
     const unchanged =
@@ -55,10 +57,16 @@ export class StoredQueue {
     return !unchanged;
   }
 
+  /** Whether the write's row still says the same. */
+  async isCurrent(write: QueuedWrite): Promise<boolean> {
+    return (await this.storage.getItem(this.prefix + write.key)) === JSON.stringify(write);
+  }
+
   /** Stores all of them, or none. */
   async add(writes: QueuedWrite[]): Promise<void> {
     try {
-      for (const write of writes) await this.storage.setItem(this.prefix + write.key, JSON.stringify(write));
+      if (writes.length > 0)
+        await this.storage.multiSet(writes.map((write) => [this.prefix + write.key, JSON.stringify(write)]));
     } catch {
       await this.storage.multiRemove(writes.map(({ key }) => this.prefix + key));
       throw new StorageFull();
@@ -72,6 +80,11 @@ export class StoredQueue {
     if ((await this.storage.getItem(key)) !== null) {
       await this.storage.setItem(key, JSON.stringify(write)).catch(() => Promise.reject(new StorageFull()));
     }
+    this.remember(write);
+  }
+
+  /** Replaces a write in memory only. */
+  remember(write: QueuedWrite): void {
     this.writes = this.writes.map((queued) => (queued.key === write.key ? write : queued));
   }
 

@@ -2,16 +2,14 @@ import {
   actions,
   checked,
   cursorCovers,
+  isOpen,
   planStatusAt,
   refuse,
   type ActionInput,
   type ActionName,
   type Member,
   type Problem,
-  type Role,
   type Shop,
-  type Tables,
-  type Tallies,
 } from '@repair-shop/core';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -22,29 +20,12 @@ import { Passcodes } from './passcodes';
 import { scopePrefix, type KeyValueStorage, type Scope, type Secrets } from './ports';
 import { Prediction } from './prediction';
 import { heldWrites, QUEUE_FORMAT, StoredQueue, type QueuedWrite } from './queue';
+import { firstFree, type ShopState } from './state';
 import { repairIdOf, subjectOf } from './subject';
 
 export type NewWrite = { [Name in ActionName]: { action: Name; input: ActionInput<Name>; key: string } }[ActionName];
 
-export interface ShopState {
-  /** The confirmed records with the pending writes laid over them. */
-  tables: Tables;
-  tallies: Tallies;
-  whole: ReadonlySet<string>;
-  gone: ReadonlySet<string>;
-  role: Role;
-  cursor: string | null;
-  figuresAt: string | null;
-  /** Not yet answered by the server, in order. */
-  waiting: QueuedWrite[];
-  refused: QueuedWrite[];
-  /** The keys of the waiting writes that depend on a refused one. */
-  held: ReadonlySet<string>;
-  /** How many have been sent since the queue was last empty. */
-  sent: number;
-  connection: 'connecting' | 'online' | 'offline';
-  paused: 'signed_out' | 'deactivated' | 'trial_expired' | null;
-}
+export type { ShopState };
 
 export interface ReplicaOptions {
   scope: Scope;
@@ -156,7 +137,16 @@ export class Replica {
       await this.queue.add(writes);
       for (const { key } of writes) this.submitted.add(key);
       this.show(prediction);
+      // Offline, no save follows to erase the note of an order that this closes.
+      if (writes.some(({ action }) => action === 'moveRepair')) await this.eraseSpentPasscodes().catch(() => undefined);
     });
+  }
+
+  /** The next write that is free to go, as it is on disk: another tab may have corrected or discarded it. */
+  async nextToSend(): Promise<QueuedWrite | undefined> {
+    const next = firstFree(this.store.getState());
+    if (next && !(await this.queue.isCurrent(next))) await this.reloadQueue(next.key);
+    return firstFree(this.store.getState());
   }
 
   /** Sends a refused write again, corrected if `input` is given. It keeps its key, its time and its place. */
@@ -172,13 +162,24 @@ export class Replica {
   }
 
   markRefused(key: string, problems: readonly Problem[]): Promise<void> {
-    return this.changeWrite(key, (write) => this.queue.replace({ ...write, problems: [...problems] }));
+    return this.changeWrite(key, async (write) => {
+      // An earlier copy got through, so sending it again could only be refused again.
+      if (this.cache.cursor && this.cache.applied.has(key)) return void this.answered.set(key, this.cache.cursor);
+      const refused = { ...write, problems: [...problems] };
+      // Full storage must not leave it jamming the queue.
+      await this.queue.replace(refused).catch(() => this.queue.remember(refused));
+    });
   }
 
   markAnswered(key: string, cursor: string): Promise<void> {
     this.answered.set(key, cursor);
     this.store.setState(({ sent }) => ({ sent: sent + 1 }));
     return this.confirm((cache) => cache);
+  }
+
+  /** After a restore, the server may no longer hold the writes that it answered, so they are sent again. */
+  forgetAnswers(): void {
+    this.answered.clear();
   }
 
   /** Moves the cache on, and in the same step stops laying over it the writes that it now holds. */
@@ -201,9 +202,9 @@ export class Replica {
   }
 
   /** Takes up what another tab has queued. */
-  reloadQueue(): Promise<void> {
+  reloadQueue(recheck?: string): Promise<void> {
     return this.lock.runExclusive(async () => {
-      if (await this.queue.load()) await this.rebuild();
+      if (await this.queue.load(recheck)) await this.rebuild();
     });
   }
 
@@ -220,8 +221,7 @@ export class Replica {
         ...this.cache,
         applied: new Set(this.writes.map(({ key }) => key).filter((key) => this.cache.applied.has(key))),
       };
-      const { tables, cursor } = this.store.getState();
-      if (cursor) await this.erasePasscodes((repairId) => !tables.repair.get(repairId)?.hasPasscode);
+      await this.eraseSpentPasscodes();
     });
   }
 
@@ -232,11 +232,19 @@ export class Replica {
     await this.erasePasscodes(() => true);
   }
 
+  private async eraseSpentPasscodes(): Promise<void> {
+    const { tables, cursor } = this.store.getState();
+    if (cursor) await this.erasePasscodes((repairId) => !tables.repair.get(repairId)?.hasPasscode);
+  }
+
+  /** A note that a queued write has yet to deliver stays, unless the server has closed the order. */
   private async erasePasscodes(isDone: (repairId: string) => boolean): Promise<void> {
     if (await this.queue.load()) await this.rebuild();
-    await this.passcodes.erase(
-      (id) => isDone(id) && !this.writes.some((write) => write.carriesPasscode && write.repairId === id),
-    );
+    await this.passcodes.erase((id) => {
+      const confirmed = this.cache.tables.repair.get(id);
+      if (confirmed && !isOpen(confirmed)) return true;
+      return isDone(id) && !this.writes.some((write) => write.carriesPasscode && write.repairId === id);
+    });
   }
 
   private get author(): { shopId: string; memberId: string; deviceId: string } {

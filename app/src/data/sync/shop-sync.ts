@@ -2,6 +2,8 @@ import {
   actions,
   cursorCovers,
   LIMITS,
+  planStatusAt,
+  readCursor,
   Refusal,
   requestFor,
   type Bundle,
@@ -18,6 +20,7 @@ import { emptyCache, withChanges, withRecords } from './cache';
 import { backOff, Pause } from './pause';
 import type { QueuedWrite } from './queue';
 import type { Replica } from './replica';
+import { firstFree } from './state';
 
 const WAIT_SECONDS = 10;
 /** Further behind than this, a fresh download is less work than the feed. */
@@ -45,6 +48,7 @@ export class ShopSync {
   private readonly pullPause = new Pause();
   private readonly stopping = new AbortController();
   private saveTimer: ReturnType<typeof setTimeout> | undefined;
+  private downloads = 0;
   private running: Promise<unknown> | undefined;
 
   constructor(
@@ -57,10 +61,10 @@ export class ShopSync {
 
   start(): void {
     const unsubscribe = this.replica.store.subscribe((state, before) => {
-      const hasNew = state.waiting.length - state.held.size > before.waiting.length - before.held.size;
+      const hasNew = firstFree(state)?.key !== firstFree(before)?.key || state.waiting.length > before.waiting.length;
       const resumed =
         (state.connection === 'online' && before.connection !== 'online') ||
-        (before.paused !== null && state.tables.shop !== before.tables.shop);
+        (before.paused !== null && state.paused === null);
       if (hasNew || resumed) this.sendPause.wake();
       if (
         state.cursor !== before.cursor ||
@@ -95,9 +99,13 @@ export class ShopSync {
         ...call,
         url: call.url?.startsWith(this.base) ? call.url : this.base + call.url,
       });
-      if (store.getState().connection !== 'online') store.setState({ connection: 'online' });
+      const paused = this.isStillExpired() ? 'trial_expired' : null;
+      if (store.getState().connection !== 'online' || store.getState().paused !== paused)
+        store.setState({ connection: 'online', paused });
       return reply;
     } catch (error) {
+      // A call that its screen gave up on says nothing about the connection.
+      if (call.signal?.aborted) throw error;
       const paused = error instanceof Refusal && PAUSING.find((code) => code === error.code);
       if (paused) store.setState({ paused });
       else if (error instanceof Unreachable || (error instanceof Refusal && error.code === 'server_error'))
@@ -110,8 +118,7 @@ export class ShopSync {
   sendNext(): Promise<boolean> {
     return this.line.runExclusive(async () => {
       const { replica } = this;
-      const { waiting, held } = replica.store.getState();
-      const write = waiting.find(({ key }) => !held.has(key));
+      const write = await replica.nextToSend();
       if (!write) return false;
       const passcodeNote = write.carriesPasscode && write.repairId ? await replica.passcodes.get(write.repairId) : null;
       const { method, url, body } = requestFor(
@@ -165,7 +172,7 @@ export class ShopSync {
       // Records in the feed are as they are now, so only its end is a moment at which they all agree.
       await replica.clock.correct(reply.serverTime);
       await replica.reloadQueue();
-      return replica.confirm((cache) => {
+      await replica.confirm((cache) => {
         const tallies =
           JSON.stringify(reply.tallies) === JSON.stringify(cache.tallies) ? cache.tallies : (reply.tallies ?? {});
         const queued = new Set(replica.writes.map(({ key }) => key));
@@ -176,14 +183,19 @@ export class ShopSync {
           figuresAt: reply.serverTime,
         };
       }, answeredBefore);
+      if (replica.store.getState().paused === 'trial_expired' && !this.isStillExpired())
+        replica.store.setState({ paused: null });
+      return;
     }
     return this.download();
   }
 
   /** Fetches an order, sale or customer that the cache does not hold whole. */
   async loadWhole(type: 'repair' | 'sale' | 'customer', id: string): Promise<void> {
-    const started = this.replica.cache.cursor;
+    const [started, downloads] = [this.replica.cache.cursor, this.downloads];
     const { records, cursor } = await this.call<Bundle>({ url: `/${type}s/${id}/bundle`, expect: 'records' });
+    // A download skips the feed, so it could leave these records behind for good.
+    if (downloads !== this.downloads) return this.loadWhole(type, id);
     // The feed keeps every record that it brings, so whatever changed since `started` is here already.
     await this.replica.confirm((cache) =>
       !started || cursorCovers(cursor, started) ? withRecords(cache, records) : cache,
@@ -204,13 +216,19 @@ export class ShopSync {
     return passcodeNote;
   }
 
+  /** Reading works after expiry, so only a renewed plan ends that pause. */
+  private isStillExpired(): boolean {
+    const { store, cache, clock, options } = this.replica;
+    const shop = cache.tables.shop.get(options.scope.shopId);
+    return store.getState().paused === 'trial_expired' && (!shop || planStatusAt(shop, clock.now()) === 'expired');
+  }
+
   private download(): Promise<void> {
     return this.line.runExclusive(async () => {
       const { replica } = this;
-      const held = [...replica.answeredKeys, ...replica.cache.applied];
-      const { waiting, held: blocked } = replica.store.getState();
-      const pending = waiting
-        .filter(({ key }) => !blocked.has(key))
+      await replica.reloadQueue();
+      const { waiting, refused, held } = replica.store.getState();
+      const pending = [...waiting.filter(({ key }) => !held.has(key)), ...refused]
         .slice(0, PENDING_KEYS_ASKED)
         .map(({ key }) => key)
         .join();
@@ -221,9 +239,13 @@ export class ShopSync {
         once: true,
       });
       await replica.clock.correct(serverTime);
+      const before = replica.cache.cursor;
+      const restored = before !== null && readCursor(before).epoch !== readCursor(cursor).epoch;
+      if (restored) replica.forgetAnswers();
+      this.downloads++;
       await replica.confirm(
         () => ({ ...withRecords(emptyCache(role), records), cursor, tallies, figuresAt: serverTime }),
-        [...held, ...appliedKeys],
+        restored ? appliedKeys : [...replica.answeredKeys, ...replica.cache.applied, ...appliedKeys],
       );
     });
   }

@@ -1,0 +1,26 @@
+import type { Role, Tables, Tallies } from '@repair-shop/core';
+import type { QueuedWrite } from './queue';
+
+export interface ShopState {
+  /** The confirmed records with the pending writes laid over them. */
+  tables: Tables;
+  tallies: Tallies;
+  whole: ReadonlySet<string>;
+  gone: ReadonlySet<string>;
+  role: Role;
+  cursor: string | null;
+  figuresAt: string | null;
+  /** Not yet answered by the server, in order. */
+  waiting: QueuedWrite[];
+  refused: QueuedWrite[];
+  /** The keys of the waiting writes that depend on a refused one. */
+  held: ReadonlySet<string>;
+  /** How many have been sent since the queue was last empty. */
+  sent: number;
+  connection: 'connecting' | 'online' | 'offline';
+  paused: 'signed_out' | 'deactivated' | 'trial_expired' | null;
+}
+
+export function firstFree({ waiting, held }: ShopState): QueuedWrite | undefined {
+  return waiting.find(({ key }) => !held.has(key));
+}

@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+import { actions } from '@repair-shop/core';
+import axios, { AxiosError } from 'axios';
+import { Api, Server } from '../../../src/data/sync/api';
+import { Replica } from '../../../src/data/sync/replica';
+import { ShopSync } from '../../../src/data/sync/shop-sync';
+
+export const SERVER_URL = 'https://shop.test';
+
+/** AsyncStorage over a map. `beforeChange(key, value)` runs before each row is written or removed, and may throw. */
+export function storageOver(rows, beforeChange) {
+  const change = (key, value) => {
+    beforeChange(key, value);
+    if (value === null) rows.delete(key);
+    else rows.set(key, value);
+  };
+  return {
+    getItem: async (key) => rows.get(key) ?? null,
+    setItem: async (key, value) => change(key, value),
+    removeItem: async (key) => change(key, null),
+    getAllKeys: async () => [...rows.keys()],
+    multiGet: async (keys) => keys.map((key) => [key, rows.get(key) ?? null]),
+    multiSet: async (pairs) => pairs.forEach(([key, value]) => change(key, value)),
+    multiRemove: async (keys) => keys.forEach((key) => change(key, null)),
+  };
+}
+
+export const noAnswer = (code = AxiosError.ERR_NETWORK) => Promise.reject(new AxiosError('No answer', code));
+export const htmlPage = (status) => ({
+  status,
+  headers: { 'content-type': 'text/html' },
+  data: '<html>Wi-Fi login</html>',
+});
+export const OFFLINE = () => noAnswer();
+export const ONLINE = (send) => send();
+export const LOSES_REPLY = (send) => send().then(() => noAnswer());
+
+/** A phone or a tab with the app's real data layer. `network(send, request)` decides what becomes of each request. */
+export class Device {
+  network = ONLINE;
+  beforeChange = () => undefined;
+  clockError = 0;
+  notices = [];
+
+  constructor(server, session, { rows = new Map(), secrets = new Map(), deviceId = randomUUID() } = {}) {
+    Object.assign(this, { server, session, rows, secrets, deviceId });
+  }
+
+  /** Signs in and downloads the shop. */
+  static async of(server, session, shared) {
+    const device = new Device(server, session, shared);
+    await device.restart();
+    await device.sync.pull();
+    await device.replica.save();
+    return device;
+  }
+
+  get state() {
+    return this.replica.store.getState();
+  }
+
+  all(type) {
+    return [...this.state.tables[type].values()];
+  }
+
+  /** Starts the app from what is on disk. */
+  async restart(signedIn) {
+    const { shop, member, token, refreshToken } = this.session;
+    const secrets = storageOver(this.secrets, (key, value) => this.beforeChange(key, value));
+    this.replica = await Replica.open({
+      scope: { serverUrl: SERVER_URL, shopId: shop.id, memberId: member.id },
+      deviceId: this.deviceId,
+      storage: storageOver(this.rows, (key, value) => this.beforeChange(key, value)),
+      secrets: { get: secrets.getItem, set: secrets.setItem, remove: secrets.removeItem },
+      deviceTime: () => this.server.now() + this.clockError,
+      signedIn,
+    });
+    const api = new Api(new Server(SERVER_URL, this.#adapter), { token, refreshToken });
+    this.sync = new ShopSync(this.replica, api, (notice) => this.notices.push(notice));
+  }
+
+  /** Queues a write and gives its key, which is also the id of what it creates. */
+  async write(action, input = {}, key = randomUUID()) {
+    const creates = actions[action].method === 'POST' && 'id' in actions[action].input.shape;
+    await this.replica.submit({ action, input: { ...(creates && { id: key }), ...input }, key });
+    return key;
+  }
+
+  /** Sends all that can go, catches up and saves. */
+  async settle() {
+    while (await this.sync.sendNext());
+    await this.sync.pull();
+    await this.replica.save();
+  }
+
+  #adapter = async (config) => {
+    const request = {
+      method: config.method,
+      url: axios.getUri(config).slice(SERVER_URL.length),
+      headers: config.headers.toJSON(),
+      payload: config.data,
+    };
+    const send = async () => {
+      const { statusCode, headers, body } = await this.server.app.inject({
+        ...request,
+        headers: { ...request.headers, ...(!config.data && { 'Content-Type': 'application/json' }) },
+      });
+      return { status: statusCode, headers, data: body };
+    };
+    const stopped = new Promise(
+      (_resolve, reject) => config.signal && (config.signal.onabort = () => reject(new axios.CanceledError())),
+    );
+    const response = { ...(await Promise.race([this.network(send, request), stopped])), config };
+    if (response.status >= 300) throw new AxiosError('Refused', AxiosError.ERR_BAD_RESPONSE, config, null, response);
+    return response;
+  };
+}
