@@ -1,4 +1,4 @@
-import { CompiledQuery, type SelectQueryBuilder } from 'kysely';
+import { CompiledQuery, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { Connection, type Bind, type Row } from './connection';
 
 export type SearchedType = 'repair' | 'customer' | 'item';
@@ -10,7 +10,9 @@ export interface SearchIndex {
   put(connection: Connection, type: SearchedType, position: number, text: string | null, isNew: boolean): Promise<void>;
   /** Selects from the type's table, as `r`, the matches between the positions `after` and `before`, newest first. */
   select(connection: Connection, type: SearchedType, $: Bind): Select;
-  /** The values that `select` needs for this folded text. */
+  /** Whether `r` matches, without the index. */
+  matches($: Bind): RawBuilder<boolean>;
+  /** The values that `select` and `matches` need for this folded text. */
   valuesFor(text: string): Row;
 }
 

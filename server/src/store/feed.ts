@@ -40,7 +40,7 @@ export async function readFeed(
           .where('position', '>', $('reached'))
           .where('position', '<=', $('head'))
           .orderBy('position')
-          .limit(WRITES_A_READ),
+          .limit((eb) => eb.lit(WRITES_A_READ)),
     );
     for (const write of writes) {
       if (items.length === limit) break;

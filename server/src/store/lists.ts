@@ -1,16 +1,18 @@
 import {
+  isOpenStage,
   readQuery,
   refuse,
   WORKING_STAGES,
   type Page,
   type Records,
   type RecordType,
+  type RepairStatus,
   type Shop,
 } from '@repair-shop/core';
 import { sql } from 'kysely';
 import type { Bind, Row } from './connection';
 import { rangeAround } from './counter';
-import type { SearchIndex, Select } from './database';
+import type { SearchedType, SearchIndex, Select } from './database';
 import { withLabels } from './labels';
 import type { ShopReader } from './reader';
 import { toColumn } from './rows';
@@ -63,80 +65,118 @@ function pageOf<T extends { position: number }>(rows: T[], limit: number, sortCo
   };
 }
 
-export async function readList<T extends RecordType>(
+/** One request's filters, ready to be put on a query. */
+interface Filtering {
+  name: string;
+  values: Row;
+  range: { after: number; before: number };
+  cursor?: { sortValue: string; position: number };
+  apply: Narrow;
+}
+
+function filteringOf(shop: Pick<Shop, 'position'>, type: RecordType, request: ListRequest): Filtering {
+  const cursor = request.cursor === undefined ? undefined : readPageCursor(request.cursor);
+  const asked: Row = request.sort === 'waiting' ? { ...request.filters, open: true } : request.filters;
+  const filters = Object.keys(asked).filter((filter) => asked[filter] !== undefined);
+  const range = rangeAround(shop.position);
+  const values = Object.fromEntries(filters.map((filter) => [filter, toColumn(asked[filter])]));
+  return {
+    name: filters.join(),
+    values: {
+      ...values,
+      ...range,
+      ...cursor,
+      before: Math.min(cursor?.position ?? Infinity, range.before),
+      limit: request.limit + 1,
+    },
+    range,
+    cursor,
+    apply: (query, $) =>
+      filters
+        .reduce(
+          (narrowed, filter) => NAMED_FILTERS[filter]?.(narrowed, $) ?? narrowed.where(`r.${filter}`, '=', $(filter)),
+          // An order's row is of little use without its customer's name.
+          withLabels(query, type === 'repair' || type === 'sale' ? ['customerId'] : []),
+        )
+        // SQLite plans a statement afresh on each run if its limit is a bare parameter.
+        .limit(sql<number>`${$('limit')} + 0`),
+  };
+}
+
+/** These leave so few records that reading them all beats walking a common word's matches through the years. */
+function leavesFew({ sort, filters: { open, lateOn, customerId, imei, status } }: ListRequest): boolean {
+  return Boolean(
+    sort === 'waiting' || open || lateOn || customerId || imei || (status && isOpenStage(status as RepairStatus)),
+  );
+}
+
+async function searchPage<T extends SearchedType>(
+  reader: ShopReader,
+  index: SearchIndex,
+  type: T,
+  request: ListRequest,
+  { name, values, range, cursor, apply }: Filtering,
+): Promise<Page<Records[T]>> {
+  const { text, orderNumber } = readQuery(request.q ?? '');
+  const numbered: Records[T][] =
+    type === 'repair' && orderNumber
+      ? await reader.select(type, `numbered ${name}`, { ...values, orderNumber }, (query, $) =>
+          apply(query.where('r.number', '=', $('orderNumber')), $),
+        )
+      : [];
+  let found: Records[T][] = [];
+  if (text) {
+    const asked = { ...values, ...index.valuesFor(text), limit: request.limit + 2 };
+    // Adding 0 leaves the filter's index as the only one that can serve.
+    const position = sql`r.position + 0`;
+    found = leavesFew(request)
+      ? await reader.select(type, `search few ${name}`, asked, (query, $) =>
+          apply(query, $).where(index.matches($)).where(position, '<', $('before')).orderBy(position, 'desc'),
+        )
+      : await reader.select(type, `search ${name}`, asked, apply, {
+          from: ($) => index.select(reader.connection, type, $),
+          byPosition: true,
+        });
+  }
+  const others = found.filter(({ id }) => id !== numbered[0]?.id);
+  const page = pageOf<Records[T]>(cursor ? others : [...numbered, ...others], request.limit);
+  // The numbered order is out of sequence, so a page that ends on it goes on from the top.
+  return page.nextCursor && page.items.at(-1) === numbered[0] ? { ...page, nextCursor: `_${range.before}` } : page;
+}
+
+async function sortedPage<T extends RecordType>(
+  reader: ShopReader,
+  type: T,
+  { sort, limit }: ListRequest,
+  { name, values, cursor, apply }: Filtering,
+): Promise<Page<Records[T]>> {
+  const waiting = sort === 'waiting';
+  const column = waiting ? 'stageSince' : SORT_COLUMNS[type];
+  const [direction, past] = waiting ? (['asc', '>'] as const) : (['desc', '<'] as const);
+  const byPosition = !column && !name;
+  const narrow: Narrow = (query, $) => {
+    const sorted = apply(column ? query.orderBy(`r.${column}`, direction) : query, $).orderBy('r.position', direction);
+    if (!column) {
+      const older = sorted.where('r.position', '<', $('before'));
+      return byPosition ? older.where('r.position', '>', $('after')) : older;
+    }
+    return cursor
+      ? sorted.where(sql`(${sql.ref(`r.${column}`)}, r.position)`, past, sql`(${$('sortValue')}, ${$('position')})`)
+      : sorted;
+  };
+  const rows = await reader.select(type, `list ${name} ${column} ${Boolean(cursor)}`, values, narrow, { byPosition });
+  return pageOf(rows, limit, column);
+}
+
+export function readList<T extends RecordType>(
   reader: ShopReader,
   index: SearchIndex,
   shop: Pick<Shop, 'position'>,
   type: T,
   request: ListRequest,
 ): Promise<Page<Records[T]>> {
-  const { limit, q } = request;
-  const cursor = request.cursor === undefined ? undefined : readPageCursor(request.cursor);
-  const filters = Object.entries(
-    request.sort === 'waiting' ? { ...request.filters, open: true } : request.filters,
-  ).filter(([, value]) => value !== undefined);
-  const name = filters.map(([filter]) => filter).join();
-  const range = rangeAround(shop.position);
-  const values = {
-    ...Object.fromEntries(filters.map(([filter, value]) => [filter, toColumn(value)])),
-    ...range,
-    ...cursor,
-    limit: limit + 1,
-  };
-  const filtered: Narrow = (query, $) => {
-    // An order's row is of little use without its customer's name.
-    const named = withLabels(query, type === 'repair' || type === 'sale' ? ['customerId'] : []);
-    return filters
-      .reduce(
-        (narrowed, [filter]) => NAMED_FILTERS[filter]?.(narrowed, $) ?? narrowed.where(`r.${filter}`, '=', $(filter)),
-        named,
-      )
-      .limit($('limit'));
-  };
-
-  if (q && isSearched(type)) {
-    const { text, orderNumber } = readQuery(q);
-    const numbered: Records[T][] =
-      type === 'repair' && orderNumber
-        ? await reader.select<T>(type, `numbered ${name}`, { ...values, orderNumber }, (query, $) =>
-            filtered(query.where('r.number', '=', $('orderNumber')), $),
-          )
-        : [];
-    const before = Math.min(cursor?.position ?? range.before, range.before);
-    const found: Records[T][] = text
-      ? await reader.select<T>(
-          type,
-          `search ${name}`,
-          { ...values, ...index.valuesFor(text), before, limit: limit + 2 },
-          filtered,
-          ($) => index.select(reader.connection, type, $),
-        )
-      : [];
-    const others = found.filter(({ id }) => id !== numbered[0]?.id);
-    const page = pageOf<Records[T]>(cursor ? others : [...numbered, ...others], limit);
-    // The numbered order is out of sequence, so a page that ends on it goes on from the top.
-    return page.nextCursor && page.items.at(-1) === numbered[0] ? { ...page, nextCursor: `_${range.before}` } : page;
-  }
-
-  const waiting = request.sort === 'waiting';
-  const column = waiting ? 'stageSince' : SORT_COLUMNS[type];
-  const direction = waiting ? 'asc' : 'desc';
-  const rows = await reader.select(type, `list ${name} ${column} ${Boolean(cursor)}`, values, (query, $) => {
-    const sorted = filtered(column ? query.orderBy(`r.${column}`, direction) : query, $).orderBy(
-      'r.position',
-      direction,
-    );
-    const past = waiting ? sql`>` : sql`<`;
-    if (column)
-      return cursor
-        ? sorted.where(
-            sql<boolean>`(${sql.ref(`r.${column}`)}, r.position) ${past} (${$('sortValue')}, ${$('position')})`,
-          )
-        : sorted;
-    const inShop = filters.length
-      ? sorted
-      : sorted.where('r.position', '>', $('after')).where('r.position', '<', $('before'));
-    return cursor ? inShop.where('r.position', '<', $('position')) : inShop;
-  });
-  return pageOf(rows, limit, column);
+  const filtering = filteringOf(shop, type, request);
+  return request.q && isSearched(type)
+    ? searchPage<T & SearchedType>(reader, index, type, request, filtering)
+    : sortedPage(reader, type, request, filtering);
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { Connection } from './connection';
 import { transactions, type Database, type SearchIndex, type Select } from './database';
@@ -18,7 +18,8 @@ const postgresSearch: SearchIndex = {
       .where('r.position', '>', $('after'))
       .where('r.position', '<', $('before'))
       .orderBy('r.position', 'desc') as unknown as Select,
-  valuesFor: (text) => ({ pattern: `%${text.replace(/[\\%_]/g, '\\$&')}%` }),
+  matches: ($) => sql`strpos(r.search, ${$('text')}) > 0`,
+  valuesFor: (text) => ({ text, pattern: `%${text.replace(/[\\%_]/g, '\\$&')}%` }),
 };
 
 export function openPostgres(connectionString: string): Database {
@@ -59,8 +60,8 @@ export function openPostgres(connectionString: string): Database {
     longRead: read,
     write: transactions(direct, 'begin'),
     async announce(connection, shopId) {
-      await connection.run('announce', { news: `${serverId} ${shopId}` }, (sql, $) =>
-        sql.selectNoFrom((eb) => eb.fn('pg_notify', [eb.val(CHANNEL), eb.val($('news'))]).as('sent')),
+      await connection.run('announce', { news: `${serverId} ${shopId}` }, (db, $) =>
+        db.selectNoFrom((eb) => eb.fn('pg_notify', [eb.val(CHANNEL), eb.val($('news'))]).as('sent')),
       );
     },
     listen,

@@ -1,9 +1,17 @@
 import type { Match, Records, RecordType } from '@repair-shop/core';
+import { sql as raw } from 'kysely';
 import { valueList, type Bind, type Connection, type Row } from './connection';
 import type { Select } from './database';
 import { columnsOf, fromRow, toColumn } from './rows';
 
 const MOST_IN_LIST = 256;
+
+interface Source {
+  /** What to select from, in place of the type's table. */
+  from?: ($: Bind) => Select;
+  /** The query walks a range of positions. */
+  byPosition?: boolean;
+}
 
 /** Reads one shop's records. Every query it makes is limited to that shop. */
 export class ShopReader {
@@ -18,12 +26,14 @@ export class ShopReader {
     name: string,
     values: Row,
     narrow: (query: Select, $: Bind) => Select,
-    from?: ($: Bind) => Select,
+    { from, byPosition }: Source = {},
   ): Promise<Records[T][]> {
     const rows = await this.connection.all(`${type} ${name}`, { ...values, shopId: this.shopId }, (sql, $) => {
       const source = from?.($) ?? (sql.selectFrom(`${type} as r`) as unknown as Select);
+      // The plus keeps SQLite from reading the whole shop through one of its indexes, and sorting that.
+      const shopId = byPosition && this.connection.kind === 'sqlite' ? raw`+r."shopId"` : raw.ref('r.shopId');
       return narrow(
-        source.select(columnsOf(type).map((column) => `r.${column}`)).where('r.shopId', '=', $('shopId')) as Select,
+        source.select(columnsOf(type).map((column) => `r.${column}`)).where(shopId, '=', $('shopId')) as Select,
         $,
       );
     });

@@ -20,7 +20,11 @@ function windowsOf(field: string): string {
     .join(' ');
 }
 
+const matches: SearchIndex['matches'] = ($) => sql`instr(r.search, ${$('text')}) > 0`;
+
 export const sqliteSearch: SearchIndex = {
+  matches,
+
   async put(connection, type, position, text, isNew) {
     const table = `${type}Search`;
     if (!isNew)
@@ -39,7 +43,7 @@ export const sqliteSearch: SearchIndex = {
         .where(sql<boolean>`${sql.id(`${type}Search`)} match ${$('match')}`)
         // FTS5 ignores bounds that arrive as floats, which is how JavaScript numbers are bound.
         .where(sql<boolean>`s.rowid > cast(${$('after')} as integer) and s.rowid < cast(${$('before')} as integer)`)
-        .where(sql<boolean>`r.position = s.rowid and instr(r.search, ${$('text')}) > 0`)
+        .where(sql<boolean>`r.position = s.rowid and ${matches($)}`)
         .orderBy('s.rowid', 'desc') as unknown as Select
     );
   },

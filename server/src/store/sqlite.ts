@@ -1,6 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
-import { Connection } from './connection';
+import { Connection, type Row } from './connection';
 import { transactions, type Database } from './database';
 import { sqliteSearch } from './sqlite-search';
 
@@ -8,13 +8,35 @@ const MOST_STATEMENTS = 2000;
 const BUSY_TIMEOUT_MS = 5000;
 export const WIPE_AFTER_MS = 30_000;
 
+/** Takes rows as arrays and names their columns here, which costs far less than doing it in native code. */
+function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const columns = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank: Row = Object.fromEntries(columns.map((column) => [column, null]));
+  function named(values: unknown): Row {
+    const row = { ...blank };
+    for (let index = 0; index < columns.length; index++) row[columns[index] as string] = (values as unknown[])[index];
+    return row;
+  }
+  const all: SqliteStatement['all'] = (parameters) => statement.all(parameters).map(named);
+  return {
+    reader: true,
+    all,
+    run: (parameters) => statement.run(parameters),
+    iterate: (parameters) => all(parameters).values(),
+  };
+}
+
 function connect(handle: Sqlite.Database): Connection {
   const statements = new Map<string, SqliteStatement>();
   const prepare = (sql: string): SqliteStatement => {
     let statement = statements.get(sql);
     if (!statement) {
       if (statements.size >= MOST_STATEMENTS) statements.clear();
-      statements.set(sql, (statement = handle.prepare(sql)));
+      statements.set(sql, (statement = withQuickRows(handle.prepare(sql))));
     }
     return statement;
   };

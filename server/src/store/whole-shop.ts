@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Records, RecordType, Shop } from '@repair-shop/core';
+import { sql } from 'kysely';
 import { rangeAround } from './counter';
 import { withLabels } from './labels';
 import type { ShopReader } from './reader';
@@ -15,12 +16,17 @@ export async function* pagesOf<T extends RecordType>(
 ): AsyncGenerator<Records[T][]> {
   const range = rangeAround(shop.position);
   for (;;) {
-    const page = await reader.select(type, `all ${labelled.join()}`, range, (query, $) =>
-      withLabels(query, labelled)
-        .where('r.position', '>', $('after'))
-        .where('r.position', '<', $('before'))
-        .orderBy('r.position')
-        .limit(PAGE),
+    const page = await reader.select(
+      type,
+      `all ${labelled.join()}`,
+      range,
+      (query, $) =>
+        withLabels(query, labelled)
+          .where('r.position', '>', $('after'))
+          .where('r.position', '<', $('before'))
+          .orderBy('r.position')
+          .limit(sql.lit(PAGE)),
+      { byPosition: true },
     );
     const last = page.at(-1);
     if (!last) return;

@@ -25,7 +25,7 @@ const RECORD_TABLES: Record<string, RecordTable> = {
     text: 'edits? name phone? notes? lastSeenAt? search',
     int: 'owedCents archived',
     check: '"owedCents" >= 0',
-    indexes: [['createdAt position']],
+    indexes: [['createdAt position'], ['archived createdAt position']],
   },
   category: { text: 'edits? name kind' },
   item: {
@@ -51,7 +51,8 @@ const RECORD_TABLES: Record<string, RecordTable> = {
       ['customerId createdAt position'],
       ['imei createdAt position', 'imei is not null'],
       ['technicianId createdAt position', '"technicianId" is not null'],
-      ['stageSince position', '"closedDay" is null'],
+      ['closedDay createdAt position', '"closedDay" is null'],
+      ['closedDay stageSince position', '"closedDay" is null'],
     ],
   },
   repairEvent: {
