@@ -1,10 +1,10 @@
 import { expect, test } from 'vitest';
-import { useServer } from '../../../server/test/support/stage';
+import { stagedServer } from '../../../server/test/support/stage';
 import { QUEUED_ACTIONS, simulate } from './support/simulation';
 
 const SEEDS = Number(process.env.SIMULATION_SEEDS ?? 12);
 const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
-const server = useServer();
+const server = stagedServer();
 const seen = {};
 
 test.each(Array.from({ length: SEEDS }, (_, index) => FIRST_SEED + index))(

@@ -50,6 +50,12 @@ export function clientFor(server, session, email) {
       });
     },
     write: async (...write) => succeeded(await client.tryWrite(...write)).record,
+    list: async (path) => (await client.get(path)).items,
+    /** Gets a new access token, as is needed once the server's clock has moved on an hour. */
+    async renew() {
+      const body = { refreshToken: client.refreshToken };
+      client.token = succeeded(await call(server.url, 'POST', '/auth/refresh', { body })).token;
+    },
     async invite(role = 'staff', name = 'Sami') {
       const { code } = succeeded(
         await call(server.url, 'POST', '/members/invite', { token: client.token, body: { name, role } }),
@@ -63,6 +69,14 @@ export function clientFor(server, session, email) {
 export async function signUp(server, fields = {}) {
   const body = { email: `${randomUUID()}@example.com`, password: PASSWORD, ...fields };
   return clientFor(server, succeeded(await call(server.url, 'POST', '/auth/signup', { body })), body.email);
+}
+
+export async function signIn(server, email, password = PASSWORD) {
+  return clientFor(
+    server,
+    succeeded(await call(server.url, 'POST', '/auth/signin', { body: { email, password } })),
+    email,
+  );
 }
 
 /** The owner of a shop that has been set up, in Riyadh and SAR unless told otherwise. */

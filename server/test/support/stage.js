@@ -6,7 +6,7 @@ import { startServer } from './server';
 export const START = '2027-03-10T09:00:00.000Z';
 
 /** A server for one test file. Its clock stands at `START` for each test, until `travel` moves it. */
-export function useServer(options) {
+export function stagedServer(options) {
   let time = Date.parse(START);
   const now = () => time;
   const server = { travel: (to) => void (time = new Date(to).getTime()) };
