@@ -19,6 +19,9 @@ async function bundleServer() {
     platform: 'node',
     format: 'esm',
     target: 'node20',
+    // Node keeps the source in memory. Names stay, for stack traces.
+    minifyWhitespace: true,
+    lineLimit: 200,
     // The package depends only on what cannot be bundled: the native modules.
     external: Object.keys(dependencies),
     banner: {

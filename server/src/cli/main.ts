@@ -1,3 +1,4 @@
+import './small-heap';
 import { PLAN_STATUSES, type PlanStatus } from '@repair-shop/core';
 import { Argument, InvalidArgumentError, program } from 'commander';
 import { version } from '../../../package.json';

@@ -1,11 +1,16 @@
 import type { Writable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { RECORD_TYPES } from '@repair-shop/core';
+import { RECORD_TYPES, type RecordType } from '@repair-shop/core';
 import type { ExportSource } from './source';
 
-async function* jsonText({ exportedAt, logo, pages }: ExportSource): AsyncGenerator<string> {
-  yield `{"exportedAt":"${exportedAt}","logoBase64":${JSON.stringify(logo?.toString('base64') ?? null)},"records":{`;
-  for (const [index, type] of RECORD_TYPES.entries()) {
+/** The JSON of `{ ...fields, records: { type: [...] } }`, a page at a time, so that it is never one large string. */
+export async function* recordsJson(
+  fields: object,
+  types: readonly RecordType[],
+  pages: (type: RecordType) => AsyncIterable<object[]> | Iterable<object[]>,
+): AsyncGenerator<string> {
+  yield `${JSON.stringify(fields).slice(0, -1)},"records":{`;
+  for (const [index, type] of types.entries()) {
     yield `${index ? ',' : ''}"${type}":[`;
     let comma = '';
     for await (const page of pages(type)) {
@@ -17,6 +22,6 @@ async function* jsonText({ exportedAt, logo, pages }: ExportSource): AsyncGenera
   yield '}}';
 }
 
-export function writeJson(source: ExportSource, out: Writable): Promise<void> {
-  return pipeline(jsonText(source), out);
+export function writeJson({ exportedAt, logo, pages }: ExportSource, out: Writable): Promise<void> {
+  return pipeline(recordsJson({ exportedAt, logoBase64: logo?.toString('base64') ?? null }, RECORD_TYPES, pages), out);
 }

@@ -1,14 +1,17 @@
+import { Readable } from 'node:stream';
 import {
   dayOf,
   fields,
   refuse,
   type Bundle,
   type FeedReply,
+  type RecordType,
   type SnapshotReply,
   type Tallies,
 } from '@repair-shop/core';
 import * as z from 'zod';
 import { callerOf, type Caller } from '../accounts/sessions';
+import { recordsJson } from '../export/json';
 import { bearerToken, flag, route, SHOP, type Route } from '../http/route';
 import { appliedAmong, readBundle, readWorkingSet } from '../store/bundles';
 import { cursorAt, readCounter } from '../store/counter';
@@ -19,6 +22,7 @@ import { limit } from './lists';
 
 const LONGEST_WAIT_SECONDS = 10;
 const MOST_PENDING_KEYS = 64;
+const RECORDS_A_CHUNK = 50;
 
 function deviceTallies(reader: ShopReader, { role, timeZone }: Caller, now: string): Promise<Tallies> {
   return readTallies(reader.connection, reader.shopId, role, deviceBuckets(dayOf(now, timeZone)));
@@ -27,6 +31,11 @@ function deviceTallies(reader: ShopReader, { role, timeZone }: Caller, now: stri
 async function headCursor({ connection, shopId }: ShopReader): Promise<string> {
   const counter = await readCounter(connection, shopId);
   return cursorAt(counter, counter.position);
+}
+
+function* inPages(records: object[]): Generator<object[]> {
+  for (let start = 0; start < records.length; start += RECORDS_A_CHUNK)
+    yield records.slice(start, start + RECORDS_A_CHUNK);
 }
 
 const changes = route({
@@ -77,8 +86,8 @@ const snapshot = route({
       .pipe(z.array(fields.id).max(MOST_PENDING_KEYS))
       .default([]),
   }),
-  handle: ({ database, caller, query, now, clock }) =>
-    database.read(async (connection): Promise<SnapshotReply> => {
+  async handle({ database, caller, query, now, clock, reply }) {
+    const { records, ...rest } = await database.read(async (connection): Promise<SnapshotReply> => {
       const reader = new ShopReader(connection, caller.shopId);
       return {
         records: await readWorkingSet(reader, caller.role),
@@ -88,7 +97,12 @@ const snapshot = route({
         role: caller.role,
         serverTime: clock(),
       };
-    }),
+    });
+    reply.type('application/json');
+    return Readable.from(
+      recordsJson(rest, Object.keys(records) as RecordType[], (type) => inPages(records[type] ?? [])),
+    );
+  },
 });
 
 const bundles = (['repair', 'sale', 'customer'] as const).map((type) =>

@@ -4,7 +4,7 @@ import { valueList, type Bind, type Connection, type Row } from './connection';
 import type { Select } from './database';
 import { columnsOf, fromRow, toColumn } from './rows';
 
-const MOST_IN_LIST = 256;
+const MOST_IN_LIST = 64;
 
 interface Source {
   /** What to select from, in place of the type's table. */

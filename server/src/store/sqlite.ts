@@ -5,6 +5,8 @@ import { transactions, type Database } from './database';
 import { sqliteSearch } from './sqlite-search';
 
 const MOST_STATEMENTS = 2000;
+// The system's file cache stands behind these.
+const CACHE_KILOBYTES = { direct: 6000, longRead: 1000 };
 const BUSY_TIMEOUT_MS = 5000;
 export const WIPE_AFTER_MS = 30_000;
 
@@ -30,7 +32,8 @@ function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
   };
 }
 
-function connect(handle: Sqlite.Database): Connection {
+function connect(handle: Sqlite.Database, cacheKilobytes: number): Connection {
+  handle.pragma(`cache_size = -${cacheKilobytes}`);
   const statements = new Map<string, SqliteStatement>();
   const prepare = (sql: string): SqliteStatement => {
     let statement = statements.get(sql);
@@ -67,7 +70,7 @@ export function openSqlite(file: string): Database {
   handle.pragma('fullfsync = ON');
   // An erased passcode must not linger in free space.
   handle.pragma('secure_delete = ON');
-  const direct = connect(handle);
+  const direct = connect(handle, CACHE_KILOBYTES.direct);
   let wiping: NodeJS.Timeout | undefined;
   function wipeErased(): void {
     wiping ??= setTimeout(() => {
@@ -83,7 +86,10 @@ export function openSqlite(file: string): Database {
     read: transactions(direct, 'begin'),
     write: transactions(direct, 'begin immediate'),
     async longRead(work) {
-      const reader = connect(handle.memory ? new Sqlite(handle.serialize()) : new Sqlite(file, { readonly: true }));
+      const reader = connect(
+        handle.memory ? new Sqlite(handle.serialize()) : new Sqlite(file, { readonly: true }),
+        CACHE_KILOBYTES.longRead,
+      );
       try {
         return await transactions(reader, 'begin')(work);
       } finally {
