@@ -1,0 +1,45 @@
+import { strict as assert } from 'node:assert';
+import { execFileSync } from 'node:child_process';
+import { readdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { outputOf, signInPrinted, spawnServer, tempFolder } from '../server/test/support/command.js';
+import { root } from './lib/shell.mjs';
+
+// Installs the package in an empty folder and uses it: from `npm pack`, or with `git`, from this repository's URL.
+const folder = tempFolder();
+const npm = (cwd, ...args) => execFileSync('npm', args, { cwd, stdio: ['ignore', 'inherit', 'inherit'] });
+
+function packed() {
+  const destination = tempFolder();
+  npm(root, 'pack', '--loglevel=warn', '--pack-destination', destination);
+  return join(destination, readdirSync(destination)[0]);
+}
+
+const source = process.argv[2] === 'git' ? `git+${pathToFileURL(join(root, '.git'))}` : packed();
+writeFileSync(join(folder, 'package.json'), '{}');
+npm(folder, 'install', '--no-audit', '--no-fund', source);
+const installed = readdirSync(join(folder, 'node_modules'));
+assert.deepEqual(
+  installed.filter((name) => /^@?(expo|react)/.test(name)),
+  [],
+);
+
+const settings = { DATA_DIR: join(folder, 'data') };
+const asInstalled = { command: [join(folder, 'node_modules/.bin/repair-shop')], cwd: folder };
+const signIn = signInPrinted(await outputOf(['demo', '--repairs', '5'], settings, asInstalled));
+const server = await spawnServer(settings, asInstalled);
+const session = await fetch(`${server.url}/auth/signin`, {
+  method: 'POST',
+  headers: { 'content-type': 'application/json' },
+  body: JSON.stringify(signIn),
+});
+assert.equal(session.status, 200);
+
+const page = await (await fetch(server.url)).text();
+const script = await fetch(new URL(/<script src="([^"]+)"/.exec(page)[1], server.url));
+assert.match(script.headers.get('content-type'), /javascript/);
+assert.match(script.headers.get('content-encoding'), /^(br|gzip)$/);
+await script.arrayBuffer();
+assert.equal((await server.stop()).code, 0);
+console.log(`Installed ${source} with ${installed.length} folders in node_modules. It serves the API and the app.`);
