@@ -15,7 +15,7 @@ import { flag, route, SHOP, type Route } from '../http/route';
 import { pageOfAlerts, readAlerts } from '../store/alerts';
 import { readList, type ListRequest } from '../store/lists';
 import { ShopReader } from '../store/reader';
-import { asOf } from './present';
+import { asOf, jsonAsOf } from './present';
 
 export const limit = z.coerce
   .number()
@@ -83,7 +83,7 @@ function routesOf({ path, type, filters, hasDetail }: Resource): Route[] {
     access,
     query: z.object({ ...paging, ...filters }),
     answers: () => pageSchema(recordSchemas[type]),
-    async handle({ database, caller, query, now }) {
+    async handle({ database, caller, query, now, reply }) {
       const { limit, cursor, q, sort, late, ...rest } = query as Omit<ListRequest, 'filters'> & { late?: true };
       const request = { limit, cursor, q, sort, filters: { ...rest, lateOn: late && dayOf(now, caller.timeZone) } };
       const page = await readList(
@@ -93,7 +93,9 @@ function routesOf({ path, type, filters, hasDetail }: Resource): Route[] {
         type,
         request,
       );
-      return { ...page, items: page.items.map((record) => asOf(type, record, now, caller.timeZone)) };
+      const items = page.items.map(({ json }) => jsonAsOf(type, json, now, caller.timeZone));
+      reply.type('application/json; charset=utf-8');
+      return Buffer.from(`{"items":[${items.join()}],"nextCursor":${JSON.stringify(page.nextCursor)}}`);
     },
   });
   const single = route({

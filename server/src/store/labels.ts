@@ -1,5 +1,4 @@
-import { sql } from 'kysely';
-import type { Select } from './database';
+import { sql, type RawBuilder } from 'kysely';
 
 /** What a person knows a record by, for each column that holds another record's id. */
 export const LABELS: Record<string, { table: string; column: string; as: string }> = {
@@ -9,13 +8,13 @@ export const LABELS: Record<string, { table: string; column: string; as: string 
   byMemberId: { table: 'member', column: 'name', as: 'byMemberName' },
 };
 
-/** Adds the label of each of these columns that has one. */
-export function withLabels(query: Select, columns: readonly string[]): Select {
-  return columns.reduce((labelled, idColumn) => {
+/** The name and the value of the label of each of these columns of `r` that has one. */
+export function labelsOf(columns: readonly string[]): [string, RawBuilder<unknown>][] {
+  return columns.flatMap((idColumn) => {
     const label = LABELS[idColumn];
-    if (!label) return labelled;
+    if (!label) return [];
     const value = sql`(select ${sql.id('l', label.column)} from ${sql.id(label.table)} l
       where l."shopId" = r."shopId" and l.id = ${sql.id('r', idColumn)})`;
-    return labelled.select(value.as(label.as)) as Select;
-  }, query);
+    return [[label.as, value]];
+  });
 }

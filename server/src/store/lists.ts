@@ -4,18 +4,17 @@ import {
   refuse,
   WORKING_STAGES,
   type Page,
-  type Records,
   type RecordType,
   type RepairStatus,
   type Shop,
 } from '@repair-shop/core';
 import { sql } from 'kysely';
-import type { Bind, Row } from './connection';
+import type { DatabaseKind, Row } from './connection';
 import { rangeAround } from './counter';
 import type { SearchedType, SearchIndex, Select } from './database';
-import { withLabels } from './labels';
-import type { ShopReader } from './reader';
-import { toColumn } from './rows';
+import { labelsOf } from './labels';
+import type { Narrow, ShopReader } from './reader';
+import { jsonOfRow, toColumn } from './rows';
 import { isSearched } from './search-text';
 
 export interface ListRequest {
@@ -27,7 +26,12 @@ export interface ListRequest {
   filters: Row;
 }
 
-type Narrow = (query: Select, $: Bind) => Select;
+/** A record as JSON, with its place in the list. */
+export interface Listed {
+  json: string;
+  position: number;
+  sortValue?: string;
+}
 
 const open: Narrow = (query) => query.where('r.closedDay', 'is', null);
 const NAMED_FILTERS: Record<string, Narrow> = {
@@ -56,13 +60,10 @@ function readPageCursor(cursor: string): { sortValue: string; position: number }
   return { sortValue, position: Number(position) };
 }
 
-function pageOf<T extends { position: number }>(rows: T[], limit: number, sortColumn?: string): Page<T> {
+function pageOf(rows: Listed[], limit: number): Page<Listed> {
   const items = rows.slice(0, limit);
-  const last = items.at(-1) as (T & Row) | undefined;
-  return {
-    items,
-    nextCursor: last && rows.length > limit ? `${sortColumn ? String(last[sortColumn]) : ''}_${last.position}` : null,
-  };
+  const last = items.at(-1);
+  return { items, nextCursor: last && rows.length > limit ? `${last.sortValue ?? ''}_${last.position}` : null };
 }
 
 /** One request's filters, ready to be put on a query. */
@@ -74,10 +75,17 @@ interface Filtering {
   apply: Narrow;
 }
 
-function filteringOf(shop: Pick<Shop, 'position'>, type: RecordType, request: ListRequest): Filtering {
+function filteringOf(
+  kind: DatabaseKind,
+  shop: Pick<Shop, 'position'>,
+  type: RecordType,
+  request: ListRequest,
+): Filtering {
   const cursor = request.cursor === undefined ? undefined : readPageCursor(request.cursor);
   const asked: Row = request.sort === 'waiting' ? { ...request.filters, open: true } : request.filters;
   const filters = Object.keys(asked).filter((filter) => asked[filter] !== undefined);
+  // An order's row is of little use without its customer's name.
+  const labelled = type === 'repair' || type === 'sale' ? ['customerId'] : [];
   const range = rangeAround(shop.position);
   const values = Object.fromEntries(filters.map((filter) => [filter, toColumn(asked[filter])]));
   return {
@@ -95,8 +103,7 @@ function filteringOf(shop: Pick<Shop, 'position'>, type: RecordType, request: Li
       filters
         .reduce(
           (narrowed, filter) => NAMED_FILTERS[filter]?.(narrowed, $) ?? narrowed.where(`r.${filter}`, '=', $(filter)),
-          // An order's row is of little use without its customer's name.
-          withLabels(query, type === 'repair' || type === 'sale' ? ['customerId'] : []),
+          query.select(['r.position', jsonOfRow(kind, type, labelsOf(labelled)).as('json')]) as Select,
         )
         // SQLite plans a statement afresh on each run if its limit is a bare parameter.
         .limit(sql<number>`${$('limit')} + 0`),
@@ -110,52 +117,55 @@ function leavesFew({ sort, filters: { open, lateOn, customerId, imei, status } }
   );
 }
 
-async function searchPage<T extends SearchedType>(
+async function searchPage(
   reader: ShopReader,
   index: SearchIndex,
-  type: T,
+  type: SearchedType,
   request: ListRequest,
   { name, values, range, cursor, apply }: Filtering,
-): Promise<Page<Records[T]>> {
+): Promise<Page<Listed>> {
   const { text, orderNumber } = readQuery(request.q ?? '');
-  const numbered: Records[T][] =
+  const numbered: Listed[] =
     type === 'repair' && orderNumber
-      ? await reader.select(type, `numbered ${name}`, { ...values, orderNumber }, (query, $) =>
+      ? await reader.rows<Listed>(type, `numbered ${name}`, { ...values, orderNumber }, (query, $) =>
           apply(query.where('r.number', '=', $('orderNumber')), $),
         )
       : [];
-  let found: Records[T][] = [];
+  let found: Listed[] = [];
   if (text) {
     const asked = { ...values, ...index.valuesFor(text), limit: request.limit + 2 };
     // Adding 0 leaves the filter's index as the only one that can serve.
     const position = sql`r.position + 0`;
     found = leavesFew(request)
-      ? await reader.select(type, `search few ${name}`, asked, (query, $) =>
+      ? await reader.rows<Listed>(type, `search few ${name}`, asked, (query, $) =>
           apply(query, $).where(index.matches($)).where(position, '<', $('before')).orderBy(position, 'desc'),
         )
-      : await reader.select(type, `search ${name}`, asked, apply, {
+      : await reader.rows<Listed>(type, `search ${name}`, asked, apply, {
           from: ($) => index.select(reader.connection, type, $),
           byPosition: true,
         });
   }
-  const others = found.filter(({ id }) => id !== numbered[0]?.id);
-  const page = pageOf<Records[T]>(cursor ? others : [...numbered, ...others], request.limit);
+  const others = found.filter(({ position }) => position !== numbered[0]?.position);
+  const page = pageOf(cursor ? others : [...numbered, ...others], request.limit);
   // The numbered order is out of sequence, so a page that ends on it goes on from the top.
   return page.nextCursor && page.items.at(-1) === numbered[0] ? { ...page, nextCursor: `_${range.before}` } : page;
 }
 
-async function sortedPage<T extends RecordType>(
+async function sortedPage(
   reader: ShopReader,
-  type: T,
+  type: RecordType,
   { sort, limit }: ListRequest,
   { name, values, cursor, apply }: Filtering,
-): Promise<Page<Records[T]>> {
+): Promise<Page<Listed>> {
   const waiting = sort === 'waiting';
   const column = waiting ? 'stageSince' : SORT_COLUMNS[type];
   const [direction, past] = waiting ? (['asc', '>'] as const) : (['desc', '<'] as const);
   const byPosition = !column && !name;
   const narrow: Narrow = (query, $) => {
-    const sorted = apply(column ? query.orderBy(`r.${column}`, direction) : query, $).orderBy('r.position', direction);
+    const byColumn = column
+      ? (query.select(`r.${column} as sortValue`).orderBy(`r.${column}`, direction) as Select)
+      : query;
+    const sorted = apply(byColumn, $).orderBy('r.position', direction);
     if (!column) {
       const older = sorted.where('r.position', '<', $('before'));
       return byPosition ? older.where('r.position', '>', $('after')) : older;
@@ -164,19 +174,21 @@ async function sortedPage<T extends RecordType>(
       ? sorted.where(sql`(${sql.ref(`r.${column}`)}, r.position)`, past, sql`(${$('sortValue')}, ${$('position')})`)
       : sorted;
   };
-  const rows = await reader.select(type, `list ${name} ${column} ${Boolean(cursor)}`, values, narrow, { byPosition });
-  return pageOf(rows, limit, column);
+  const rows = await reader.rows<Listed>(type, `list ${name} ${column} ${Boolean(cursor)}`, values, narrow, {
+    byPosition,
+  });
+  return pageOf(rows, limit);
 }
 
-export function readList<T extends RecordType>(
+export function readList(
   reader: ShopReader,
   index: SearchIndex,
   shop: Pick<Shop, 'position'>,
-  type: T,
+  type: RecordType,
   request: ListRequest,
-): Promise<Page<Records[T]>> {
-  const filtering = filteringOf(shop, type, request);
+): Promise<Page<Listed>> {
+  const filtering = filteringOf(reader.connection.kind, shop, type, request);
   return request.q && isSearched(type)
-    ? searchPage<T & SearchedType>(reader, index, type, request, filtering)
+    ? searchPage(reader, index, type, request, filtering)
     : sortedPage(reader, type, request, filtering);
 }

@@ -1,10 +1,12 @@
 import type { Match, Records, RecordType } from '@repair-shop/core';
-import { sql as raw } from 'kysely';
+import { sql } from 'kysely';
 import { valueList, type Bind, type Connection, type Row } from './connection';
 import type { Select } from './database';
 import { columnsOf, fromRow, toColumn } from './rows';
 
 const MOST_IN_LIST = 64;
+
+export type Narrow = (query: Select, $: Bind) => Select;
 
 interface Source {
   /** What to select from, in place of the type's table. */
@@ -20,24 +22,33 @@ export class ShopReader {
     readonly shopId: string,
   ) {}
 
-  /** Runs a query on the type's table, which is named `r`. */
+  /** Runs a query on the type's table, which is named `r`. The query chooses the columns. */
+  rows<Selected = Row>(
+    type: RecordType,
+    name: string,
+    values: Row,
+    narrow: Narrow,
+    { from, byPosition }: Source = {},
+  ): Promise<Selected[]> {
+    return this.connection.all<Selected>(`${type} ${name}`, { ...values, shopId: this.shopId }, (db, $) => {
+      const source = from?.($) ?? (db.selectFrom(`${type} as r`) as unknown as Select);
+      // The plus keeps SQLite from reading the whole shop through one of its indexes, and sorting that.
+      const shopId = byPosition && this.connection.kind === 'sqlite' ? sql`+r."shopId"` : sql.ref('r.shopId');
+      return narrow(source.where(shopId, '=', $('shopId')), $);
+    });
+  }
+
+  /** As `rows`, for whole records. */
   async select<T extends RecordType>(
     type: T,
     name: string,
     values: Row,
-    narrow: (query: Select, $: Bind) => Select,
-    { from, byPosition }: Source = {},
+    narrow: Narrow,
+    source?: Source,
   ): Promise<Records[T][]> {
-    const rows = await this.connection.all(`${type} ${name}`, { ...values, shopId: this.shopId }, (sql, $) => {
-      const source = from?.($) ?? (sql.selectFrom(`${type} as r`) as unknown as Select);
-      // The plus keeps SQLite from reading the whole shop through one of its indexes, and sorting that.
-      const shopId = byPosition && this.connection.kind === 'sqlite' ? raw`+r."shopId"` : raw.ref('r.shopId');
-      return narrow(
-        source.select(columnsOf(type).map((column) => `r.${column}`)).where(shopId, '=', $('shopId')) as Select,
-        $,
-      );
-    });
-    return rows.map((row) => fromRow(type, row));
+    const whole: Narrow = (query, $) =>
+      narrow(query.select(columnsOf(type).map((column) => `r.${column}`)) as Select, $);
+    return (await this.rows(type, name, values, whole, source)).map((row) => fromRow(type, row));
   }
 
   async get<T extends RecordType>(type: T, id: string): Promise<Records[T] | undefined> {

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Records, RecordType, Shop } from '@repair-shop/core';
 import { sql } from 'kysely';
 import { rangeAround } from './counter';
-import { withLabels } from './labels';
+import { labelsOf } from './labels';
 import type { ShopReader } from './reader';
 
 const PAGE = 100;
@@ -21,7 +21,8 @@ export async function* pagesOf<T extends RecordType>(
       `all ${labelled.join()}`,
       range,
       (query, $) =>
-        withLabels(query, labelled)
+        query
+          .select(labelsOf(labelled).map(([name, value]) => value.as(name)))
           .where('r.position', '>', $('after'))
           .where('r.position', '<', $('before'))
           .orderBy('r.position')
