@@ -9,6 +9,8 @@ import { findProgram } from './shell.mjs';
 const DEBIAN_HOME = '/usr/lib/postgresql';
 // PostgreSQL refuses to run as root.
 const NOBODY = { uid: 65534, gid: 65534 };
+// In the plain C locale, the search index would leave out Arabic letters.
+const LOCALE = process.platform === 'darwin' ? 'en_US.UTF-8' : 'C.UTF-8';
 
 /** The folder that holds PostgreSQL's server programs, if they are installed. */
 export function postgresPrograms() {
@@ -30,7 +32,7 @@ export async function throwawayPostgres({ flush = true } = {}) {
 
   const [port, password] = [await freePort(), randomUUID()];
   writeFileSync(join(folder, 'password'), password, { mode: 0o644 });
-  call('initdb', '-U', 'shop', '--pwfile=password', '--auth=password', '--no-sync', '-E', 'UTF8', '--locale=C');
+  call('initdb', '-U', 'shop', '--pwfile=password', '--auth=password', '--no-sync', '-E', 'UTF8', `--locale=${LOCALE}`);
   const options = `-p ${port} -h 127.0.0.1 -c unix_socket_directories= -c fsync=${flush} -c max_connections=200`;
   const postgres = {
     url: `postgres://shop:${password}@127.0.0.1:${port}/postgres`,
