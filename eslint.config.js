@@ -13,7 +13,12 @@ export default defineConfig(
   {
     files: ['app/**'],
     extends: [expo],
-    rules: { 'import/no-unresolved': 'off', 'import/no-named-as-default-member': 'off' },
+    rules: {
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default-member': 'off',
+      // Only matters with the React Compiler, which is off.
+      'react-hooks/preserve-manual-memoization': 'off',
+    },
   },
   { files: ['**/*.{ts,tsx}'], ignores: ['app/**'], extends: [typescript.configs.recommended] },
   {
@@ -45,7 +50,7 @@ export default defineConfig(
   ),
   forbid(
     ['app/src/components/**'],
-    ['**/data/**', '**/screens/**', '**/context/**', '**/hooks/**'],
+    ['**/data/**', '**/screens/**', '**/ShopContext', '**/hooks/**'],
     'Components know nothing of data.',
   ),
   {

@@ -12,7 +12,10 @@ export interface Tokens {
   refreshToken: string;
 }
 
-export interface Call extends Pick<AxiosRequestConfig, 'method' | 'url' | 'data' | 'params' | 'headers' | 'signal'> {
+export interface Call extends Pick<
+  AxiosRequestConfig,
+  'method' | 'url' | 'data' | 'params' | 'headers' | 'signal' | 'timeout'
+> {
   /** A field that the true reply has, or `bytes` for a file. */
   expect: string;
   /** For callers that do their own retrying. */

@@ -1,0 +1,32 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>Repair Shop</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      /* Text follows the shop's direction, not its own first letter. */
+      [dir='auto'] {
+        direction: inherit;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Repair Shop needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

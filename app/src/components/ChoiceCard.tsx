@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import Icon, { type IconName } from './Icon';
+import Text from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  detail: string;
+  chosen: boolean;
+  onPress: () => void;
+}
+
+export default function ChoiceCard({ icon, title, detail, chosen, onPress }: Props): ReactElement {
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={chosen}
+      aria-label={title}
+      onPress={onPress}
+      className={`flex-row items-center gap-3 rounded-tile border p-3 active:bg-field ${chosen ? 'border-primary' : 'border-line'}`}
+    >
+      <View className="h-11 w-11 items-center justify-center rounded-full bg-tint">
+        <Icon name={icon} tone="primary" />
+      </View>
+      <View className="flex-1">
+        <Text weight="bold">{title}</Text>
+        <Text size="secondary" tone="muted">
+          {detail}
+        </Text>
+      </View>
+      <Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} tone={chosen ? 'primary' : 'muted'} />
+    </Pressable>
+  );
+}

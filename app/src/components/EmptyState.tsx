@@ -1,0 +1,30 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import Icon, { type IconName } from './Icon';
+import Text from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  detail?: string;
+  children?: ReactNode;
+}
+
+export default function EmptyState({ icon, title, detail, children }: Props): ReactElement {
+  return (
+    <View className="items-center gap-2 px-6 py-10">
+      <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-tint">
+        <Icon name={icon} size={30} tone="primary" />
+      </View>
+      <Text size="title" weight="bold" centered>
+        {title}
+      </Text>
+      {detail && (
+        <Text tone="muted" centered>
+          {detail}
+        </Text>
+      )}
+      {children && <View className="mt-3">{children}</View>}
+    </View>
+  );
+}

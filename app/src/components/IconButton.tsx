@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import Icon, { type IconName } from './Icon';
+
+const FILLS = { plain: 'active:bg-line', tinted: 'bg-tint active:bg-line', filled: 'bg-primary active:opacity-70' };
+const TONES = { plain: 'ink', tinted: 'primary', filled: 'page' } as const;
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  look?: keyof typeof FILLS;
+  dot?: boolean;
+  disabled?: boolean;
+}
+
+export default function IconButton({ icon, label, onPress, look = 'plain', dot, disabled }: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`h-11 w-11 items-center justify-center rounded-full ${FILLS[look]} ${disabled ? 'opacity-30' : ''}`}
+    >
+      <Icon name={icon} tone={TONES[look]} />
+      {dot && <View className="absolute end-2.5 top-2 h-2.5 w-2.5 rounded-full border border-page bg-danger" />}
+    </Pressable>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { Tone } from '../theme';
+import Icon, { type IconName } from './Icon';
+import Text from './Text';
+
+interface Props {
+  title: string;
+  detail?: string;
+  /** Under the detail, such as pills. */
+  children?: ReactNode;
+  value?: string;
+  valueNote?: string;
+  tone?: Tone;
+  icon?: IconName;
+  onPress?: () => void;
+  /** A control of its own at the end. */
+  trailing?: ReactNode;
+  /** Inside a card or a sheet, which has its own margins. */
+  flush?: boolean;
+}
+
+export default function Row({
+  title,
+  detail,
+  children,
+  value,
+  valueNote,
+  tone,
+  icon,
+  onPress,
+  trailing,
+  flush,
+}: Props): ReactElement {
+  const layout = `min-h-12 flex-1 flex-row items-center gap-3 py-2 ${flush ? '' : trailing ? 'ps-4' : 'px-4'}`;
+  const content = (
+    <>
+      {icon && (
+        <View className="h-10 w-10 items-center justify-center rounded-tile bg-tint">
+          <Icon name={icon} size={20} tone={tone ?? 'primary'} />
+        </View>
+      )}
+      <View className="flex-1">
+        <Text weight="medium" numberOfLines={2}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text size="secondary" tone="muted" numberOfLines={flush ? undefined : 2}>
+            {detail}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {value || valueNote ? (
+        <View className="max-w-[50%] items-end">
+          {value ? (
+            <Text size="secondary" weight="bold" tone={tone}>
+              {value}
+            </Text>
+          ) : null}
+          {valueNote ? (
+            <Text size="caption" tone="muted">
+              {valueNote}
+            </Text>
+          ) : null}
+        </View>
+      ) : null}
+    </>
+  );
+  return (
+    <View className={`flex-row items-center ${flush ? '' : 'border-b border-line'}`}>
+      {onPress ? (
+        <Pressable role="button" onPress={() => onPress()} className={`${layout} active:bg-field`}>
+          {content}
+        </Pressable>
+      ) : (
+        <View className={layout}>{content}</View>
+      )}
+      {trailing ? <View className={flush ? 'ps-2' : 'pe-4 ps-2'}>{trailing}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { closeAllSheets, useSheets } from './sheets';
+
+/** Draws the open sheets over its children, which are out of reach meanwhile. */
+export default function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const open = useSheets((state) => state.open);
+  const covered = open.length > 0;
+  useEffect(() => closeAllSheets, []);
+  return (
+    <>
+      <View className="flex-1" aria-hidden={covered} {...(covered && { inert: true })}>
+        {children}
+      </View>
+      {open.map(({ id, sheet }, index) => (
+        <View key={id} className="absolute inset-0" style={index < open.length - 1 && { display: 'none' }}>
+          {sheet}
+        </View>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import Icon, { type IconName } from './Icon';
+import Text from './Text';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  count?: number;
+  onPress: () => void;
+}
+
+/** A quarter of a row. */
+export default function Tile({ icon, label, count, onPress }: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={count ? `${label} ${count}` : label}
+      onPress={() => onPress()}
+      className="w-1/4 items-center gap-1.5 py-2 active:opacity-60"
+    >
+      <View className="h-14 w-14 items-center justify-center rounded-tile bg-tint">
+        <Icon name={icon} size={24} tone="primary" />
+        {count ? (
+          <View className="absolute -end-1.5 -top-1.5 min-w-5 rounded-full bg-danger px-1.5">
+            <Text size="caption" weight="bold" tone="page" centered>
+              {count}
+            </Text>
+          </View>
+        ) : null}
+      </View>
+      <Text size="caption" centered>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

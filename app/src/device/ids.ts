@@ -1,0 +1,7 @@
+import { getRandomValues } from 'expo-crypto';
+import { v4 } from 'uuid';
+
+/** Not `randomUUID`, which a browser lacks on plain http. */
+export function newId(): string {
+  return v4({ random: getRandomValues(new Uint8Array(16)) });
+}

@@ -1,0 +1,86 @@
+import { isSetUp } from '@repair-shop/core';
+import type { LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState, type ReactElement } from 'react';
+import deferred from '../components/deferred';
+import { useIsOwner, useShop } from '../data/records';
+import ShopSetup from '../screens/access/ShopSetup';
+import Alerts from '../screens/alerts/Alerts';
+import CustomerDetail from '../screens/customers/CustomerDetail';
+import Expenses from '../screens/expenses/Expenses';
+import Categories from '../screens/inventory/Categories';
+import ItemDetail from '../screens/inventory/ItemDetail';
+import RepairDetail from '../screens/repairs/detail/RepairDetail';
+import NewRepair from '../screens/repairs/intake/NewRepair';
+import NewSale from '../screens/sales/NewSale';
+import SaleDetail from '../screens/sales/SaleDetail';
+import Settings from '../screens/settings/Settings';
+import Background from '../screens/shell/Background';
+import Unsent from '../screens/sync/Unsent';
+import Tabs from './Tabs';
+import Themed from './Themed';
+import type { AppRoutes } from './types';
+
+const Stack = createNativeStackNavigator<AppRoutes>();
+const Confetti = deferred(() => import('../components/Confetti'));
+
+const LINKING: LinkingOptions<AppRoutes> = {
+  prefixes: ['repairshop://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Dashboard: '',
+          Repairs: 'repairs',
+          Inventory: 'inventory',
+          Sales: 'sales',
+          Customers: 'customers',
+          Reports: 'reports',
+        },
+      },
+      NewRepair: 'new-repair',
+      RepairDetail: 'repairs/:id',
+      ItemDetail: 'inventory/:id',
+      Categories: 'categories',
+      NewSale: 'new-sale',
+      SaleDetail: 'sales/:id',
+      CustomerDetail: 'customers/:id',
+      Expenses: 'expenses',
+      Alerts: 'alerts',
+      Unsent: 'unsent',
+      Settings: 'settings',
+    },
+  },
+};
+
+export default function ShopRoutes(): ReactElement {
+  const shop = useShop();
+  const isOwner = useIsOwner();
+  const settingUp = isOwner && !isSetUp(shop);
+  const [celebrates, setCelebrates] = useState(settingUp);
+  return (
+    <Themed locale={shop.locale} fontScale={shop.fontScale} linking={LINKING}>
+      {settingUp ? (
+        <ShopSetup />
+      ) : (
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="NewRepair" component={NewRepair} />
+          <Stack.Screen name="RepairDetail" component={RepairDetail} />
+          <Stack.Screen name="ItemDetail" component={ItemDetail} />
+          <Stack.Screen name="Categories" component={Categories} />
+          <Stack.Screen name="NewSale" component={NewSale} />
+          <Stack.Screen name="SaleDetail" component={SaleDetail} />
+          <Stack.Screen name="CustomerDetail" component={CustomerDetail} />
+          <Stack.Screen name="Alerts" component={Alerts} />
+          <Stack.Screen name="Unsent" component={Unsent} />
+          {isOwner && <Stack.Screen name="Expenses" component={Expenses} />}
+          {isOwner && <Stack.Screen name="Settings" component={Settings} />}
+        </Stack.Navigator>
+      )}
+      {celebrates && !settingUp && <Confetti onEnd={() => setCelebrates(false)} />}
+      <Background />
+    </Themed>
+  );
+}

@@ -1,0 +1,85 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useAppearance } from '../../context/AppearanceContext';
+import Icon from '../components/Icon';
+import Text from '../components/Text';
+import { useIsOwner } from '../data/records';
+import { t } from '../i18n';
+import Customers from '../screens/customers/Customers';
+import Dashboard from '../screens/dashboard/Dashboard';
+import Inventory from '../screens/inventory/Inventory';
+import Repairs from '../screens/repairs/Repairs';
+import Reports from '../screens/reports/Reports';
+import Sales from '../screens/sales/Sales';
+import ShopBar from '../screens/shell/ShopBar';
+import { typeSizes } from '../theme';
+import type { TabRoutes } from './types';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const ICONS = {
+  Dashboard: 'home',
+  Repairs: 'construct',
+  Inventory: 'cube',
+  Sales: 'cart',
+  Customers: 'people',
+  Reports: 'bar-chart',
+} as const;
+/** The longest label's width, in font sizes. */
+const LABEL_EMS = 5.5;
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const fontSize = Math.min(
+    typeSizes.caption * useAppearance().fontScale,
+    useWindowDimensions().width / state.routes.length / LABEL_EMS,
+  );
+  return (
+    <View role="tablist" className="flex-row border-t border-line bg-page" style={{ paddingBottom: insets.bottom }}>
+      {state.routes.map((route, index) => {
+        const name = route.name as keyof TabRoutes;
+        const chosen = index === state.index;
+        const tone = chosen ? 'primary' : 'muted';
+        return (
+          <Pressable
+            key={name}
+            role="tab"
+            aria-selected={chosen}
+            aria-label={t(`tab.${name}`)}
+            onPress={() => navigation.navigate(name)}
+            className="h-16 flex-1 items-center justify-center active:bg-field"
+          >
+            <Icon name={chosen ? ICONS[name] : `${ICONS[name]}-outline`} size={24} tone={tone} />
+            <Text
+              size="caption"
+              weight="medium"
+              tone={tone}
+              centered
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={{ fontSize }}
+            >
+              {t(`tab.${name}`)}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+export default function Tabs(): ReactElement {
+  const isOwner = useIsOwner();
+  return (
+    <>
+      <ShopBar />
+      <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+        <Tab.Screen name="Dashboard" component={Dashboard} />
+        <Tab.Screen name="Repairs" component={Repairs} />
+        <Tab.Screen name="Inventory" component={Inventory} />
+        <Tab.Screen name="Sales" component={Sales} />
+        <Tab.Screen name="Customers" component={Customers} />
+        {isOwner && <Tab.Screen name="Reports" component={Reports} />}
+      </Tab.Navigator>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { compareText, FITS_MODEL, type Item } from '@repair-shop/core';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import EmptyState from '../../components/EmptyState';
+import Pill from '../../components/Pill';
+import Row from '../../components/Row';
+import SearchBox from '../../components/SearchBox';
+import Sheet from '../../components/Sheet';
+import { useList } from '../../data/lists';
+import { useFormat } from '../../hooks/useFormat';
+import { t } from '../../i18n';
+
+const SHOWN = 30;
+
+interface Props {
+  title: string;
+  onPick: (item: Item) => void;
+  /** Puts the items that fit a device first. */
+  fit?: (item: Item) => number;
+  footer?: ReactNode;
+}
+
+export default function ItemPicker({ title, onPick, fit, footer }: Props): ReactElement {
+  const [q, setQ] = useState('');
+  const { money } = useFormat();
+  const { rows } = useList('item', { q, match: { archived: false }, cachedOnly: true });
+  const ranked = useMemo(
+    () =>
+      rows
+        .map((item) => ({ item, score: fit && item.kind === 'part' ? fit(item) : -1 }))
+        .sort((a, b) => b.score - a.score || compareText(a.item.name, b.item.name))
+        .slice(0, SHOWN),
+    [rows, fit],
+  );
+  return (
+    <Sheet title={title} footer={footer}>
+      <SearchBox label={t('searchItems')} value={q} onChange={setQ} />
+      <View className="min-h-64">
+        {ranked.map(({ item, score }) => (
+          <Row
+            key={item.id}
+            flush
+            title={item.name}
+            value={money(item.priceCents)}
+            valueNote={t('inStock', { qty: item.qty })}
+            onPress={() => onPick(item)}
+          >
+            {score >= FITS_MODEL && <Pill label={t('fitsDevice')} tone="success" />}
+          </Row>
+        ))}
+        {ranked.length === 0 && <EmptyState icon="cube-outline" title={t(q ? 'nothingFound' : 'noItems')} />}
+      </View>
+    </Sheet>
+  );
+}

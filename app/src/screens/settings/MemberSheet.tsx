@@ -1,0 +1,41 @@
+import { derivedId, ROLES, type Member } from '@repair-shop/core';
+import type { ReactElement } from 'react';
+import { useSync } from '../../../context/ShopContext';
+import Choices from '../../components/Choices';
+import FormSheet from '../../components/FormSheet';
+import { closeSheet } from '../../components/sheets';
+import { useForm } from '../../hooks/useForm';
+import { changedFields } from '../../hooks/useWriteForm';
+import { t } from '../../i18n';
+
+const ACCESS = ['on', 'off'] as const;
+
+/** Sent at once, never queued: shutting someone out must not wait on this phone's signal unnoticed. */
+export default function MemberSheet({ member }: { member: Member }): ReactElement {
+  const sync = useSync();
+  const form = useForm({
+    initial: { role: member.role, active: (member.active ? 'on' : 'off') as (typeof ACCESS)[number] },
+    async save({ role, active }, key) {
+      const data = { ...changedFields(member, { role, active: active === 'on' }), updatedAt: sync.replica.clock.now() };
+      await sync.api.call({
+        method: 'PATCH',
+        url: `/shops/${member.shopId}/members/${member.id}`,
+        data,
+        headers: { 'Idempotency-Key': derivedId(key, data.updatedAt) },
+        expect: 'record',
+      });
+    },
+    onSaved: closeSheet,
+  });
+  return (
+    <FormSheet title={member.name} form={form} submitLabel={t('save')}>
+      <Choices label={t('field.role')} options={ROLES} labelOf={(role) => t(`role.${role}`)} {...form.field('role')} />
+      <Choices
+        label={t('field.active')}
+        options={ACCESS}
+        labelOf={(access) => t(`access.${access}`)}
+        {...form.field('active')}
+      />
+    </FormSheet>
+  );
+}

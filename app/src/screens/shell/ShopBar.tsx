@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { Image, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import IconButton from '../../components/IconButton';
+import Sheet from '../../components/Sheet';
+import { openSheet } from '../../components/sheets';
+import Text from '../../components/Text';
+import { useAlerts } from '../../data/figures';
+import { useLogo } from '../../data/logo';
+import { useIsOwner, useMe, useShop } from '../../data/records';
+import { t } from '../../i18n';
+import { isolated } from '../../i18n/format';
+import { go, goToTab } from '../../navigation/go';
+import AccountButtons from '../settings/AccountButtons';
+import SyncStrip from '../sync/SyncStrip';
+
+export default function ShopBar(): ReactElement {
+  const [shop, logo, me, isOwner] = [useShop(), useLogo(), useMe(), useIsOwner()];
+  const unread = useAlerts().filter(({ readAt }) => !readAt).length;
+  return (
+    <View className="border-b border-line bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
+      <View className="h-14 flex-row items-center pe-2 ps-4">
+        {logo && (
+          <View className="me-2">
+            <Image source={{ uri: logo }} alt={t('logo')} resizeMode="contain" style={{ width: 32, height: 32 }} />
+          </View>
+        )}
+        <Text role="heading" aria-level={1} size="title" weight="bold" numberOfLines={1} className="shrink">
+          {isolated(shop.name)}
+        </Text>
+        <View className="grow" />
+        <IconButton icon="search" label={t('search')} onPress={() => goToTab('Repairs', { search: Date.now() })} />
+        <IconButton
+          icon="notifications-outline"
+          label={unread ? `${t('alerts')} ${unread}` : t('alerts')}
+          dot={unread > 0}
+          onPress={() => go('Alerts')}
+        />
+        {isOwner ? (
+          <IconButton icon="settings-outline" label={t('settings')} onPress={() => go('Settings')} />
+        ) : (
+          <IconButton
+            icon="person-circle-outline"
+            label={t('account')}
+            onPress={() => openSheet(<Sheet title={me.name} footer={<AccountButtons />} />)}
+          />
+        )}
+      </View>
+      <SyncStrip />
+    </View>
+  );
+}
