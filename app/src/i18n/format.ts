@@ -48,13 +48,17 @@ export function formatMonth(month: string): string {
   return `${monthName(month)} ${month.slice(0, 4)}`;
 }
 
+function dayWords(day: string): string {
+  return `${Number(day.slice(8, 10))} ${formatMonth(day)}`;
+}
+
 export function formatDay(day: string): string {
-  return isolated(`${Number(day.slice(8, 10))} ${formatMonth(day)}`);
+  return isolated(dayWords(day));
 }
 
 export function formatMoment(at: string, timeZone: string): string {
   const clock = wallClock(at, timeZone);
-  return `${formatDay(clock)} ${latin(clock.slice(11))}`;
+  return isolated(`${dayWords(clock)}${t('comma')}${clock.slice(11)}`);
 }
 
 /** In the largest unit that still says enough: minutes, hours up to two days, then days. */

@@ -1,11 +1,12 @@
 import { remindersAfter } from '@repair-shop/core';
+import { Mutex } from 'async-mutex';
 import { useEffect } from 'react';
 import { useSync } from '../../../context/ShopContext';
 import { showNotice } from '../../components/Toasts';
 import { useLogoCopy } from '../../data/logo';
 import { useShop, useTable } from '../../data/records';
 import { remember, useNotices } from '../../data/session';
-import { scheduleReminders } from '../../device/reminders';
+import { scheduleReminders, type LocalReminder } from '../../device/reminders';
 import { t } from '../../i18n';
 import { fieldLabel, valueText } from '../../i18n/fields';
 import { isolated, joined } from '../../i18n/format';
@@ -40,17 +41,24 @@ function useNoticeToasts(): void {
   }, [unseen, replica, shop]);
 }
 
+const scheduling = new Mutex();
+
+/** One rebuild at a time, and only the latest of those that wait. */
+function remind(reminders: LocalReminder[]): void {
+  scheduling.cancel();
+  // The alerts centre lists the same installments, so a refusal by the phone loses nothing.
+  scheduling.runExclusive(() => scheduleReminders(reminders)).catch(() => undefined);
+}
+
 function useReminders(): void {
   const { replica } = useSync();
   const { timeZone } = useShop();
   const installments = useTable('installment');
   useEffect(() => {
     const due = remindersAfter(installments.values(), replica.clock.now(), timeZone);
-    // The alerts centre lists the same installments, so a refusal by the phone loses nothing.
-    scheduleReminders(
-      due.map(({ at, count }) => ({ at, title: t('dueToday'), body: t('installmentsDue', { count }) })),
-    ).catch(() => undefined);
+    remind(due.map(({ at, count }) => ({ at, title: t('dueToday'), body: t('installmentsDue', { count }) })));
   }, [installments, replica, timeZone]);
+  useEffect(() => () => remind([]), []);
 }
 
 /** What goes on whichever screen is open. */

@@ -1,0 +1,3 @@
+import base from './playwright.config.js';
+
+export default { ...base, testMatch: 'screenshots.run.js', timeout: 900_000 };

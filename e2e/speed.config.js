@@ -1,0 +1,3 @@
+import base from './playwright.config.js';
+
+export default { ...base, testMatch: 'speed.run.js', timeout: 900_000, workers: 1 };
