@@ -15,7 +15,7 @@ export default function Tile({ icon, label, count, onPress }: Props): ReactEleme
   return (
     <Pressable
       role="button"
-      aria-label={count ? `${label} ${count}` : label}
+      aria-label={count ? `${count} ${label}` : label}
       onPress={() => onPress()}
       className="w-1/4 items-center gap-1.5 py-2 active:opacity-60"
     >
