@@ -1,0 +1,2 @@
+// Metro compiles the stylesheet. Under Jest the screens have no classes.
+module.exports = {};
