@@ -9,12 +9,15 @@ import { qrText, slipSections, type SlipFacts, type SlipKind, type SlipSection }
 export type Paper = 'roll' | 'a4';
 
 const POINTS_PER_MM = 72 / 25.4;
-const ROLL = { widthMm: 80, fixedMm: 92, logoMm: 22, lineMm: 5.6, sectionMm: 5, lettersPerLine: 34 };
+const ROLL = { widthMm: 80, fixedMm: 72, logoMm: 22, lineMm: 5.6, sectionMm: 5, lettersPerLine: 34 };
+const DIRECTION_MARKS = /[\u2066-\u2069]/g;
 
 /** A roll is cut where the page ends, so the page is made about as long as the slip. */
 function rollLengthMm(sections: SlipSection[], { logo, shop }: SlipFacts): number {
   const rows = (text: string): number =>
-    sum(text.split('\n'), (part) => Math.max(1, Math.ceil(part.length / ROLL.lettersPerLine)));
+    sum(text.replace(DIRECTION_MARKS, '').split('\n'), (part) =>
+      Math.max(1, Math.ceil(part.length / ROLL.lettersPerLine)),
+    );
   const lines = sum(
     sections,
     ({ title, lines }) => (title ? 1 : 0) + sum(lines, ({ label, value }) => rows(`${label}  ${value}`)),
