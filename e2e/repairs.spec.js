@@ -1,3 +1,5 @@
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
 import { PASSWORD } from '../server/test/support/client.js';
 import { startServer } from '../server/test/support/server.js';
 import { openSqlite } from '../server/src/store/sqlite';
@@ -117,6 +119,13 @@ test('the list fits six rows, filters, searches and advances an order in two tap
   await tap(page, 'Start diagnosis #7');
   await confirm(page, 'Start diagnosis');
   await expect(text(page, /Longest wait: Received/)).toBeVisible();
+  await owner.write('moveRepair', {
+    repairId: (await addRepair(owner, { customerId }, 'ready')).id,
+    status: 'delivered',
+    expectedTotalCents: 0,
+    paidCents: 0,
+  });
+  await expect(text(page, 'Month’s median: 0 min')).toBeVisible();
   await tap(page, 'Longest waiting first');
   await expect
     .poll(async () => (await text(page, '#1 ').boundingBox()).y < (await text(page, '#2 ').boundingBox()).y)
@@ -177,4 +186,58 @@ test('quotes warn, damaged parts cost without being charged, and cancelling refu
   await tap(page, 'Back');
   await tap(page, 'Reports', 'tab');
   await expect(line(page, 'Of that, damaged')).toContainText('30.00');
+});
+
+test('findings are corrected and withdrawn, parts removed, and the timeline keeps it all', async ({
+  page,
+  server,
+  owner,
+}) => {
+  await addItem(owner, { name: 'A14 battery' });
+  await addItem(owner);
+  const { customerId } = await addRepair(owner, { imei: '490154203237518' }, 'cancelled');
+  const repair = await addRepair(owner, { customerId, imei: '490154203237518', estimateCents: 4000 });
+  await owner.write('addFinding', { repairId: repair.id, area: 'board', note: 'Dead chip' });
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await signIn(page, server, owner, `/repairs/${repair.id}`);
+  await control(page, 'Findings', 'region').getByText('Dead chip').click();
+  await fill(page, { Note: 'Loose cable' });
+  await tap(page, 'Withdrawn', 'radio');
+  await confirm(page);
+  await expect(control(page, 'Findings', 'region')).toContainText('Nothing found yet');
+
+  await tap(page, 'Add part');
+  await expect(sheet(page).getByRole('button', { name: /in stock/ })).toHaveText([
+    /A52 screen.*Fits this device.*50\.00 SAR.*3 in stock/,
+    /A14 battery/,
+  ]);
+  await tap(page, 'Close');
+  await usePart(page);
+  await expect(text(page, 'above the estimate of 40.00 SAR')).toBeVisible();
+  await control(page, 'Parts', 'region').getByText('A52 screen').click();
+  await tap(page, 'Remove part');
+  await confirm(page, 'Remove');
+  for (const [button, values] of [
+    ['Add deposit', { Amount: '20' }],
+    ['Add note', { Note: 'Called twice' }],
+    ['Edit order', { Model: 'A53' }],
+  ]) {
+    await tap(page, button);
+    await fill(page, values);
+    await confirm(page);
+  }
+  await expect(control(page, 'Timeline', 'region')).toContainText(
+    /from A52 to A53.*Noura.*Called twice.*Deposit taken.*back in stock.*Withdrawn.*Loose cable.*Dead chip/s,
+  );
+
+  await tap(page, 'Send WhatsApp update');
+  await tap(page, 'Copy');
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toContain('Estimate: 40.00 SAR. Deposit paid: 20.00 SAR.');
+  await tap(page, 'Close');
+  const picture = PNG.sync.read(await control(page, 'The order’s QR code', 'img').screenshot());
+  expect(jsQR(new Uint8ClampedArray(picture.data), picture.width, picture.height)?.data).toBe('2');
+  await control(page, 'This device’s history', 'region').getByText('#1 Samsung A52').click();
+  await expect(page.getByRole('status')).toHaveText('Cancelled');
 });

@@ -40,7 +40,7 @@ export const repairs = {
   newestFirst: ['Newest first', 'الأحدث أولًا'],
   medianTurnaround: ['Month’s median: {{time}}', 'وسيط الإنجاز للشهر: {{time}}'],
   slowestStage: ['Longest wait: {{stage}}', 'أطول انتظار: {{stage}}'],
-  searchRepairs: ['Name, phone, IMEI, #', 'اسم أو رقم'],
+  searchRepairs: ['Name or number', 'اسم أو رقم'],
   noRepairs: ['No repairs yet', 'لا توجد طلبات صيانة بعد'],
   noRepairsDetail: ['Take in a phone and follow it from here.', 'استلم جهازًا وتابعه من هنا.'],
   newRepair: ['New repair', 'صيانة جديدة'],
