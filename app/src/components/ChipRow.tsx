@@ -1,5 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+/** Wider than this is likely a counter PC, whose mouse cannot swipe. */
+const WIDEST_PHONE = 700;
 
 interface Props {
   /** One line that scrolls sideways, rather than as many lines as it takes. */
@@ -9,7 +12,9 @@ interface Props {
 }
 
 export default function ChipRow({ scrolls, inset, children }: Props): ReactElement {
-  if (!scrolls) return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
+  const { width } = useWindowDimensions();
+  if (!scrolls || width > WIDEST_PHONE)
+    return <View className={`flex-row flex-wrap gap-x-2 ${inset ? 'px-4' : ''}`}>{children}</View>;
   return (
     <ScrollView
       horizontal
