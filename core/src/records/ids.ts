@@ -1,7 +1,7 @@
-import { v5 } from 'uuid';
+import { parse, v5 } from 'uuid';
 
 // Part of the stored format: queued writes refer to ids that were derived with it.
-const NAMESPACE = '6f1d3c52-8a47-4b0e-9c31-5d2e7a9b40f8';
+const NAMESPACE = parse('6f1d3c52-8a47-4b0e-9c31-5d2e7a9b40f8');
 // No I, L, O or U, which are misread on a receipt.
 const REFERENCE_LETTERS = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 

@@ -4,8 +4,12 @@ import type { Customer, Item, Repair } from '../records/schemas';
 
 // Decomposing leaves accents, Arabic vowel marks and the hamza of alef, waw and ya as separate marks.
 const MARKS = /[\u0300-\u036F\u0610-\u061A\u064B-\u065F\u0670\u0640]/g;
-const SEPARATORS = /[\s'’‘`´ʼ\-‐–+()./|]/g;
+// Made from strings, which the build escapes. One raw letter beyond Latin-1 doubles the memory of the server's source.
+const SEPARATORS = new RegExp("[\\s'’‘`´ʼ\\-‐–+()./|]", 'g');
 const SAME_LETTER: Record<string, string> = { ٱ: 'ا', ى: 'ي', ی: 'ي', ة: 'ه', ک: 'ك' };
+const VARIANT_LETTERS = new RegExp(`[${Object.keys(SAME_LETTER).join('')}]`, 'g');
+/** Only these can be read as a phone number without a country, and trying costs as much as a search. */
+const INTERNATIONAL = /^00|[+\uFF0B]/;
 const SHORTEST_QUERY = 2;
 /** Parts the fields of a record's search text. Folding removes it, so no query spans two fields. */
 export const FIELD_BREAK = '|';
@@ -18,7 +22,7 @@ export function fold(text: string): string {
     .toLowerCase()
     .replace(MARKS, '')
     .replace(SEPARATORS, '')
-    .replace(/[ٱىیةک]/g, (letter) => SAME_LETTER[letter] ?? letter);
+    .replace(VARIANT_LETTERS, (letter) => SAME_LETTER[letter] ?? letter);
 }
 
 export interface Query {
@@ -28,7 +32,7 @@ export interface Query {
 }
 
 export function readQuery(typed: string): Query {
-  const folded = fold(validPhone(typed) ?? typed);
+  const folded = fold((INTERNATIONAL.test(plainText(typed)) && validPhone(typed)) || typed);
   const number = /^#?(\d{1,9})$/.exec(folded)?.[1];
   // 00 before a whole number is the international prefix, which is not stored.
   const text = folded.replace(/^#(?=\d)/, '').replace(/^00(?=[1-9]\d{7})/, '');

@@ -72,8 +72,8 @@ export async function signUp(
         )
       : foundShop(context, member);
     await writer.store(changes, 'UTC');
-    await writer.log(context);
-    await connection.insert('account', { ...made });
+    writer.log(context);
+    connection.insert('account', { ...made });
     return made;
   });
   return account ?? verifiedAccount(database, email, password);

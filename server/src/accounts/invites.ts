@@ -23,7 +23,7 @@ export async function createInvite(
   if (!shop || planStatusAt(shop, now) === 'expired') refuse('trial_expired');
   const code = randomCode();
   const expiresAt = isoTime(Date.parse(now) + INVITE_DAYS * DAY_MS);
-  await connection.insert('invite', { hash: hashCode(code), shopId, byMemberId: memberId, expiresAt, ...invited });
+  connection.insert('invite', { hash: hashCode(code), shopId, byMemberId: memberId, expiresAt, ...invited });
   return { code, expiresAt };
 }
 

@@ -22,7 +22,7 @@ export async function setPlan(database: Database, email: string, status: PlanSta
       draft.update('shop', draft.shop, planSetTo(draft.shop, status, now)),
     );
     await writer.store(changes, 'UTC');
-    await writer.log(context);
+    writer.log(context);
   });
 }
 

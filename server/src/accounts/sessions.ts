@@ -38,22 +38,22 @@ export async function callerOf(connection: Connection, token: string, kind: Toke
 
 const expiry = (kind: TokenKind, now: string): string => isoTime(Date.parse(now) + LIFETIME_MS[kind]);
 
-async function issue(
+function issue(
   connection: Connection,
   { shopId, memberId }: MemberKey,
   sessionId: string,
   kind: TokenKind,
   now: string,
-): Promise<string> {
+): string {
   const token = randomToken();
-  await connection.run('drop expired tokens', { shopId, memberId, now }, (sql, $) =>
+  connection.send('drop expired tokens', { shopId, memberId, now }, (sql, $) =>
     sql
       .deleteFrom('token')
       .where('shopId', '=', $('shopId'))
       .where('memberId', '=', $('memberId'))
       .where('expiresAt', '<=', $('now')),
   );
-  await connection.insert('token', {
+  connection.insert('token', {
     hash: sha256(token),
     shopId,
     memberId,
@@ -69,11 +69,11 @@ export interface Tokens {
   refreshToken: string;
 }
 
-export async function startSession(connection: Connection, member: MemberKey, now: string): Promise<Tokens> {
+export function startSession(connection: Connection, member: MemberKey, now: string): Tokens {
   const sessionId = randomUUID();
   return {
-    token: await issue(connection, member, sessionId, 'access', now),
-    refreshToken: await issue(connection, member, sessionId, 'refresh', now),
+    token: issue(connection, member, sessionId, 'access', now),
+    refreshToken: issue(connection, member, sessionId, 'refresh', now),
   };
 }
 
@@ -86,13 +86,13 @@ export async function renewSession(
   await lockShop(connection, (await callerOf(connection, refreshToken, 'refresh', now)).shopId);
   // Again under the lock, or a renewal could outlive a change of password made at the same moment.
   const caller = await callerOf(connection, refreshToken, 'refresh', now);
-  await connection.run('extend token', { hash: sha256(refreshToken), expiresAt: expiry('refresh', now) }, (sql, $) =>
+  connection.send('extend token', { hash: sha256(refreshToken), expiresAt: expiry('refresh', now) }, (sql, $) =>
     sql
       .updateTable('token')
       .set({ expiresAt: $('expiresAt') })
       .where('hash', '=', $('hash')),
   );
-  return { ...caller, refreshToken, token: await issue(connection, caller, caller.sessionId, 'access', now) };
+  return { ...caller, refreshToken, token: issue(connection, caller, caller.sessionId, 'access', now) };
 }
 
 export async function endSession(connection: Connection, refreshToken: string): Promise<void> {

@@ -1,4 +1,5 @@
-import { existsSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Database } from '../store/database';
 import { migrate, MIGRATIONS, schemaVersion } from '../store/migrate';
@@ -32,7 +33,7 @@ export async function keepDailyBackup(
   if (existsSync(file)) return;
   mkdirSync(folder, { recursive: true });
   const named = (pattern: RegExp): string[] => readdirSync(folder).filter((name) => pattern.test(name));
-  for (const name of named(LEFT_HALF_DONE)) rmSync(join(folder, name));
+  for (const name of named(LEFT_HALF_DONE)) await rm(join(folder, name));
   await backUpTo(file);
-  for (const name of named(DAILY).sort().slice(0, -DAYS_KEPT)) rmSync(join(folder, name));
+  for (const name of named(DAILY).sort().slice(0, -DAYS_KEPT)) await rm(join(folder, name));
 }

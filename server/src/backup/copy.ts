@@ -1,7 +1,5 @@
 import { sql } from 'kysely';
 import type { Connection, Row } from '../store/connection';
-import type { SearchIndex } from '../store/database';
-import { isSearched } from '../store/search-text';
 
 const PAGE = 400;
 
@@ -33,19 +31,17 @@ export async function* rowsOf(connection: Connection, { table, key }: TableKey):
   }
 }
 
-/** Copies every row into an empty database of either kind, and builds that kind's search index. */
+/** Copies every row into an empty database of either kind. */
 export async function copyTables(
   tables: TableKey[],
   from: Connection,
   to: Connection,
-  index: SearchIndex,
+  afterPage?: () => void,
 ): Promise<void> {
   for (const tableKey of tables) {
-    const { table } = tableKey;
     for await (const rows of rowsOf(from, tableKey)) {
-      await to.sql.insertInto(table).values(rows).execute();
-      if (isSearched(table))
-        for (const row of rows) await index.put(to, table, row.position as number, row.search as string, true);
+      await to.sql.insertInto(tableKey.table).values(rows).execute();
+      afterPage?.();
     }
   }
 }

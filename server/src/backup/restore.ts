@@ -4,13 +4,13 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import type { Connection } from '../store/connection';
 import { newEpoch } from '../store/counter';
-import type { Database } from '../store/database';
+import { SEARCHED_TYPES, type Database } from '../store/database';
 import { lockAllServers, migrate, NewerDatabaseError, schemaVersion } from '../store/migrate';
 import { openSqlite } from '../store/sqlite';
 import { copyTables, tablesOf } from './copy';
 
-async function shopIds({ sql: db }: Connection): Promise<unknown[]> {
-  return (await db.selectFrom('counter').select('shopId').execute()).map(({ shopId }) => shopId);
+function counters(connection: Connection): Promise<{ position: number }[]> {
+  return connection.all('counters', {}, (db) => db.selectFrom('counter').select('position'));
 }
 
 async function openChecked(scratch: string, file: string): Promise<Database> {
@@ -51,14 +51,16 @@ export function restore(database: Database, file: string): Promise<number> {
   return withBackup(file, (from) =>
     database.write(async (to) => {
       await lockAllServers(to);
-      if ((await shopIds(to)).length > 0)
+      if ((await counters(to)).length > 0)
         throw new Error('This database already has shops. Restore into an empty one.');
-      await copyTables(await tablesOf(from), from, to, database.search);
+      await copyTables(await tablesOf(from), from, to);
+      for (const { position } of await counters(to))
+        for (const type of SEARCHED_TYPES) await database.search.added(to, type, position);
       // Devices may be ahead of the backup. In a new epoch their cursors are refused, and they load afresh.
       await to.sql.updateTable('counter').set({ epoch: newEpoch() }).execute();
       // PostgreSQL would plan its queries for empty tables until it next looked.
       if (to.kind === 'postgres') await sql`analyze`.execute(to.sql);
-      return (await shopIds(to)).length;
+      return (await counters(to)).length;
     }),
   );
 }

@@ -1,4 +1,4 @@
-import './small-heap';
+import './engine-flags';
 import { PLAN_STATUSES, type PlanStatus } from '@repair-shop/core';
 import { Argument, InvalidArgumentError, program } from 'commander';
 import { version } from '../../../package.json';

@@ -70,7 +70,6 @@ function register(app: FastifyInstance, route: Route, services: Services): void 
       const query = route.query ? checked(route.query, request.query) : {};
       const body = route.body ? checked(route.body, request.body) : {};
       return route.handle({
-        ...services,
         caller: request.caller,
         params,
         query,
@@ -78,6 +77,7 @@ function register(app: FastifyInstance, route: Route, services: Services): void 
         now: services.clock(),
         request,
         reply,
+        ...services,
       });
     },
   });
@@ -97,6 +97,7 @@ export function buildApp({
     trustProxy,
     exposeHeadRoutes: false,
     logger: errorLog ? { level: 'error', stream: errorLog } : false,
+    childLoggerFactory: (logger) => logger,
     frameworkErrors: (error, request, reply) =>
       sendError(error, request, (reply as FastifyReply).headers(SECURITY_HEADERS)),
   });

@@ -37,7 +37,7 @@ function signIn(database: Database, account: Account, now: string): Promise<Sess
     // The password may have been changed while it was being checked.
     if ((await findAccount(connection, 'id', account.id))?.passwordHash !== account.passwordHash)
       refuse('bad_credentials');
-    return sessionReply(connection, { ...account, ...(await startSession(connection, account, now)) }, now);
+    return sessionReply(connection, { ...account, ...startSession(connection, account, now) }, now);
   });
 }
 

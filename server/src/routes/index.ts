@@ -17,7 +17,7 @@ export const routes: Route[] = [
     path: '/health',
     access: 'open',
     async handle({ database }) {
-      await database.direct.run('health', {}, (sql) => sql.selectFrom('migration').select('version').limit(1));
+      await database.direct.all('health', {}, (sql) => sql.selectFrom('migration').select('version').limit(1));
       return { ok: true };
     },
   }),

@@ -15,7 +15,7 @@ import { flag, route, SHOP, type Route } from '../http/route';
 import { pageOfAlerts, readAlerts } from '../store/alerts';
 import { readList, type ListRequest } from '../store/lists';
 import { ShopReader } from '../store/reader';
-import { asOf, jsonAsOf } from './present';
+import { asOf, pageJson } from './present';
 
 export const limit = z.coerce
   .number()
@@ -93,9 +93,8 @@ function routesOf({ path, type, filters, hasDetail }: Resource): Route[] {
         type,
         request,
       );
-      const items = page.items.map(({ json }) => jsonAsOf(type, json, now, caller.timeZone));
       reply.type('application/json; charset=utf-8');
-      return Buffer.from(`{"items":[${items.join()}],"nextCursor":${JSON.stringify(page.nextCursor)}}`);
+      return pageJson(type, page, now, caller.timeZone);
     },
   });
   const single = route({

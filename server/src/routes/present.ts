@@ -1,4 +1,5 @@
-import { dayOf, installmentStatusOn, planStatusAt, type Records, type RecordType } from '@repair-shop/core';
+import { dayOf, installmentStatusOn, planStatusAt, type Page, type Records, type RecordType } from '@repair-shop/core';
+import type { Listed } from '../store/lists';
 
 type Present<T extends RecordType> = (record: Records[T], now: string, timeZone: string) => Records[T];
 
@@ -13,6 +14,16 @@ export function asOf<T extends RecordType>(type: T, record: Records[T], now: str
   return CHANGING_WITH_TIME[type]?.(record, now, timeZone) ?? record;
 }
 
-export function jsonAsOf(type: RecordType, json: string, now: string, timeZone: string): string {
-  return type in CHANGING_WITH_TIME ? JSON.stringify(asOf(type, JSON.parse(json), now, timeZone)) : json;
+const [OPENING, COMMA] = [Buffer.from('{"items":['), Buffer.from(',')];
+
+/** A page of records as they stand at this moment, as JSON. */
+export function pageJson(type: RecordType, { items, nextCursor }: Page<Listed>, now: string, timeZone: string): Buffer {
+  const parts: Buffer[] = [OPENING];
+  for (const { json } of items) {
+    const current =
+      type in CHANGING_WITH_TIME ? JSON.stringify(asOf(type, JSON.parse(String(json)), now, timeZone)) : json;
+    if (parts.length > 1) parts.push(COMMA);
+    parts.push(typeof current === 'string' ? Buffer.from(current) : current);
+  }
+  return Buffer.concat([...parts, Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`)]);
 }

@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery, Kysely, QueryResult } from 'kysely';
+import type { Compilable, CompiledQuery, Kysely } from 'kysely';
 
 export type Row = Record<string, unknown>;
 export type Sql = Kysely<Record<string, Row>>;
@@ -12,34 +12,66 @@ class Slot {
 export type Bind = (name: string) => never;
 export type Build = (sql: Sql, $: Bind) => Compilable;
 
-const bind = ((name: string) => new Slot(name)) as Bind;
-const compiled: Record<DatabaseKind, Map<string, CompiledQuery>> = { sqlite: new Map(), postgres: new Map() };
+export interface Result<T = Row> {
+  rows: T[];
+  changed: number;
+}
 
-/** Runs Kysely queries, building each only once: building one costs more than running it. */
+/** The driver's way to run SQL that will come again, and so is worth keeping prepared. SQLite answers at once. */
+export type Execute = (text: string, parameters: unknown[]) => Result | Promise<Result>;
+
+type Statement = Pick<CompiledQuery, 'sql' | 'parameters'>;
+
+const bind = ((name: string) => new Slot(name)) as Bind;
+const compiled: Record<DatabaseKind, Map<string, Statement>> = { sqlite: new Map(), postgres: new Map() };
+
+/**
+ * Builds each Kysely query once and hands it straight to the driver, since building and dispatching it cost more
+ * than running it. A query's `name` must differ wherever its SQL does, and must not hold anything that a user typed.
+ */
 export class Connection {
+  /** Settles once all that was sent has been carried out. */
+  sent: Promise<unknown> | undefined;
+
   constructor(
     readonly kind: DatabaseKind,
     readonly sql: Sql,
+    readonly execute: Execute,
   ) {}
 
-  /** `name` must differ wherever the SQL does, and must not hold anything that a user typed. */
-  run<T = Row>(name: string, values: Row, build: Build): Promise<QueryResult<T>> {
-    let query = compiled[this.kind].get(name);
-    if (!query) compiled[this.kind].set(name, (query = build(this.sql, bind).compile()));
-    const parameters = query.parameters.map((value) => (value instanceof Slot ? values[value.name] : value));
-    return this.sql.executeQuery<T>({ ...query, parameters } as CompiledQuery<T>);
-  }
-
   async all<T = Row>(name: string, values: Row, build: Build): Promise<T[]> {
-    return (await this.run<T>(name, values, build)).rows;
+    const result = this.start(name, values, build);
+    return (result instanceof Promise ? (await Promise.all([result, this.sent]))[0] : result).rows as T[];
   }
 
   async one<T = Row>(name: string, values: Row, build: Build): Promise<T | undefined> {
-    return (await this.run<T>(name, values, build)).rows[0];
+    return (await this.all<T>(name, values, build))[0];
   }
 
-  async insert(table: string, row: Row): Promise<void> {
-    await this.run(`insert ${table}`, row, (sql, $) => sql.insertInto(table).values(slots(Object.keys(row), $)));
+  /** Within a transaction: changes rows without waiting for the answer. A failure stops the next read or the commit. */
+  send(name: string, values: Row, build: Build, check?: (result: Result) => void): void {
+    this.follow(this.start(name, values, build), check);
+  }
+
+  insert(table: string, row: Row): void {
+    this.send(`insert ${table}`, row, (sql, $) => sql.insertInto(table).values(slots(Object.keys(row), $)));
+  }
+
+  follow(result: Result | Promise<Result>, check?: (result: Result) => void): void {
+    if (!(result instanceof Promise)) return check?.(result);
+    this.sent = Promise.all([this.sent, result.then(check)]);
+    // It may fail before anything waits for it.
+    this.sent.catch(() => undefined);
+  }
+
+  private start(name: string, values: Row, build: Build): Result | Promise<Result> {
+    let query = compiled[this.kind].get(name);
+    if (!query) {
+      const { sql, parameters } = build(this.sql, bind).compile();
+      compiled[this.kind].set(name, (query = { sql, parameters }));
+    }
+    const parameters = query.parameters.map((value) => (value instanceof Slot ? values[value.name] : value));
+    return this.execute(query.sql, parameters);
   }
 }
 

@@ -41,8 +41,8 @@ export function lockShop(connection: Connection, shopId: string): Promise<Counte
   return readCounter(connection, shopId, true);
 }
 
-export async function saveCounter(connection: Connection, counter: Counter): Promise<void> {
-  await connection.run('save counter', { ...counter }, (sql, $) =>
+export function saveCounter(connection: Connection, counter: Counter): void {
+  connection.send('save counter', { ...counter }, (sql, $) =>
     sql
       .updateTable('counter')
       .set({ position: $('position'), repairNumber: $('repairNumber') })
@@ -61,6 +61,6 @@ export async function startCounter(connection: Connection, shopId: string): Prom
     position: last?.position ? rangeAround(last.position).before : 0,
     repairNumber: 0,
   };
-  await connection.insert('counter', counter);
+  connection.insert('counter', counter);
   return counter;
 }

@@ -1,15 +1,23 @@
-import { CompiledQuery, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { Connection, type Bind, type Row } from './connection';
+import type { RawBuilder, SelectQueryBuilder } from 'kysely';
+import type { Bind, Connection, Row } from './connection';
 
-export type SearchedType = 'repair' | 'customer' | 'item';
+export const SEARCHED_TYPES = ['repair', 'customer', 'item'] as const;
+export type SearchedType = (typeof SEARCHED_TYPES)[number];
 export type Select = SelectQueryBuilder<Record<string, Row>, string, Row>;
 export type Work<T> = (connection: Connection) => Promise<T>;
+export type Hold = <T>(work: Work<T>) => Promise<T>;
 
 /** Finds records by any part of their `search` column. */
 export interface SearchIndex {
-  put(connection: Connection, type: SearchedType, position: number, text: string | null, isNew: boolean): Promise<void>;
-  /** Selects from the type's table, as `r`, the matches between the positions `after` and `before`, newest first. */
-  select(connection: Connection, type: SearchedType, $: Bind): Select;
+  /** Within a write: follows the records that were added to the shop which holds this position. */
+  added(connection: Connection, type: SearchedType, position: number): Promise<void>;
+  /** Within a write: follows a record that was deleted, cancelled or given another text. */
+  changed(connection: Connection, type: SearchedType, position: number): Promise<void>;
+  /**
+   * Selects from the type's table, as `r`, the matches between the positions `after` and `before`, newest first.
+   * With `cancelled`, it may leave out the orders that are not.
+   */
+  select(connection: Connection, type: SearchedType, $: Bind, cancelled: boolean): Select;
   /** Whether `r` matches, without the index. */
   matches($: Bind): RawBuilder<boolean>;
   /** The values that `select` and `matches` need for this folded text. */
@@ -26,8 +34,10 @@ export interface Database {
   longRead<T>(work: Work<T>): Promise<T>;
   /** Resolves once the commit is on disk. */
   write<T>(work: Work<T>): Promise<T>;
+  /** Copies one moment of the database, if it is a SQLite file, a piece at a time. */
+  copyFile?(to: string, afterPiece: () => void): Promise<void>;
   /** Within a write: tells other servers, on commit, that this shop has news. */
-  announce(connection: Connection, shopId: string): Promise<void>;
+  announce(connection: Connection, shopId: string): void;
   /** Hears other servers' news. Null means that some may have been missed. */
   listen(onNews: (shopId: string | null) => void): void;
   /** Clears, soon, the copies of erased values that the database's own log still holds. */
@@ -35,21 +45,22 @@ export interface Database {
   close(): Promise<void>;
 }
 
-const COMMIT = CompiledQuery.raw('commit');
-const ROLLBACK = CompiledQuery.raw('rollback');
-
-export function transactions(pool: Connection, begin: string): <T>(work: Work<T>) => Promise<T> {
-  const start = CompiledQuery.raw(begin);
+/** `hold` gives work a connection to itself. */
+export function transactions(hold: Hold, begin: string): Hold {
   return (work) =>
-    pool.sql.connection().execute(async (sql) => {
-      await sql.executeQuery(start);
+    hold(async (connection) => {
       try {
-        const result = await work(new Connection(pool.kind, sql));
-        await sql.executeQuery(COMMIT);
+        connection.follow(connection.execute(begin, []));
+        const result = await work(connection);
+        await connection.sent;
+        await connection.execute('commit', []);
         return result;
       } catch (error) {
-        // A full disk or a lost connection has already ended the transaction.
-        await sql.executeQuery(ROLLBACK).catch(() => undefined);
+        try {
+          await connection.execute('rollback', []);
+        } catch {
+          // A full disk or a lost connection has already ended the transaction.
+        }
         throw error;
       }
     });

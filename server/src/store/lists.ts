@@ -8,7 +8,7 @@ import {
   type RepairStatus,
   type Shop,
 } from '@repair-shop/core';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { DatabaseKind, Row } from './connection';
 import { rangeAround } from './counter';
 import type { SearchedType, SearchIndex, Select } from './database';
@@ -28,7 +28,7 @@ export interface ListRequest {
 
 /** A record as JSON, with its place in the list. */
 export interface Listed {
-  json: string;
+  json: Buffer | string;
   position: number;
   sortValue?: string;
 }
@@ -51,6 +51,12 @@ const SORT_COLUMNS: Partial<Record<RecordType, string>> = {
   payment: 'createdAt',
   stockMovement: 'createdAt',
   expense: 'date',
+};
+
+/** These are of little use without their customer's name. An order's row holds it, which saves a search most of its reads. */
+const LISTED_WITH: Partial<Record<RecordType, [string, RawBuilder<unknown>][]>> = {
+  repair: [['customerName', sql.ref('r.customerName')]],
+  sale: labelsOf(['customerId']),
 };
 
 const CURSOR = /^([\dT:.Z-]{0,24})_(\d{1,15})$/;
@@ -84,8 +90,6 @@ function filteringOf(
   const cursor = request.cursor === undefined ? undefined : readPageCursor(request.cursor);
   const asked: Row = request.sort === 'waiting' ? { ...request.filters, open: true } : request.filters;
   const filters = Object.keys(asked).filter((filter) => asked[filter] !== undefined);
-  // An order's row is of little use without its customer's name.
-  const labelled = type === 'repair' || type === 'sale' ? ['customerId'] : [];
   const range = rangeAround(shop.position);
   const values = Object.fromEntries(filters.map((filter) => [filter, toColumn(asked[filter])]));
   return {
@@ -103,7 +107,7 @@ function filteringOf(
       filters
         .reduce(
           (narrowed, filter) => NAMED_FILTERS[filter]?.(narrowed, $) ?? narrowed.where(`r.${filter}`, '=', $(filter)),
-          query.select(['r.position', jsonOfRow(kind, type, labelsOf(labelled)).as('json')]) as Select,
+          query.select(['r.position', jsonOfRow(kind, type, LISTED_WITH[type] ?? []).as('json')]) as Select,
         )
         // SQLite plans a statement afresh on each run if its limit is a bare parameter.
         .limit(sql<number>`${$('limit')} + 0`),
@@ -136,12 +140,13 @@ async function searchPage(
     const asked = { ...values, ...index.valuesFor(text), limit: request.limit + 2 };
     // Adding 0 leaves the filter's index as the only one that can serve.
     const position = sql`r.position + 0`;
+    const cancelled = request.filters.status === 'cancelled';
     found = leavesFew(request)
       ? await reader.rows<Listed>(type, `search few ${name}`, asked, (query, $) =>
           apply(query, $).where(index.matches($)).where(position, '<', $('before')).orderBy(position, 'desc'),
         )
-      : await reader.rows<Listed>(type, `search ${name}`, asked, apply, {
-          from: ($) => index.select(reader.connection, type, $),
+      : await reader.rows<Listed>(type, `search ${name} ${cancelled}`, asked, apply, {
+          from: ($) => index.select(reader.connection, type, $, cancelled),
           byPosition: true,
         });
   }

@@ -2,9 +2,10 @@ import { sql } from 'kysely';
 import type { Connection } from './connection';
 import type { Database } from './database';
 import * as firstRelease from './migrations/001-first-release';
+import * as quickerSearch from './migrations/002-quicker-search';
 
 /** A database's version is how many of these it has had. Released ones never change. */
-export const MIGRATIONS: { up(connection: Connection): Promise<void> }[] = [firstRelease];
+export const MIGRATIONS: { up(connection: Connection): Promise<void> }[] = [firstRelease, quickerSearch];
 const SERVER_WIDE_LOCK = 7_261_001;
 
 export class NewerDatabaseError extends Error {
@@ -42,7 +43,7 @@ export function migrate(database: Database, migrations = MIGRATIONS): Promise<vo
     for (const [index, migration] of migrations.entries()) {
       if (index < version) continue;
       await migration.up(connection);
-      await connection.insert('migration', { version: index + 1 });
+      connection.insert('migration', { version: index + 1 });
     }
   });
 }

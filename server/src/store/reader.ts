@@ -30,12 +30,16 @@ export class ShopReader {
     narrow: Narrow,
     { from, byPosition }: Source = {},
   ): Promise<Selected[]> {
-    return this.connection.all<Selected>(`${type} ${name}`, { ...values, shopId: this.shopId }, (db, $) => {
-      const source = from?.($) ?? (db.selectFrom(`${type} as r`) as unknown as Select);
-      // The plus keeps SQLite from reading the whole shop through one of its indexes, and sorting that.
-      const shopId = byPosition && this.connection.kind === 'sqlite' ? sql`+r."shopId"` : sql.ref('r.shopId');
-      return narrow(source.where(shopId, '=', $('shopId')), $);
-    });
+    return this.connection.all<Selected>(
+      `${type} ${name}`,
+      Object.assign({}, values, { shopId: this.shopId }),
+      (db, $) => {
+        const source = from?.($) ?? (db.selectFrom(`${type} as r`) as unknown as Select);
+        // The plus keeps SQLite from reading the whole shop through one of its indexes, and sorting that.
+        const shopId = byPosition && this.connection.kind === 'sqlite' ? sql`+r."shopId"` : sql.ref('r.shopId');
+        return narrow(source.where(shopId, '=', $('shopId')), $);
+      },
+    );
   }
 
   /** As `rows`, for whole records. */

@@ -35,12 +35,12 @@ export function toColumn(value: unknown): unknown {
   return typeof value === 'object' && value !== null ? JSON.stringify(value) : value;
 }
 
-/** The record that `fromRow` would give for `r`, as JSON text. The database writes it in a third of the time. */
+/** The record that `fromRow` would give for `r`, as JSON. The database writes it in a third of the time, and SQLite's bytes go out as they are. */
 export function jsonOfRow(
   kind: DatabaseKind,
   type: RecordType,
   extras: [string, RawBuilder<unknown>][],
-): RawBuilder<string> {
+): RawBuilder<Buffer | string> {
   const { columns, flags, nested } = LAYOUTS[type];
   const parsed = (text: RawBuilder<unknown>): RawBuilder<unknown> =>
     kind === 'sqlite' ? sql`json(${text})` : sql`(${text})::json`;
@@ -51,7 +51,7 @@ export function jsonOfRow(
   };
   const fields = [...columns.map((column) => [column, valueOf(column)] as const), ...extras];
   const pairs = sql.join(fields.flatMap(([name, value]) => [sql.lit(name), value]));
-  return kind === 'sqlite' ? sql`json_object(${pairs})` : sql`json_build_object(${pairs})::text`;
+  return kind === 'sqlite' ? sql`cast(json_object(${pairs}) as blob)` : sql`json_build_object(${pairs})::text`;
 }
 
 /** Turns a row into its record, in place. */

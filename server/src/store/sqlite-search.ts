@@ -1,62 +1,88 @@
-import { FIELD_BREAK } from '@repair-shop/core';
-import { sql } from 'kysely';
-import type { SearchIndex, Select } from './database';
+import { sql, type RawBuilder } from 'kysely';
+import type { Bind, Connection } from './connection';
+import { rangeAround } from './counter';
+import type { SearchedType, SearchIndex, Select } from './database';
+import { windowQuery, windowsOf } from './search-windows';
 
-// Each record is indexed under every run of four characters, and FTS5 keeps their two- and three-character
-// prefixes. Its own trigrams cannot find two characters, and digit trigrams match too many rows.
-const WINDOW = 4;
-const MOST_WINDOWS_ASKED = 4;
+/**
+ * Indexing one record dirties about as many pages as indexing this many, so a shop's newest records wait to be
+ * indexed together. Until then a search reads them one by one.
+ */
+export const INDEXED_TOGETHER = 32;
+/** Few orders are cancelled, so they are also in an index of their own, and no search reads others to find them. */
+const CANCELLED_INDEX = 'cancelledRepairSearch';
 
-/** Moves punctuation out of ASCII, where the tokenizer would split on it or a query would read it as syntax. */
-function letters(text: string): string[] {
-  return [...text.replace(/[^a-z\d\x80-\uFFFF]/g, (mark) => String.fromCharCode(0x2400 + mark.charCodeAt(0)))];
+interface Searched {
+  position: number;
+  search: string;
+  status?: string;
 }
 
-function windowsOf(field: string): string {
-  const all = letters(field);
-  return all
-    .slice(0, -1)
-    .map((_, index) => all.slice(index, index + WINDOW).join(''))
-    .join(' ');
-}
-
+const indexOf = (type: SearchedType): string => `${type}Search`;
+const columnsOf = (type: SearchedType): string[] => ['position', 'search', ...(type === 'repair' ? ['status'] : [])];
 const matches: SearchIndex['matches'] = ($) => sql`instr(r.search, ${$('text')}) > 0`;
+
+/** The position up to which the shop's records are in the index. FTS5 lists its rows in that table. */
+function indexedUpTo(type: SearchedType, $: Bind): RawBuilder<number> {
+  return sql`coalesce((select max(id) from ${sql.id(`${indexOf(type)}_docsize`)}
+    where id > ${$('after')} and id < ${$('before')}), ${$('after')})`;
+}
+
+function put(connection: Connection, type: SearchedType, { position, search, status }: Searched): void {
+  const entry = { rowid: position, windows: windowsOf(search) };
+  connection.insert(indexOf(type), entry);
+  if (status === 'cancelled') connection.insert(CANCELLED_INDEX, entry);
+}
 
 export const sqliteSearch: SearchIndex = {
   matches,
+  valuesFor: (text) => ({ text, match: windowQuery(text) }),
 
-  async put(connection, type, position, text, isNew) {
-    const table = `${type}Search`;
-    if (!isNew)
-      await connection.run(`delete ${table}`, { position }, (db, $) =>
-        db.deleteFrom(table).where('rowid', '=', $('position')),
+  async added(connection, type, position) {
+    const waiting = (skipped: number, most: number): Promise<Searched[]> =>
+      connection.all<Searched>(`unindexed ${type} ${skipped}`, rangeAround(position), (db, $) =>
+        db
+          .selectFrom(type)
+          .select(columnsOf(type))
+          .where('position', '>', indexedUpTo(type, $))
+          .where('position', '<', $('before'))
+          .orderBy('position')
+          .limit(sql.lit(most))
+          .offset(sql.lit(skipped)),
       );
-    if (text !== null)
-      await connection.insert(table, { rowid: position, windows: text.split(FIELD_BREAK).map(windowsOf).join(' ') });
+    while ((await waiting(INDEXED_TOGETHER - 1, 1)).length > 0)
+      for (const record of await waiting(0, INDEXED_TOGETHER)) put(connection, type, record);
   },
 
-  select(connection, type, $) {
-    return (
-      connection.sql
-        .selectFrom(`${type}Search as s`)
-        .crossJoin(`${type} as r`)
-        .where(sql<boolean>`${sql.id(`${type}Search`)} match ${$('match')}`)
-        // FTS5 ignores bounds that arrive as floats, which is how JavaScript numbers are bound.
-        .where(sql<boolean>`s.rowid > cast(${$('after')} as integer) and s.rowid < cast(${$('before')} as integer)`)
-        .where(sql<boolean>`r.position = s.rowid and ${matches($)}`)
-        .orderBy('s.rowid', 'desc') as unknown as Select
+  async changed(connection, type, position) {
+    const values = { ...rangeAround(position), position };
+    const record = await connection.one<Searched>(`indexed ${type}`, values, (db, $) =>
+      db
+        .selectFrom(type)
+        .select(columnsOf(type))
+        .where('position', '=', $('position'))
+        .where('position', '<=', indexedUpTo(type, $)),
     );
+    for (const index of type === 'repair' ? [indexOf(type), CANCELLED_INDEX] : [indexOf(type)])
+      connection.send(`delete ${index}`, values, (db, $) => db.deleteFrom(index).where('rowid', '=', $('position')));
+    if (record) put(connection, type, record);
   },
 
-  valuesFor(text) {
-    const all = letters(text);
-    if (all.length < WINDOW) return { text, match: `"${all.join('')}"*` };
-    // From the end, since phone numbers and IMEIs share their beginnings.
-    const asked: string[] = [];
-    for (let end = all.length; end > 0 && asked.length < MOST_WINDOWS_ASKED; end -= WINDOW) {
-      const start = Math.max(0, end - WINDOW);
-      asked.push(`"${all.slice(start, start + WINDOW).join('')}"`);
-    }
-    return { text, match: asked.join(' AND ') };
+  select(connection, type, $, cancelled) {
+    const index = sql.id(cancelled ? CANCELLED_INDEX : indexOf(type));
+    // FTS5 ignores bounds that arrive as floats, which is how JavaScript numbers are bound.
+    // Without a limit, SQLite drops the inner order and sorts every match.
+    const candidates = sql`(
+      select position from ${sql.id(type)} r
+      where position > ${indexedUpTo(type, $)} and position < ${$('before')} and ${matches($)}
+      union all
+      select rowid from ${index} where ${index} match ${$('match')}
+        and rowid > cast(${$('after')} as integer) and rowid < cast(${$('before')} as integer)
+      order by 1 desc limit -1)`;
+    return connection.sql
+      .selectFrom(candidates.as('s'))
+      .crossJoin(`${type} as r`)
+      .where(sql<boolean>`r.position = s.position and ${matches($)}`)
+      .orderBy('s.position', 'desc') as unknown as Select;
   },
 };

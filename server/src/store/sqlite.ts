@@ -1,18 +1,23 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect, type SqliteStatement } from 'kysely';
-import { Connection, type Row } from './connection';
-import { transactions, type Database } from './database';
+import { Kysely, SqliteDialect } from 'kysely';
+import { Connection, type Execute, type Result, type Row, type Sql } from './connection';
+import { transactions, type Database, type Hold } from './database';
+import { emptyLog, reserveLog } from './sqlite-log';
 import { sqliteSearch } from './sqlite-search';
 
 const MOST_STATEMENTS = 2000;
 // The system's file cache stands behind these.
 const CACHE_KILOBYTES = { direct: 6000, longRead: 1000 };
+const PAGES_A_PIECE = 500;
 const BUSY_TIMEOUT_MS = 5000;
 export const WIPE_AFTER_MS = 30_000;
 
+type Prepared = (parameters: unknown[]) => Result;
+
 /** Takes rows as arrays and names their columns here, which costs far less than doing it in native code. */
-function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
-  if (!statement.reader) return statement;
+function prepare(handle: Sqlite.Database, text: string): Prepared {
+  const statement = handle.prepare(text);
+  if (!statement.reader) return (parameters) => ({ rows: [], changed: statement.run(parameters).changes });
   const columns = statement
     .raw()
     .columns()
@@ -23,42 +28,26 @@ function withQuickRows(statement: Sqlite.Statement): SqliteStatement {
     for (let index = 0; index < columns.length; index++) row[columns[index] as string] = (values as unknown[])[index];
     return row;
   }
-  const all: SqliteStatement['all'] = (parameters) => statement.all(parameters).map(named);
-  return {
-    reader: true,
-    all,
-    run: (parameters) => statement.run(parameters),
-    iterate: (parameters) => all(parameters).values(),
-  };
+  return (parameters) => ({ rows: statement.all(parameters).map(named), changed: 0 });
 }
 
-function connect(handle: Sqlite.Database, cacheKilobytes: number): Connection {
+function connect(handle: Sqlite.Database, cacheKilobytes: number): { direct: Connection; hold: Hold } {
   handle.pragma(`cache_size = -${cacheKilobytes}`);
-  const statements = new Map<string, SqliteStatement>();
-  const prepare = (sql: string): SqliteStatement => {
-    let statement = statements.get(sql);
+  const statements = new Map<string, Prepared>();
+  const execute: Execute = (text, parameters) => {
+    let statement = statements.get(text);
     if (!statement) {
       if (statements.size >= MOST_STATEMENTS) statements.clear();
-      statements.set(sql, (statement = withQuickRows(handle.prepare(sql))));
+      statements.set(text, (statement = prepare(handle, text)));
     }
-    return statement;
+    return statement(parameters);
   };
-  return new Connection(
-    'sqlite',
-    new Kysely({ dialect: new SqliteDialect({ database: { prepare, close: () => handle.close() } }) }),
-  );
-}
-
-/** Empties the write-ahead log, which holds earlier versions of pages. Fails at once while something else reads it. */
-function emptyLog(handle: Sqlite.Database): boolean {
-  handle.pragma('busy_timeout = 0');
-  try {
-    return handle.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
-  } catch {
-    return false;
-  } finally {
-    handle.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
-  }
+  const sql: Sql = new Kysely({ dialect: new SqliteDialect({ database: handle }) });
+  const hold: Hold = (work) => sql.connection().execute((held) => work(new Connection('sqlite', held, execute)));
+  // There is one handle, so a single statement must wait while another request's transaction is open on it.
+  const inTurn: Execute = (text, parameters) =>
+    handle.inTransaction ? hold(async () => execute(text, parameters)) : execute(text, parameters);
+  return { direct: new Connection('sqlite', sql, inTurn), hold };
 }
 
 /** `file` may be `:memory:`. */
@@ -70,34 +59,42 @@ export function openSqlite(file: string): Database {
   handle.pragma('fullfsync = ON');
   // An erased passcode must not linger in free space.
   handle.pragma('secure_delete = ON');
-  const direct = connect(handle, CACHE_KILOBYTES.direct);
+  const { direct, hold } = connect(handle, CACHE_KILOBYTES.direct);
   let wiping: NodeJS.Timeout | undefined;
   function wipeErased(): void {
     wiping ??= setTimeout(() => {
       wiping = undefined;
-      if (!emptyLog(handle)) wipeErased();
+      if (emptyLog(handle)) reserveLog(handle);
+      else wipeErased();
     }, WIPE_AFTER_MS).unref();
+  }
+  async function withReader<T>(work: (reader: Sqlite.Database) => Promise<T>): Promise<T> {
+    const reader = handle.memory ? new Sqlite(handle.serialize()) : new Sqlite(file, { readonly: true });
+    return work(reader).finally(() => reader.close());
   }
   // A server that was killed may have left something in the log.
   wipeErased();
+  reserveLog(handle);
   return {
     direct,
     search: sqliteSearch,
-    read: transactions(direct, 'begin'),
-    write: transactions(direct, 'begin immediate'),
-    async longRead(work) {
-      const reader = connect(
-        handle.memory ? new Sqlite(handle.serialize()) : new Sqlite(file, { readonly: true }),
-        CACHE_KILOBYTES.longRead,
-      );
-      try {
-        return await transactions(reader, 'begin')(work);
-      } finally {
-        await reader.sql.destroy();
-      }
-    },
+    read: transactions(hold, 'begin'),
+    write: transactions(hold, 'begin immediate'),
+    longRead: (work) =>
+      withReader((reader) => transactions(connect(reader, CACHE_KILOBYTES.longRead).hold, 'begin')(work)),
+    copyFile: (to, afterPiece) =>
+      withReader(async (reader) => {
+        // Outside a transaction that has read, the copy would start again after each write.
+        reader.exec('begin; select 1 from sqlite_schema');
+        await reader.backup(to, {
+          progress() {
+            afterPiece();
+            return PAGES_A_PIECE;
+          },
+        });
+      }),
     // One server has a SQLite file to itself, so there is no other to tell or to hear.
-    announce: async () => undefined,
+    announce: () => undefined,
     listen: () => undefined,
     wipeErased,
     async close() {

@@ -5,10 +5,10 @@ import { slots, valueList, type Connection } from './connection';
 /** A device keeps this many coming days, so "due today" stays right while it is offline. */
 const DAYS_AHEAD = 7;
 
-export async function addTallies(connection: Connection, shopId: string, deltas: Tallies): Promise<void> {
+export function addTallies(connection: Connection, shopId: string, deltas: Tallies): void {
   for (const [bucket, measures] of Object.entries(deltas)) {
     for (const [measure, amount] of Object.entries(measures)) {
-      await connection.run('add tally', { shopId, bucket, measure, amount }, (db, $) =>
+      connection.send('add tally', { shopId, bucket, measure, amount }, (db, $) =>
         db
           .insertInto('tally')
           .values(slots(['shopId', 'bucket', 'measure', 'amount'], $))

@@ -13,7 +13,7 @@ import { cursorAt, lockShop, saveCounter, type Counter } from './counter';
 import type { Database, SearchedType } from './database';
 import { ShopReader } from './reader';
 import { columnsOf, toColumn } from './rows';
-import { isSearched, refreshOrdersOf, searchTextOf } from './search-text';
+import { isSearched, refreshOrdersOf, searchColumnsOf } from './search-text';
 import { addTallies } from './tallies';
 
 /** How a write's changes are kept for the feed. They take the positions up to the write's own. */
@@ -54,21 +54,21 @@ export class ShopWriter extends ShopReader implements Books {
       this.logged.push([change.type, change.id, change.before ? 0 : 1]);
       await this.storeChange(change);
     }
-    await addTallies(this.connection, this.shopId, tallied({}, changes, timeZone));
+    addTallies(this.connection, this.shopId, tallied({}, changes, timeZone));
     const { passcode, logo } = attachments;
-    if (passcode) await this.replace('passcode', { repairId: passcode.repairId }, 'note', passcode.note);
+    if (passcode) this.replace('passcode', { repairId: passcode.repairId }, 'note', passcode.note);
     if (passcode) this.database.wipeErased();
-    if (logo) await this.replace('logo', {}, 'base64', logo.base64);
+    if (logo) this.replace('logo', {}, 'base64', logo.base64);
   }
 
   /** Ends the write: logs it for the change feed, with the reply that a repeat of it will get. */
-  async log(
+  log(
     { key, memberId, at }: WriteContext,
     kept: { fingerprint: string; reply: string } = { fingerprint: '', reply: '' },
-  ): Promise<void> {
+  ): void {
     const { position, shopId } = this;
     const arrivedAt = new Date().toISOString();
-    await this.connection.insert('write', {
+    this.connection.insert('write', {
       position,
       shopId,
       key,
@@ -80,18 +80,19 @@ export class ShopWriter extends ShopReader implements Books {
     });
     this.counter.position = position;
     this.logged.length = 0;
-    await saveCounter(this.connection, this.counter);
-    await this.database.announce(this.connection, shopId);
+    saveCounter(this.connection, this.counter);
+    this.database.announce(this.connection, shopId);
   }
 
   private async storeChange({ type, before, after }: Change): Promise<void> {
     const { connection } = this;
+    const { search } = this.database;
     const position = before?.position ?? this.position;
     if (!after) {
-      await connection.run(`delete ${type}`, { position }, (sql, $) =>
+      connection.send(`delete ${type}`, { position }, (sql, $) =>
         sql.deleteFrom(type).where('position', '=', $('position')),
       );
-      if (isSearched(type)) await this.database.search.put(connection, type, position, null, false);
+      if (isSearched(type)) await search.changed(connection, type, position);
       return;
     }
     after.position = position;
@@ -102,37 +103,41 @@ export class ShopWriter extends ShopReader implements Books {
       if (!before || value !== (before as Row)[column]) row[column] = toColumn(value);
     }
     // Searched fields change only through an edit.
-    if (isSearched(type) && 'edits' in row) {
-      const search = (row.search = await searchTextOf(this, after as Records[SearchedType]));
-      await this.database.search.put(connection, type, position, search, !before);
-    }
-    await (before ? this.update(type, position, row) : this.insert(type, row));
-    if (type === 'customer' && before && ('name' in row || 'phone' in row))
-      await refreshOrdersOf(this, this.database.search, after);
+    if (isSearched(type) && 'edits' in row)
+      Object.assign(row, await searchColumnsOf(this, after as Records[SearchedType]));
+    if (before) this.update(type, position, row);
+    else this.insert(type, row);
+    if (!isSearched(type)) return;
+    if (!before) return search.added(connection, type, position);
+    if ('search' in row || row.status === 'cancelled') await search.changed(connection, type, position);
+    if (type === 'customer' && ('name' in row || 'phone' in row)) await refreshOrdersOf(this, search, after);
   }
 
-  private async insert(type: RecordType, row: Row): Promise<void> {
-    const { numAffectedRows } = await this.connection.run(`add ${type}`, row, (sql, $) =>
-      sql
-        .insertInto(type)
-        .values(slots(Object.keys(row), $))
-        .onConflict((conflict) => conflict.columns(['shopId', 'id']).doNothing()),
+  private insert(type: RecordType, row: Row): void {
+    this.connection.send(
+      `add ${type}`,
+      row,
+      (sql, $) =>
+        sql
+          .insertInto(type)
+          .values(slots(Object.keys(row), $))
+          .onConflict((conflict) => conflict.columns(['shopId', 'id']).doNothing()),
+      ({ changed }) => changed || refuse('id_taken', 'id'),
     );
-    if (!numAffectedRows) refuse('id_taken', 'id');
   }
 
-  private async update(type: RecordType, position: number, row: Row): Promise<void> {
+  private update(type: RecordType, position: number, row: Row): void {
     const columns = Object.keys(row);
-    await this.connection.run(`update ${type} ${columns.join()}`, { ...row, position }, (sql, $) =>
+    this.connection.send(`update ${type} ${columns.join()}`, { ...row, position }, (sql, $) =>
       sql.updateTable(type).set(slots(columns, $)).where('position', '=', $('position')),
     );
   }
 
-  private async replace(table: string, owner: Row, column: string, value: string | null): Promise<void> {
+  private replace(table: string, owner: Row, column: string, value: string | null): void {
     const key = { ...owner, shopId: this.shopId };
-    await this.connection.run(`clear ${table}`, key, (sql, $) =>
+    this.connection.send(`clear ${table}`, key, (sql, $) =>
       sql.deleteFrom(table).where((eb) => eb.and(slots(Object.keys(key), $))),
     );
-    if (value !== null) await this.connection.insert(table, { ...key, [column]: value });
+    if (value !== null) this.connection.insert(table, { ...key, [column]: value });
   }
 }

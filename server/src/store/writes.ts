@@ -39,7 +39,7 @@ export function applyWrite(
     });
     await writer.store(changes, timeZone, attachments);
     const reply = JSON.stringify({ record, conflict, lostValues, cursor: writer.cursor } satisfies WriteReply);
-    await writer.log(context, { fingerprint, reply });
+    writer.log(context, { fingerprint, reply });
     return reply;
   });
 }

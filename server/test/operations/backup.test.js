@@ -119,7 +119,7 @@ describe('refusals', () => {
   test('a backup from a newer release says so', async () => {
     const { file } = await backedUpShop();
     const newer = openSqlite(file);
-    await newer.direct.insert('migration', { version: 1000 });
+    await newer.write(async (connection) => connection.insert('migration', { version: 1000 }));
     await newer.close();
     await expect(restore((await serving()).database, file)).rejects.toThrow('is from a newer release');
   });

@@ -75,7 +75,7 @@ describe('one clear line', () => {
     const settings = await newSettings();
     const database = openFor(settings);
     await migrate(database);
-    await database.direct.insert('migration', { version: 1000 });
+    await database.write(async (connection) => connection.insert('migration', { version: 1000 }));
     await database.close();
     await expectLine([], settings, /^This database is from a newer release/);
   });

@@ -2,34 +2,61 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { afterEach, expect, onTestFinished, test } from 'vitest';
+import { backUp } from '../../src/backup/backup';
+import { copyTables, tablesOf } from '../../src/backup/copy';
 import { restore } from '../../src/backup/restore';
+import { migrate, MIGRATIONS } from '../../src/store/migrate';
 import { openSqlite } from '../../src/store/sqlite';
-import { call, clientFor, PASSWORD } from '../support/client';
+import { signIn } from '../support/client';
 import { cleanUp, tempFolder } from '../support/command';
+import { newDatabase } from '../support/databases';
 import { SampleShop } from '../support/samples';
 import { startServer } from '../support/server';
 
 afterEach(cleanUp);
 
+/** The file's rows in a database of this project's kind, as release 0.1.0 would have left it. */
+async function unmigrated(file) {
+  const [released, database] = [openSqlite(file), await newDatabase()];
+  await migrate(database, MIGRATIONS.slice(0, 1));
+  await database.write(async (to) => copyTables(await tablesOf(released.direct), released.direct, to));
+  await released.close();
+  return database;
+}
+
+async function restored(file) {
+  const server = await startServer();
+  await restore(server.database, file);
+  return server;
+}
+
 const WAYS_IN = {
   'as the data folder': (file) => startServer({ database: openSqlite(file) }),
-  async 'as a backup'(file) {
-    const server = await startServer();
-    await restore(server.database, file);
-    return server;
+  'in place': async (file) => startServer({ database: await unmigrated(file) }),
+  'as a backup': restored,
+  async 'as a backup that this release made before migrating'(file) {
+    const database = await unmigrated(file);
+    await backUp(database, `${file}.backup`).finally(() => database.close());
+    return restored(`${file}.backup`);
   },
 };
 
-// The fixture was written by release 0.1.0. Never write it again: add one for each release that migrates.
-test.each(Object.keys(WAYS_IN))('a database of release 0.1.0 opens %s', async (way) => {
+function releasedFile() {
   const file = join(tempFolder(), 'shop.sqlite');
   writeFileSync(file, gunzipSync(readFileSync(new URL('../fixtures/0.1.0.sqlite.gz', import.meta.url))));
-  const server = await WAYS_IN[way](file);
-  onTestFinished(() => server.close());
-  const signIn = { body: { email: 'owner@example.com', password: PASSWORD } };
-  const owner = clientFor(server, (await call(server.url, 'POST', '/auth/signin', signIn)).body);
+  return file;
+}
 
+async function ownerOn(server) {
+  onTestFinished(() => server.close());
+  return signIn(server, 'owner@example.com');
+}
+
+// The fixture was written by release 0.1.0. Never write it again: add one for each release that migrates.
+test.each(Object.keys(WAYS_IN))('a database of release 0.1.0 opens %s', async (way) => {
+  const owner = await ownerOn(await WAYS_IN[way](releasedFile()));
   const [withPart, withDeposit] = (await owner.get('/repairs?q=احمد')).items;
+  expect(withPart.customerName).toBe('أحمد الغامدي');
   expect(await owner.get(`/repairs/${withPart.id}`)).toMatchObject({
     number: 2,
     findings: [{ area: 'screen' }],
@@ -40,4 +67,13 @@ test.each(Object.keys(WAYS_IN))('a database of release 0.1.0 opens %s', async (w
   expect((await owner.get('/dashboard')).repairsByStatus.received).toBe(2);
   expect((await owner.get('/changes')).items[0].type).toBe('shop');
   expect((await new SampleShop(owner).make('createRepair')).number).toBe(3);
+});
+
+test.each(Object.keys(WAYS_IN))('an order cancelled under release 0.1.0 is found when it opens %s', async (way) => {
+  const file = releasedFile();
+  const released = openSqlite(file);
+  await released.direct.sql.updateTable('repair').set({ status: 'cancelled' }).where('number', '=', 1).execute();
+  await released.close();
+  const owner = await ownerOn(await WAYS_IN[way](file));
+  expect(await owner.list('/repairs?q=احمد&status=cancelled')).toMatchObject([{ number: 1 }]);
 });
