@@ -6,7 +6,6 @@ const UNTRANSPILED = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  '@shopify/flash-list',
   'gifted-charts-core',
   'uuid',
 ];

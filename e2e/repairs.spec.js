@@ -125,7 +125,7 @@ test('the list fits six rows, filters, searches and advances an order in two tap
     expectedTotalCents: 0,
     paidCents: 0,
   });
-  await expect(text(page, 'Month’s median: 0 min')).toBeVisible();
+  await expect(text(page, 'Month’s median: under an hour')).toBeVisible();
   await tap(page, 'Longest waiting first');
   await expect
     .poll(async () => (await text(page, '#1 ').boundingBox()).y < (await text(page, '#2 ').boundingBox()).y)

@@ -1,96 +1,90 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { dayOfLocalDate } from '@repair-shop/core';
 import { serveShop, shopBackup } from '../bench/shop.js';
+import { tempFolder } from '../server/test/support/command.js';
 import { addItem, control, fill, sheet, signIn, tap, test, text } from './shop.js';
+import { openBrowser, slowDown, timeLoad, timeTap } from './timing.js';
 
-const { REPAIRS = '100000', SEED = '1', SHOPS = '.cache/shops', ROUNDS = '3' } = process.env;
-const median = (times) => [...times].sort((a, b) => a - b)[Math.floor(times.length / 2)];
+const { REPAIRS = '100000', SEED = '1', SHOPS = '.cache/shops', ROUNDS = '9' } = process.env;
+/** Chromium keeps a script's compiled code from its second load on. */
+const WARM_UPS = 2;
+const DELAY_MS = 2000;
+const TABS = ['Repairs', 'Inventory', 'Sales', 'Customers', 'Dashboard'];
+const TAPS = ['save a repair', 'add a part', 'change stage'];
 
-/** Runs in the page: notes the time of the first frame after an element that matches has appeared. */
-function watchFor({ selector, words }) {
-  const count = () =>
-    [...document.querySelectorAll(selector)].filter((node) => node.textContent.includes(words)).length;
-  const before = count();
-  window.shown = new Promise((resolve) => {
-    const look = () => (count() > before ? setTimeout(() => resolve(performance.now())) : requestAnimationFrame(look));
-    requestAnimationFrame(look);
+async function timeLoads(server, signedIn, note) {
+  const signedOut = await openBrowser(tempFolder());
+  for (let round = -WARM_UPS; round < ROUNDS; round++) {
+    note(round, 'load Sign-in', await timeLoad(signedOut, server.url, 'Sign in'));
+    note(round, 'load Repairs', await timeLoad(signedIn, `${server.url}/repairs`, '#'));
+  }
+  await signedOut.close();
+}
+
+async function timeOneOrder(page, note) {
+  await tap(page, 'New repair');
+  await text(page, 'New customer').click();
+  await fill(page, { Name: 'Sara', Brand: 'Acme', Model: 'Bench', 'Reported fault': 'Broken' });
+  note(TAPS[0], await timeTap(page, control(page, 'Save repair'), '[role=status]', 'Received'));
+  await tap(page, 'Close');
+  await tap(page, 'Add part');
+  await sheet(page).getByText('Bench screen').click();
+  note(TAPS[1], await timeTap(page, control(page, 'Add part'), '[aria-label=Parts]', 'Bench screen'));
+  await tap(page, 'Start diagnosis');
+  note(TAPS[2], await timeTap(page, control(page, 'Start diagnosis'), '[role=status]', 'Diagnosing'));
+  await tap(page, 'Back');
+}
+
+async function timeTaps(page, note) {
+  const setDelay = await slowDown(page);
+  for (let round = -1; round < ROUNDS; round++) {
+    for (const tab of TABS)
+      note(round, 'switch tabs', await timeTap(page, control(page, tab, 'tab'), '[aria-selected=true]', tab));
+    for (const delay of [0, DELAY_MS]) {
+      await setDelay(delay);
+      await timeOneOrder(page, (name, ms) => note(round, delay ? `${name}, delayed` : name, ms));
+    }
+    await setDelay(0);
+  }
+}
+
+function report(times) {
+  const at = (name, share) => Math.round(times[name].toSorted((a, b) => a - b)[Math.floor(times[name].length * share)]);
+  const ratio = (a, b) => Number((at(a, 0.5) / at(b, 0.5)).toFixed(2));
+  const rowOf = (name) => ({
+    'median ms': at(name, 0.5),
+    quartiles: `${at(name, 0.25)}–${at(name, 0.75)}`,
+    ...(TAPS.includes(name) && {
+      'delayed ÷ this': ratio(`${name}, delayed`, name),
+      '÷ tabs': ratio(name, 'switch tabs'),
+    }),
+    ...(name === 'load Repairs' && { '÷ Sign-in': ratio(name, 'load Sign-in') }),
   });
+  console.table(Object.fromEntries(Object.keys(times).map((name) => [name, rowOf(name)])));
 }
 
-async function timeTap(page, button, selector, words) {
-  await page.waitForTimeout(1500);
-  await page.evaluate(watchFor, { selector, words });
-  return button.evaluate(async (node) => {
-    const start = performance.now();
-    node.click();
-    return (await window.shown) - start;
-  });
-}
-
-async function timeLoad(context, url, selector, words) {
-  const page = await context.newPage();
-  await (await context.newCDPSession(page)).send('Emulation.setCPUThrottlingRate', { rate: 4 });
-  await page.addInitScript(watchFor, { selector, words });
-  await page.goto(url);
-  const ms = await page.evaluate(() => window.shown);
-  await page.close();
-  return ms;
-}
-
-test('times taps and loads with the CPU slowed four times', async ({ page, context }) => {
-  const DATA_DIR = mkdtempSync(join(tmpdir(), 'repair-shop-'));
+test('times taps and loads with the CPU slowed four times', async () => {
+  const DATA_DIR = tempFolder();
+  // Taken as done, so that the day's backup does not start in the middle of the run.
+  mkdirSync(join(DATA_DIR, 'backups'));
+  writeFileSync(join(DATA_DIR, 'backups', `daily-${dayOfLocalDate(new Date())}.sqlite`), '');
   const backup = await shopBackup(SHOPS, Number(REPAIRS), Number(SEED));
   const { server, shop } = await serveShop(backup, { DATA_DIR }, Number(SEED));
+  const browser = await openBrowser(tempFolder());
   const times = {};
-  const note = (name, ms) => (times[name] ??= []).push(ms);
+  const note = (round, name, ms) => round >= 0 && (times[name] ??= []).push(ms);
   try {
     await addItem(shop.client, { name: 'Bench screen', qty: 1000 });
-    for (let round = 0; round < ROUNDS; round++)
-      note('load Sign-in', await timeLoad(context, server.url, 'button', 'Sign in'));
+    const page = await browser.newPage();
     await signIn(page, server, backup.signIn);
-    for (let round = 0; round < ROUNDS; round++)
-      note('load Repairs', await timeLoad(context, `${server.url}/repairs`, 'button', '#'));
-
-    const browser = await context.newCDPSession(page);
-    await browser.send('Emulation.setCPUThrottlingRate', { rate: 4 });
-    await browser.send('Network.enable');
-    for (let round = 0; round < ROUNDS * 2; round++) {
-      const latency = (round % 2) * 2000;
-      await browser.send('Network.emulateNetworkConditions', {
-        offline: false,
-        latency,
-        downloadThroughput: -1,
-        uploadThroughput: -1,
-      });
-      for (const tab of ['Repairs', 'Dashboard'])
-        note('switch tabs', await timeTap(page, control(page, tab, 'tab'), `[aria-selected=true]`, tab));
-      await tap(page, 'New repair');
-      await text(page, 'New customer').click();
-      await fill(page, { Name: 'Sara', Brand: 'Acme', Model: 'Bench', 'Reported fault': 'Broken' });
-      note(
-        `save a repair, delay ${latency}`,
-        await timeTap(page, control(page, 'Save repair'), '[role=status]', 'Received'),
-      );
-      await tap(page, 'Close');
-      await tap(page, 'Add part');
-      await sheet(page).getByText('Bench screen').click();
-      note(
-        `add a part, delay ${latency}`,
-        await timeTap(page, control(page, 'Add part'), '[aria-label=Parts]', 'Bench screen'),
-      );
-      await tap(page, 'Start diagnosis');
-      note(
-        `change stage, delay ${latency}`,
-        await timeTap(page, control(page, 'Start diagnosis'), '[role=status]', 'Diagnosing'),
-      );
-      await tap(page, 'Back');
-    }
-    console.table(
-      Object.fromEntries(Object.entries(times).map(([name, all]) => [name, { 'median ms': Math.round(median(all)) }])),
-    );
+    await page.goto('about:blank');
+    await timeLoads(server, browser, note);
+    await page.goto(server.url);
+    await timeTaps(page, note);
+    report(times);
   } finally {
+    await browser.close();
     await server.stop();
-    rmSync(DATA_DIR, { recursive: true });
   }
 });

@@ -23,6 +23,14 @@
       [dir='auto'] {
         direction: inherit;
       }
+      /* Covered screens and tabs keep their layout, unseen and out of the keyboard's reach. With no layout, a list
+         would measure its rows as 0 high and draw them all. */
+      [aria-hidden='true'][style*='display: none'],
+      [style*='z-index: -1'] > [aria-hidden='true'] {
+        display: flex !important;
+        content-visibility: hidden;
+        z-index: -1;
+      }
     </style>
   </head>
   <body>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 import { colors, type Tone } from '../theme';
 import Icon, { type IconName } from './Icon';
+import steady from './steady';
 import Text from './Text';
 
 const LOOKS = {
@@ -25,7 +26,7 @@ interface Props {
 }
 
 /** Built on Paper's ripple rather than its Button, whose label cannot wrap at large font sizes. */
-export default function Button({ label, onPress, look = 'primary', icon, small, busy, disabled }: Props): ReactElement {
+function Button({ label, onPress, look = 'primary', icon, small, busy, disabled }: Props): ReactElement {
   const { fill, edge, tone } = LOOKS[disabled ? 'disabled' : look];
   return (
     <TouchableRipple
@@ -52,3 +53,5 @@ export default function Button({ label, onPress, look = 'primary', icon, small, 
     </TouchableRipple>
   );
 }
+
+export default steady(Button);

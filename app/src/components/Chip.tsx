@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import steady from './steady';
 import Text from './Text';
 
 interface Props {
@@ -10,7 +11,7 @@ interface Props {
   role?: 'radio' | 'checkbox';
 }
 
-export default function Chip({ label, chosen, onPress, count, role = 'radio' }: Props): ReactElement {
+function Chip({ label, chosen, onPress, count, role = 'radio' }: Props): ReactElement {
   const text = count === undefined ? label : `${label} ${count}`;
   return (
     <Pressable
@@ -41,3 +42,5 @@ export default function Chip({ label, chosen, onPress, count, role = 'radio' }: 
     </Pressable>
   );
 }
+
+export default steady(Chip);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Icon, { type IconName } from './Icon';
+import steady from './steady';
 import Text from './Text';
 
 interface Props {
@@ -11,7 +12,7 @@ interface Props {
   onPress: () => void;
 }
 
-export default function ChoiceCard({ icon, title, detail, chosen, onPress }: Props): ReactElement {
+function ChoiceCard({ icon, title, detail, chosen, onPress }: Props): ReactElement {
   return (
     <Pressable
       role="radio"
@@ -33,3 +34,5 @@ export default function ChoiceCard({ icon, title, detail, chosen, onPress }: Pro
     </Pressable>
   );
 }
+
+export default steady(ChoiceCard);

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useAppearance } from '../../context/AppearanceContext';
 import { colors, type Tone } from '../theme';
 
@@ -8,6 +8,9 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 const POINTS_ALONG = /^(arrow|chevron)-(back|forward)|^log-out/;
 const MIRRORED = { transform: [{ scaleX: -1 }] };
 
+// Asked for at once, or the first screen would be drawn without its icons and then again with them.
+Ionicons.loadFont().catch(() => undefined);
+
 interface Props {
   name: IconName;
   size?: number;
@@ -15,7 +18,7 @@ interface Props {
   color?: string;
 }
 
-export default function Icon({ name, size = 22, tone = 'ink', color = colors[tone] }: Props): ReactElement {
+function Icon({ name, size = 22, tone = 'ink', color = colors[tone] }: Props): ReactElement {
   const { rtl } = useAppearance();
   return (
     <Ionicons
@@ -27,3 +30,5 @@ export default function Icon({ name, size = 22, tone = 'ink', color = colors[ton
     />
   );
 }
+
+export default memo(Icon);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Icon, { type IconName } from './Icon';
+import steady from './steady';
 
 const FILLS = { plain: 'active:bg-line', tinted: 'bg-tint active:bg-line', filled: 'bg-primary active:opacity-70' };
 const TONES = { plain: 'ink', tinted: 'primary', filled: 'page' } as const;
@@ -14,7 +15,7 @@ interface Props {
   disabled?: boolean;
 }
 
-export default function IconButton({ icon, label, onPress, look = 'plain', dot, disabled }: Props): ReactElement {
+function IconButton({ icon, label, onPress, look = 'plain', dot, disabled }: Props): ReactElement {
   return (
     <Pressable
       role="button"
@@ -28,3 +29,5 @@ export default function IconButton({ icon, label, onPress, look = 'plain', dot, 
     </Pressable>
   );
 }
+
+export default steady(IconButton);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../theme';
 import Text from './Text';
@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** A label at the start and its value at the end. */
-export default function Line({ label, value, strong, tone }: Props): ReactElement {
+function Line({ label, value, strong, tone }: Props): ReactElement {
   return (
     <View role="group" aria-label={label} className="flex-row flex-wrap items-baseline justify-between gap-x-4">
       <Text
@@ -29,3 +29,5 @@ export default function Line({ label, value, strong, tone }: Props): ReactElemen
     </View>
   );
 }
+
+export default memo(Line);

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
@@ -7,6 +7,9 @@ import IconButton from './IconButton';
 import Text from './Text';
 
 const BODIES = { cards: 'gap-3 p-4', form: 'gap-5 px-6 py-5' };
+
+/** Shown under the bar of every page inside it. */
+export const PageStrip = createContext<ReactNode>(null);
 
 interface Props {
   title: string;
@@ -23,6 +26,7 @@ interface Props {
 
 export default function Page({ title, actions, body = 'cards', footer, onBack, children }: Props): ReactElement {
   const navigation = useNavigation();
+  const strip = useContext(PageStrip);
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <View
@@ -44,6 +48,7 @@ export default function Page({ title, actions, body = 'cards', footer, onBack, c
           </Text>
           {actions}
         </View>
+        {strip}
         {body === 'list' ? (
           <View className="flex-1">{children}</View>
         ) : (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Text from './Text';
 
@@ -16,7 +16,7 @@ interface Props {
   tone: PillTone;
 }
 
-export default function Pill({ label, tone }: Props): ReactElement {
+function Pill({ label, tone }: Props): ReactElement {
   return (
     <View className={`self-start rounded-full px-2 py-0.5 ${FILLS[tone]}`}>
       <Text size="caption" weight="bold" tone={tone}>
@@ -25,3 +25,5 @@ export default function Pill({ label, tone }: Props): ReactElement {
     </View>
   );
 }
+
+export default memo(Pill);

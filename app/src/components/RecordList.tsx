@@ -1,9 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import LoadState, { type Loading } from './LoadState';
 
-const KEEP_AT_TOP = { disabled: true };
+/** About a phone's screenful. */
+const FIRST_ROWS = 8;
+const SCREENFULS_KEPT = 7;
 const keyOf = ({ id }: { id: string }): string => id;
 
 interface Props<T> extends Partial<Loading> {
@@ -26,12 +27,13 @@ export default function RecordList<T extends { id: string }>({
 }: Props<T>): ReactElement {
   const renderItem = useCallback(({ item }: { item: T }) => renderRow(item), [renderRow]);
   return (
-    <FlashList
+    <FlatList
       data={rows}
       keyExtractor={keyOf}
       renderItem={renderItem}
       onEndReached={loadMore}
-      maintainVisibleContentPosition={KEEP_AT_TOP}
+      initialNumToRender={FIRST_ROWS}
+      windowSize={SCREENFULS_KEPT}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       ListHeaderComponent={header}

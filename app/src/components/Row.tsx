@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Tone } from '../theme';
 import Icon, { type IconName } from './Icon';
+import steady from './steady';
 import Text from './Text';
 
 interface Props {
@@ -20,18 +21,7 @@ interface Props {
   flush?: boolean;
 }
 
-export default function Row({
-  title,
-  detail,
-  children,
-  value,
-  valueNote,
-  tone,
-  icon,
-  onPress,
-  trailing,
-  flush,
-}: Props): ReactElement {
+function Row({ title, detail, children, value, valueNote, tone, icon, onPress, trailing, flush }: Props): ReactElement {
   const layout = `min-h-12 flex-1 flex-row items-center gap-3 py-2 ${flush ? '' : trailing ? 'ps-4' : 'px-4'}`;
   const content = (
     <>
@@ -80,3 +70,5 @@ export default function Row({
     </View>
   );
 }
+
+export default steady(Row);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { colors, typeSizes, type Tone } from '../theme';
@@ -12,7 +12,7 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-export default function Text({
+function Text({
   size = 'body',
   tone = 'ink',
   weight = 'regular',
@@ -34,3 +34,5 @@ export default function Text({
     />
   );
 }
+
+export default memo(Text);

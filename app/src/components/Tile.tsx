@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Icon, { type IconName } from './Icon';
+import steady from './steady';
 import Text from './Text';
 
 interface Props {
@@ -11,7 +12,7 @@ interface Props {
 }
 
 /** A quarter of a row. */
-export default function Tile({ icon, label, count, onPress }: Props): ReactElement {
+function Tile({ icon, label, count, onPress }: Props): ReactElement {
   return (
     <Pressable
       role="button"
@@ -35,3 +36,5 @@ export default function Tile({ icon, label, count, onPress }: Props): ReactEleme
     </Pressable>
   );
 }
+
+export default steady(Tile);

@@ -11,13 +11,20 @@ import {
   type Shop,
   type Table,
 } from '@repair-shop/core';
-import { useEffect, useMemo, useReducer } from 'react';
-import { useStore } from 'zustand';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useMemo, useReducer, useSyncExternalStore } from 'react';
 import { useSync } from '../../context/ShopContext';
+import { redrawInTurn } from './covered';
 import type { ShopState } from './sync/replica';
 
 export function useShopState<T>(select: (state: ShopState) => T): T {
-  return useStore(useSync().replica.store, select);
+  const { store } = useSync().replica;
+  const screen = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (redraw: () => void) => store.subscribe(() => redrawInTurn(screen, redraw)),
+    [store, screen],
+  );
+  return useSyncExternalStore(subscribe, () => select(store.getState()));
 }
 
 export function useTable<T extends RecordType>(type: T): Table<T> {

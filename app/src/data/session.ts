@@ -13,6 +13,7 @@ import { ShopSync, type Notice } from './sync/shop-sync';
 export const SESSION_KEY = 'session';
 const TOKENS_KEY = 'tokens';
 const DEVICE_KEY = 'device';
+const START_AFTER_MS = 50;
 
 /** What this device remembers whoever is signed in. */
 interface Device {
@@ -79,7 +80,8 @@ async function openShop(scope: Scope, tokens: Tokens, signedIn?: SessionReply): 
   });
   // Saved now, so that a restart before the first download still finds the shop.
   if (signedIn) await replica.save();
-  sync.start();
+  // The cached screens are drawn first.
+  setTimeout(() => sync.start(), START_AFTER_MS);
   return sync;
 }
 

@@ -5,6 +5,9 @@ import type { Submittable } from '../components/SubmitBar';
 import { newId } from '../device/ids';
 import { failureText, problemText } from '../i18n/problems';
 
+/** A save to the queue is done sooner, and drawing a spinner would only delay it. */
+const SPINNER_AFTER_MS = 150;
+
 export interface Bound<T> {
   value: T;
   onChange: (value: T) => void;
@@ -64,13 +67,15 @@ export function useForm<V extends object>({ initial, save, onSaved, blame }: For
     // A second tap comes before the first has been drawn, so state would be too late.
     if (phase.current !== 'editing') return;
     phase.current = 'saving';
-    formik.setSubmitting(true);
+    const spinner = setTimeout(() => formik.setSubmitting(true), SPINNER_AFTER_MS);
     try {
       await save(formik.values, key);
     } catch (error) {
       phase.current = 'editing';
       formik.setSubmitting(false);
       return show(error);
+    } finally {
+      clearTimeout(spinner);
     }
     phase.current = 'saved';
     formik.resetForm({ values: formik.values });

@@ -1,4 +1,4 @@
-import 'intl-pluralrules';
+import '../device/plurals';
 import { LOCALES, type Locale } from '@repair-shop/core';
 import { createInstance } from 'i18next';
 import { STRINGS, type StringKey } from './strings';
@@ -13,6 +13,7 @@ function resourcesOf(locale: Locale): Record<string, string> {
   return resources;
 }
 
+const RESOURCES = { en: resourcesOf('en'), ar: resourcesOf('ar') };
 const i18n = createInstance();
 void i18n.init({
   lng: 'en',
@@ -21,7 +22,7 @@ void i18n.init({
   nsSeparator: false,
   // React and the slips do their own escaping.
   interpolation: { escapeValue: false },
-  resources: Object.fromEntries(LOCALES.map((locale) => [locale, { translation: resourcesOf(locale) }])),
+  resources: Object.fromEntries(LOCALES.map((locale) => [locale, { translation: RESOURCES[locale] }])),
 });
 
 export function language(): Locale {
@@ -34,7 +35,8 @@ export function setLanguage(locale: Locale): void {
 }
 
 export function t(key: StringKey, values?: Record<string, string | number>): string {
-  return i18n.t(key, values as Record<string, string>);
+  // Most strings take no values, and looking those up directly is many times quicker.
+  return (!values && RESOURCES[language()][key]) || i18n.t(key, values as Record<string, string>);
 }
 
 export function hasString(key: string): key is StringKey {

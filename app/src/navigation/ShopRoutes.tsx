@@ -3,6 +3,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import deferred from '../components/deferred';
+import { PageStrip } from '../components/Page';
 import { useIsOwner, useShop } from '../data/records';
 import ShopSetup from '../screens/access/ShopSetup';
 import Alerts from '../screens/alerts/Alerts';
@@ -16,6 +17,7 @@ import NewSale from '../screens/sales/NewSale';
 import SaleDetail from '../screens/sales/SaleDetail';
 import Settings from '../screens/settings/Settings';
 import Background from '../screens/shell/Background';
+import SyncStrip from '../screens/sync/SyncStrip';
 import Unsent from '../screens/sync/Unsent';
 import Tabs from './Tabs';
 import Themed from './Themed';
@@ -54,6 +56,13 @@ const LINKING: LinkingOptions<AppRoutes> = {
   },
 };
 
+const SYNC_STRIP = <SyncStrip />;
+
+/** The strip leads to Unsent, so that screen goes without it. */
+function withSyncStrip({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
+  return <PageStrip value={route.name === 'Unsent' ? null : SYNC_STRIP}>{children}</PageStrip>;
+}
+
 export default function ShopRoutes(): ReactElement {
   const shop = useShop();
   const isOwner = useIsOwner();
@@ -64,7 +73,7 @@ export default function ShopRoutes(): ReactElement {
       {settingUp ? (
         <ShopSetup />
       ) : (
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={withSyncStrip}>
           <Stack.Screen name="Tabs" component={Tabs} />
           <Stack.Screen name="NewRepair" component={NewRepair} />
           <Stack.Screen name="RepairDetail" component={RepairDetail} />

@@ -1,5 +1,6 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
-import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Under its other name, MD3LightTheme, Paper's plugin does not know this theme and bundles every component.
+import { DefaultTheme as PaperLight, type MD3Theme } from 'react-native-paper';
 import tokens from './tokens.json';
 
 export const { colors, corners, type: typeSizes } = tokens;
@@ -18,10 +19,10 @@ export const navigationTheme: Theme = {
 };
 
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...PaperLight,
   roundness: corners.field,
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperLight.colors,
     primary: colors.primary,
     onPrimary: colors.page,
     primaryContainer: colors.tint,

@@ -7,11 +7,12 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 // Every zone's offset is a whole number of these.
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+const MOST_OFFSETS = 512;
 
 interface ZoneClock {
   format: Intl.DateTimeFormat;
-  quarter: number;
-  offset: number;
+  /** By quarter of an hour. Formatting is slow, and a screen asks about the same few days again and again. */
+  offsets: Map<number, number>;
 }
 const clocks = new Map<string, ZoneClock>();
 
@@ -28,22 +29,24 @@ function clockOf(timeZone: string): ZoneClock {
       hour: unit,
       minute: unit,
     });
-    clocks.set(timeZone, (clock = { format, quarter: NaN, offset: 0 }));
+    clocks.set(timeZone, (clock = { format, offsets: new Map() }));
   }
   return clock;
 }
 
 /** Reads the formatted text, as phones' JavaScript engine lacks the offset names that date libraries rely on. */
 function offsetAt(time: number, timeZone: string): number {
-  const clock = clockOf(timeZone);
+  const { format, offsets } = clockOf(timeZone);
   const quarter = time - (time % QUARTER_HOUR_MS);
-  if (clock.quarter !== quarter) {
+  let offset = offsets.get(quarter);
+  if (offset === undefined) {
     const [month = 0, day = 0, year = 0, hour = 0, minute = 0] =
-      clock.format.format(quarter).match(/\d+/g)?.map(Number) ?? [];
-    clock.offset = Date.UTC(year, month - 1, day, hour % 24, minute) - quarter;
-    clock.quarter = quarter;
+      format.format(quarter).match(/\d+/g)?.map(Number) ?? [];
+    offset = Date.UTC(year, month - 1, day, hour % 24, minute) - quarter;
+    if (offsets.size >= MOST_OFFSETS) offsets.clear();
+    offsets.set(quarter, offset);
   }
-  return clock.offset;
+  return offset;
 }
 
 export function isTimeZone(name: string): boolean {

@@ -1,3 +1,4 @@
+import { actions } from '@repair-shop/core';
 import { useState, type ReactElement } from 'react';
 import { useSync } from '../../../context/ShopContext';
 import Button from '../../components/Button';
@@ -12,7 +13,6 @@ import { t } from '../../i18n';
 import LanguageChoice from '../settings/LanguageChoice';
 import LookChoices from '../settings/LookChoices';
 import ProfileFields from '../settings/ProfileFields';
-import { actions } from '@repair-shop/core';
 
 const STEPS = ['language', 'shop', 'look'] as const;
 

@@ -2,6 +2,7 @@ import { compareText, FITS_MODEL, type Item } from '@repair-shop/core';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
+import Later from '../../components/Later';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
@@ -11,6 +12,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
 
 const SHOWN = 30;
+const IN_VIEW = 8;
 
 interface Props {
   title: string;
@@ -32,22 +34,24 @@ export default function ItemPicker({ title, onPick, fit, footer }: Props): React
         .slice(0, SHOWN),
     [rows, fit],
   );
+  const rowOf = ({ item, score }: (typeof ranked)[number]): ReactElement => (
+    <Row
+      key={item.id}
+      flush
+      title={item.name}
+      value={money(item.priceCents)}
+      valueNote={t('inStock', { qty: item.qty })}
+      onPress={() => onPick(item)}
+    >
+      {score >= FITS_MODEL && <Pill label={t('fitsDevice')} tone="success" />}
+    </Row>
+  );
   return (
     <Sheet title={title} footer={footer}>
       <SearchBox label={t('searchItems')} value={q} onChange={setQ} />
       <View className="min-h-64">
-        {ranked.map(({ item, score }) => (
-          <Row
-            key={item.id}
-            flush
-            title={item.name}
-            value={money(item.priceCents)}
-            valueNote={t('inStock', { qty: item.qty })}
-            onPress={() => onPick(item)}
-          >
-            {score >= FITS_MODEL && <Pill label={t('fitsDevice')} tone="success" />}
-          </Row>
-        ))}
+        {ranked.slice(0, IN_VIEW).map(rowOf)}
+        <Later>{ranked.slice(IN_VIEW).map(rowOf)}</Later>
         {ranked.length === 0 && <EmptyState icon="cube-outline" title={t(q ? 'nothingFound' : 'noItems')} />}
       </View>
     </Sheet>

@@ -1,5 +1,5 @@
 import { isOpen, type Repair } from '@repair-shop/core';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
@@ -10,7 +10,6 @@ import { orderCode } from '../../data/sync/subject';
 import { t } from '../../i18n';
 import { joined, latin } from '../../i18n/format';
 import RepairRow from './RepairRow';
-import { useEffectEvent } from 'react';
 
 const SHORTEST_SERIAL = 6;
 

@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import {
   compareText,
+  HOUR_MS,
   isLate,
   isOpen,
   isOpenStage,
@@ -37,7 +38,10 @@ const longestWaitingFirst = (a: Repair, b: Repair): number => compareText(a.stag
 function PaceLine(): ReactElement | null {
   const { medianTurnaroundMs, slowestStage } = useDashboard().repairPace;
   if (!slowestStage) return null;
-  const median = medianTurnaroundMs !== null && t('medianTurnaround', { time: formatSpan(medianTurnaroundMs) });
+  // Turnarounds are counted in whole hours.
+  const median =
+    medianTurnaroundMs !== null &&
+    t('medianTurnaround', { time: medianTurnaroundMs < HOUR_MS ? t('underAnHour') : formatSpan(medianTurnaroundMs) });
   return (
     <Text size="caption" tone="muted" className="border-b border-line px-4 pb-2">
       {joined(median, t('slowestStage', { stage: t(`status.${slowestStage.stage}`) }))}

@@ -1,10 +1,10 @@
 import { decimalsOf, type Report } from '@repair-shop/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
 import Text from '../../components/Text';
 import { t } from '../../i18n';
 import { colors } from '../../theme';
-import { BarChart } from 'react-native-gifted-charts';
 
 const AXIS_WIDTH = 48;
 const STEPS = 4;
@@ -51,6 +51,7 @@ export default function DailyChart({ days, currency }: { days: Report['days']; c
           mostNegativeValue={-below * step}
           yAxisLabelWidth={AXIS_WIDTH}
           yAxisTextStyle={axisText}
+          formatYLabel={(label) => String(Number(label))}
           yAxisThickness={0}
           xAxisColor={colors.edge}
           rulesColor={colors.line}

@@ -41,6 +41,8 @@ function useNoticeToasts(): void {
   }, [unseen, replica, shop]);
 }
 
+/** Lets the screen be drawn first. */
+const REMIND_AFTER_MS = 500;
 const scheduling = new Mutex();
 
 /** One rebuild at a time, and only the latest of those that wait. */
@@ -55,8 +57,11 @@ function useReminders(): void {
   const { timeZone } = useShop();
   const installments = useTable('installment');
   useEffect(() => {
-    const due = remindersAfter(installments.values(), replica.clock.now(), timeZone);
-    remind(due.map(({ at, count }) => ({ at, title: t('dueToday'), body: t('installmentsDue', { count }) })));
+    const timer = setTimeout(() => {
+      const due = remindersAfter(installments.values(), replica.clock.now(), timeZone);
+      remind(due.map(({ at, count }) => ({ at, title: t('dueToday'), body: t('installmentsDue', { count }) })));
+    }, REMIND_AFTER_MS);
+    return () => clearTimeout(timer);
   }, [installments, replica, timeZone]);
   useEffect(() => () => remind([]), []);
 }

@@ -14,9 +14,20 @@ import { go, goToTab } from '../../navigation/go';
 import AccountButtons from '../settings/AccountButtons';
 import SyncStrip from '../sync/SyncStrip';
 
+function AlertsBell(): ReactElement {
+  const unread = useAlerts().filter(({ readAt }) => !readAt).length;
+  return (
+    <IconButton
+      icon="notifications-outline"
+      label={unread ? `${t('alerts')} ${unread}` : t('alerts')}
+      dot={unread > 0}
+      onPress={() => go('Alerts')}
+    />
+  );
+}
+
 export default function ShopBar(): ReactElement {
   const [shop, logo, me, isOwner] = [useShop(), useLogo(), useMe(), useIsOwner()];
-  const unread = useAlerts().filter(({ readAt }) => !readAt).length;
   return (
     <View className="border-b border-line bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
       <View className="h-14 flex-row items-center pe-2 ps-4">
@@ -30,12 +41,7 @@ export default function ShopBar(): ReactElement {
         </Text>
         <View className="grow" />
         <IconButton icon="search" label={t('search')} onPress={() => goToTab('Repairs', { search: Date.now() })} />
-        <IconButton
-          icon="notifications-outline"
-          label={unread ? `${t('alerts')} ${unread}` : t('alerts')}
-          dot={unread > 0}
-          onPress={() => go('Alerts')}
-        />
+        <AlertsBell />
         {isOwner ? (
           <IconButton icon="settings-outline" label={t('settings')} onPress={() => go('Settings')} />
         ) : (

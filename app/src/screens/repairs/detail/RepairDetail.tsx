@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import Button from '../../../components/Button';
 import deferred from '../../../components/deferred';
 import IconButton from '../../../components/IconButton';
+import Later from '../../../components/Later';
 import Page from '../../../components/Page';
 import Sheet from '../../../components/Sheet';
 import { openSheet, replaceSheet } from '../../../components/sheets';
@@ -20,6 +21,7 @@ import DeviceHistory from '../DeviceHistory';
 import EditRepairSheet from '../sheets/EditRepairSheet';
 import MoveSheet from '../sheets/MoveSheet';
 import PrintSheet from '../sheets/PrintSheet';
+import WhatsAppSheet from '../sheets/WhatsAppSheet';
 import IntakeCard from './IntakeCard';
 import StageTracker from './StageTracker';
 import Timeline from './Timeline';
@@ -93,20 +95,30 @@ export default function RepairDetail({
     >
       <StageTracker repair={repair} events={events} />
       <IntakeCard repair={repair} />
-      <WorkCards repair={repair} />
-      <TotalsCard repair={repair} />
-      {printButton('intake')}
-      {repair.status === 'delivered' && printButton('delivery')}
-      <Timeline repairId={id} events={events} />
-      {repair.imei && <DeviceHistory imei={repair.imei} except={id} />}
-      <View className="items-center gap-2 py-2">
-        <View role="img" aria-label={t('qrCode')} style={{ height: QR_SIZE }}>
-          <QrPicture value={qrText(repair)} size={QR_SIZE} />
+      <Later atFirst>
+        <WorkCards repair={repair} />
+        <TotalsCard repair={repair} />
+      </Later>
+      <Later>
+        <Button
+          look="outlined"
+          icon="logo-whatsapp"
+          label={t('sendWhatsApp')}
+          onPress={() => openSheet(<WhatsAppSheet repair={repair} />)}
+        />
+        {printButton('intake')}
+        {repair.status === 'delivered' && printButton('delivery')}
+        <Timeline repairId={id} events={events} />
+        {repair.imei && <DeviceHistory imei={repair.imei} except={id} />}
+        <View className="items-center gap-2 py-2">
+          <View role="img" aria-label={t('qrCode')} style={{ height: QR_SIZE }}>
+            <QrPicture value={qrText(repair)} size={QR_SIZE} />
+          </View>
+          <Text size="secondary" tone="muted" centered>
+            {joined(t('reference'), latin(repair.reference))}
+          </Text>
         </View>
-        <Text size="secondary" tone="muted" centered>
-          {joined(t('reference'), latin(repair.reference))}
-        </Text>
-      </View>
+      </Later>
     </Page>
   );
 }

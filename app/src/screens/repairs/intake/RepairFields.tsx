@@ -1,5 +1,6 @@
-import { addDays, cleanImei, commonest, hasWrongCheckDigit, type Repair } from '@repair-shop/core';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { addDays, cleanImei, commonest, hasWrongCheckDigit, oldestFirst, type Repair } from '@repair-shop/core';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useSync } from '../../../../context/ShopContext';
 import Chip from '../../../components/Chip';
 import ChipRow from '../../../components/ChipRow';
 import Choices from '../../../components/Choices';
@@ -27,7 +28,9 @@ interface Props {
 
 export default function RepairFields({ form, customerId, repair, children }: Props): ReactElement {
   const { values } = form;
-  const [history, members, today] = [useRecords('repair'), useRecords('member', { active: true }), useToday()];
+  const [{ replica }, members, today] = [useSync(), useRecords('member', { active: true }), useToday()];
+  // As the form opened, so that chips do not move under a finger when a colleague saves an order.
+  const [history] = useState(() => [...replica.store.getState().tables.repair.values()].sort(oldestFirst));
   const offered = useMemo(() => {
     const phrases = (name: 'reportedFault' | 'condition'): string[] =>
       commonest(
@@ -110,7 +113,18 @@ export default function RepairFields({ form, customerId, repair, children }: Pro
         kind="exact"
         hint={t(repair?.hasPasscode ? 'passcodeReplace' : 'passcodeHint')}
         {...form.field('passcodeNote')}
-      />
+      >
+        {repair?.hasPasscode && !values.passcodeNote && (
+          <ChipRow>
+            <Chip
+              role="checkbox"
+              label={t('erasePasscode')}
+              chosen={values.erasesPasscode}
+              onPress={() => form.set({ erasesPasscode: !values.erasesPasscode })}
+            />
+          </ChipRow>
+        )}
+      </Field>
       <DayField label={t('field.promisedDate')} {...form.field('promisedDate')}>
         <ChipRow scrolls>
           {PROMISES.map((days) => {

@@ -9,6 +9,7 @@ export interface RepairValues {
   condition: string;
   estimateCents: string;
   passcodeNote: string;
+  erasesPasscode: boolean;
   promisedDate: string;
   technicianId: string;
 }
@@ -21,6 +22,7 @@ export const BLANK_REPAIR: RepairValues = {
   condition: '',
   estimateCents: '',
   passcodeNote: '',
+  erasesPasscode: false,
   promisedDate: '',
   technicianId: '',
 };

@@ -1,0 +1,47 @@
+import { gzipSync } from 'node:zlib';
+import { addCustomer, addRepair, control, expect, signIn, tap, test } from './shop.js';
+
+const rowsDrawn = (page) => page.locator('button[aria-label^="Start diagnosis #"]').count();
+
+test('the first screen needs under 600 kB of gzipped script and one font', async ({ page, server }) => {
+  const loaded = [];
+  page.on('response', (response) => loaded.push(response));
+  await page.goto(server.url, { waitUntil: 'networkidle' });
+  await expect(control(page, 'Sign in')).toBeVisible();
+  const ofType = (type) => loaded.filter((response) => response.request().resourceType() === type);
+  const scripts = await Promise.all(ofType('script').map((response) => response.body()));
+  const bytes = scripts.reduce((total, script) => total + gzipSync(script).length, 0);
+  expect(bytes).toBeGreaterThan(0);
+  expect(bytes).toBeLessThan(600_000);
+  expect(ofType('font')).toHaveLength(1);
+});
+
+test('a long list draws only the rows near the window, and keeps its place while covered', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const customerId = (await addCustomer(owner)).id;
+  for (let count = 0; count < 150; count++) await addRepair(owner, { customerId });
+  await signIn(page, server, owner, '/repairs');
+  const row = page.getByRole('button', { name: /^#130 / });
+  await row.click();
+  await tap(page, 'Start diagnosis');
+  await page.getByRole('dialog').getByRole('button', { name: 'Start diagnosis' }).click();
+  await expect(page.locator('button', { hasText: '#130 ' })).toContainText('Diagnosing');
+  expect(await rowsDrawn(page)).toBeLessThan(75);
+  await tap(page, 'Back');
+  await expect(row).toBeInViewport();
+});
+
+test('the keyboard does not reach a tab that is out of sight', async ({ page, server, owner }) => {
+  await signIn(page, server, owner);
+  await tap(page, 'Repairs', 'tab');
+  const reached = [];
+  for (let presses = 0; presses < 40; presses++) {
+    await page.keyboard.press('Tab');
+    reached.push(await page.evaluate(() => document.activeElement.ariaLabel));
+  }
+  expect(reached).toContain('Name or number');
+  expect(reached).not.toContain('New sale');
+});
