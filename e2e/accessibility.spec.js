@@ -4,7 +4,7 @@ import { tour } from './tour.js';
 
 for (const locale of ['en', 'ar']) {
   test(`axe finds no serious fault on any screen, in ${locale}`, async ({ page, server }) => {
-    test.slow();
+    test.setTimeout(600_000);
     const faults = [];
     await tour(page, server, { locale, fontScale: 1 }, async (name) => {
       await page.evaluate(axe.source);

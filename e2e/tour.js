@@ -1,52 +1,103 @@
+import { fileURLToPath } from 'node:url';
+import { buildSync } from 'esbuild';
 import { addDemoShop } from '../server/src/demo/demo';
-import { call, clientFor } from '../server/test/support/client.js';
-import { signIn, tap } from './shop.js';
+import { signIn as signInToApi, signUp } from '../server/test/support/client.js';
+import { addItem, control, cutOff, sheet, signIn, tap, text } from './shop.js';
+import { demoStops, EMPTY_SHOP_STOPS, STAFF_STOPS } from './tour-stops.js';
 
-/** Opens every screen and the main sheets of a demo shop, and calls `visit` on each. */
-export async function tour(page, server, { locale, fontScale }, visit) {
-  const account = await addDemoShop(server.database, { repairs: 60, seed: 1, now: new Date().toISOString() });
-  const { email, password } = account;
-  const owner = clientFor(server, (await call(server.url, 'POST', '/auth/signin', { body: { email, password } })).body);
-  await owner.write('editShop', { locale, fontScale });
-  const first = async (path, wanted = () => true) => {
-    const { items } = await owner.get(path);
-    return (items.find(wanted) ?? items[0]).id;
+// Bundled, as Node takes the app's files for CommonJS.
+const entryPoints = [fileURLToPath(new URL('../app/src/i18n/strings/index.ts', import.meta.url))];
+const [strings] = buildSync({ entryPoints, bundle: true, format: 'esm', write: false }).outputFiles;
+const { STRINGS } = await import(`data:text/javascript,${encodeURIComponent(strings.text)}`);
+
+function scrollToEnd() {
+  for (const node of document.querySelectorAll('div'))
+    if (getComputedStyle(node).overflowY === 'auto') node.scrollTop = 1e6;
+}
+
+function guideFor(page, server, locale, visit) {
+  const word = (key) => STRINGS[key][locale === 'en' ? 0 : 1];
+  const settle = () => page.evaluate(() => document.fonts.ready).then(() => page.waitForTimeout(300));
+  const take = async (step) => {
+    if (step === 'end') return settle().then(() => page.evaluate(scrollToEnd));
+    if (step === 'pick') return sheet(page).getByRole('button', { name: /SAR/ }).first().click();
+    if (typeof step === 'string')
+      return page
+        .getByRole('button', { name: word(step) })
+        .filter({ visible: true })
+        .last()
+        .click();
+    if (Array.isArray(step)) return tap(page, word(step[1]), step[0]);
+    if (step.type) return control(page, word(step.type), 'textbox').fill(step.text);
+    if (step.see) return text(page, word(step.see)).scrollIntoViewIfNeeded();
+    return control(page, word(step.row), 'region').getByRole('button').nth(1).click();
   };
-  const repair = `/repairs/${await first('/repairs?status=repairing', (order) => order.partsCostCents > 0)}`;
-  const stops = {
-    dashboard: ['/'],
-    repairs: ['/repairs'],
-    repair: [repair],
-    'new-repair': ['/new-repair'],
-    'add-part': [repair, { en: 'Add part', ar: 'إضافة قطعة' }],
-    'add-finding': [repair, { en: 'Add finding', ar: 'إضافة عطل' }],
-    'mark-ready': [repair, { en: 'Mark ready', ar: 'جاهز للتسليم' }],
-    whatsapp: [repair, { en: 'Send WhatsApp update', ar: 'إرسال تحديث عبر واتساب' }],
-    deliver: [`/repairs/${await first('/repairs?status=ready')}`, { en: 'Deliver', ar: 'تسليم الجهاز' }],
-    inventory: ['/inventory'],
-    item: [`/inventory/${await first('/items')}`],
-    categories: ['/categories'],
-    sales: ['/sales'],
-    'new-sale': ['/new-sale'],
-    sale: [`/sales/${await first('/sales?limit=200', (sale) => sale.payType === 'installment')}`],
-    customers: ['/customers'],
-    customer: [`/customers/${await first('/customers?limit=200', (customer) => customer.owedCents > 0)}`],
-    reports: ['/reports'],
-    expenses: ['/expenses'],
-    alerts: ['/alerts'],
-    settings: ['/settings'],
-    unsent: ['/unsent'],
+  const show = async (name, ...steps) => {
+    for (const step of steps) await take(step);
+    await settle();
+    await visit(name);
   };
-  await page.goto(server.url);
-  await page.getByRole('heading').waitFor();
-  await visit('sign-in');
-  await signIn(page, server, account);
-  for (const [name, [path, button]] of Object.entries(stops)) {
+  const open = async (path) => {
     await page.goto(server.url + path);
     await page.getByRole('heading').first().waitFor();
-    if (button) await tap(page, button[locale]);
-    await page.evaluate(() => document.fonts.ready);
-    await page.waitForTimeout(300);
-    await visit(name);
-  }
+  };
+  return {
+    show,
+    take,
+    open,
+    async showAll(stops) {
+      for (const [name, [path, ...steps]] of Object.entries(stops)) await open(path).then(() => show(name, ...steps));
+    },
+    async enterAs(account) {
+      await page.goto(`${server.url}/health`);
+      await page.evaluate(() => localStorage.clear());
+      await signIn(page, server, account);
+    },
+  };
+}
+
+async function tourNewShop({ open, show, take, showAll, enterAs }, server, look) {
+  await open('/');
+  await show('sign-in', ...(look.locale === 'ar' ? ['locale.ar'] : []));
+  await show('sign-up', 'needAccount');
+  const founder = await signUp(server);
+  await founder.write('editShop', look);
+  await enterAs(founder);
+  await show('setup-language');
+  await show('setup-shop', 'continue');
+  await show('setup-look', { type: 'shopName', text: 'Noor Mobile' }, 'continue');
+  await take('finish');
+  await showAll(EMPTY_SHOP_STOPS);
+}
+
+/** Sells the last unit offline while a colleague takes it, so that the server refuses the sale. */
+async function tourOffline({ open, show, take }, page, server, owner) {
+  const item = await addItem(owner, { name: '0 last unit', qty: 1 });
+  await open('/inventory');
+  await page.waitForFunction((id) => Object.values(localStorage).join().includes(id), item.id);
+  const reconnect = await cutOff(page, server);
+  await open('/new-sale');
+  for (const step of ['addToCart', 'pick']) await take(step);
+  await show('offline-sale', 'completeSale');
+  await open('/');
+  await show('offline-dashboard');
+  await owner.write('adjustStock', { itemId: item.id, type: 'adjust', qtyDelta: -1 });
+  await reconnect();
+  await open('/unsent');
+  await show('unsent', { see: 'correct' });
+  await show('correct', 'correct');
+}
+
+/** Opens every screen and sheet, and calls `visit` on each. */
+export async function tour(page, server, look, visit) {
+  const guide = guideFor(page, server, look.locale, visit);
+  await tourNewShop(guide, server, look);
+  const account = await addDemoShop(server.database, { repairs: 60, seed: 1, now: new Date().toISOString() });
+  const owner = await signInToApi(server, account.email, account.password);
+  await owner.write('editShop', look);
+  await guide.enterAs(account);
+  await guide.showAll(await demoStops(owner));
+  await tourOffline(guide, page, server, owner);
+  await guide.enterAs(await owner.invite());
+  await guide.showAll(STAFF_STOPS);
 }

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import Input, { type InputProps } from './Input';
 import Labelled, { type LabelProps } from './Labelled';
 
@@ -9,9 +10,11 @@ export interface FieldProps extends LabelProps, InputProps {
 
 export default function Field({ label, required, error, hint, warning, children, ...input }: FieldProps): ReactElement {
   return (
-    <Labelled {...{ label, required, error, hint, warning }}>
-      <Input label={label} required={required} invalid={Boolean(error)} {...input} />
+    <View className="gap-1.5">
+      <Labelled {...{ label, required, error, hint, warning }}>
+        <Input label={label} required={required} invalid={Boolean(error)} {...input} />
+      </Labelled>
       {children}
-    </Labelled>
+    </View>
   );
 }

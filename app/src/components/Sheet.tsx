@@ -33,7 +33,7 @@ export default function Sheet({ title, footer, onDismiss = closeSheet, children 
           tabIndex={-1}
           onPress={() => onDismiss()}
           className="grow"
-          style={{ minHeight: top + 24 }}
+          style={{ minHeight: top + 12 }}
         />
         <SheetPanel onDismiss={onDismiss} header={header}>
           {children ? (
@@ -46,7 +46,10 @@ export default function Sheet({ title, footer, onDismiss = closeSheet, children 
               {children}
             </ScrollView>
           ) : null}
-          <View className="gap-2 px-6 pt-2" style={{ paddingBottom: bottom + 16 }}>
+          <View
+            className={`gap-2 px-6 ${children && footer ? 'border-t border-line pt-3' : 'pt-2'}`}
+            style={{ paddingBottom: bottom + 16 }}
+          >
             {footer}
           </View>
         </SheetPanel>

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
+import { inOwnDirection } from '../i18n/bidi';
 import { colors, typeSizes, type Tone } from '../theme';
 
 const WEIGHTS = { regular: '400', medium: '500', bold: '600' } as const;
@@ -19,6 +20,7 @@ function Text({
   centered,
   className = '',
   style,
+  children,
   ...rest
 }: Props): ReactElement {
   const { fontScale, rtl } = useAppearance();
@@ -31,7 +33,9 @@ function Text({
       {...rest}
       className={`${centered ? 'text-center' : 'text-start native:text-left'} ${className}`}
       style={[{ fontSize, lineHeight, color: colors[tone], fontWeight: WEIGHTS[weight] }, style]}
-    />
+    >
+      {typeof children === 'string' ? inOwnDirection(children, rtl) : children}
+    </NativeText>
   );
 }
 

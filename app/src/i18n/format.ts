@@ -10,6 +10,7 @@ import {
 } from '@repair-shop/core';
 import { deviceName, orderCode } from '../data/sync/subject';
 import { language, t } from '.';
+import { hasArabic, isolate } from './bidi';
 
 /** Keeps a number or code in its own order. English needs no marks, and messages stay plain without them. */
 export function latin(value: string): string {
@@ -18,7 +19,7 @@ export function latin(value: string): string {
 
 /** Keeps text of either direction from disturbing the words around it. */
 export function isolated(text: string): string {
-  return language() === 'ar' || /[\u0600-\u06FF]/.test(text) ? `\u2068${text}\u2069` : text;
+  return language() === 'ar' || hasArabic(text) ? isolate(text) : text;
 }
 
 export function joined(...parts: (string | null | undefined | false)[]): string {

@@ -1,4 +1,4 @@
-import { repairTotals, stageRank, stillOwed, type Debt, type Repair } from '@repair-shop/core';
+import { repairTotals, stageRank, stillOwed, toldPrice, type Debt, type Repair } from '@repair-shop/core';
 
 /** What the customer may be told of an order's money. Before it is ready, the total is not final. */
 export type CustomerAmounts =
@@ -7,13 +7,13 @@ export type CustomerAmounts =
   | { stage: 'cancelled'; depositCents: number };
 
 export function customerAmounts(repair: Repair, debt: Debt | undefined): CustomerAmounts {
-  const { depositCents, agreedCents, estimateCents, status } = repair;
+  const { depositCents, agreedCents, status } = repair;
   if (status === 'cancelled') return { stage: 'cancelled', depositCents };
   if (stageRank(status) < stageRank('ready')) {
     return {
       stage: 'working',
       priceKind: agreedCents === null ? 'estimate' : 'agreed',
-      priceCents: agreedCents ?? estimateCents,
+      priceCents: toldPrice(repair).cents,
       depositCents,
     };
   }

@@ -48,12 +48,23 @@ export function stillOwed(repair: Repair, debt: Debt | null | undefined): number
   return repairTotals(repair).balanceCents;
 }
 
-/** The figure that the total has passed. An agreed quote takes the estimate's place. */
-export function passedPrice(repair: Repair): { kind: 'quote' | 'estimate'; cents: number } | null {
-  const { totalCents } = repairTotals(repair);
-  if (repair.agreedCents !== null)
-    return totalCents > repair.agreedCents ? { kind: 'quote', cents: repair.agreedCents } : null;
-  return repair.estimateCents > 0 && totalCents > repair.estimateCents
-    ? { kind: 'estimate', cents: repair.estimateCents }
-    : null;
+export interface ToldPrice {
+  kind: 'quote' | 'estimate';
+  cents: number;
+}
+
+/** The price that the customer expects. An agreed quote takes the estimate's place. */
+export function toldPrice({ agreedCents, estimateCents }: Repair): ToldPrice {
+  return agreedCents === null ? { kind: 'estimate', cents: estimateCents } : { kind: 'quote', cents: agreedCents };
+}
+
+/** The figure that the total has passed. An estimate of 0 means that none was given. */
+export function passedPrice(repair: Repair): ToldPrice | null {
+  const told = toldPrice(repair);
+  return (told.kind === 'quote' || told.cents > 0) && repairTotals(repair).totalCents > told.cents ? told : null;
+}
+
+/** Whether the labour seems to have been forgotten, which cannot be put right once the order is delivered. */
+export function lacksLabor(repair: Repair): boolean {
+  return repair.laborCents === 0 && repairTotals(repair).totalCents < toldPrice(repair).cents;
 }

@@ -14,6 +14,7 @@ export const access = {
   yourName: ['Your name', 'اسمك'],
   email: ['E-mail', 'البريد الإلكتروني'],
   password: ['Password', 'كلمة المرور'],
+  passwordHint: ['At least {{min}} characters.', '{{min}} أحرف على الأقل.'],
   showPassword: ['Show password', 'إظهار كلمة المرور'],
   hidePassword: ['Hide password', 'إخفاء كلمة المرور'],
   changePassword: ['Change password', 'تغيير كلمة المرور'],

@@ -32,7 +32,7 @@ export const common = {
   keepEditing: ['Keep editing', 'متابعة التعديل'],
   nothingFound: ['Nothing found', 'لا توجد نتائج'],
   nothingFoundDetail: ['Try another filter or search.', 'جرّب تصفية أخرى أو بحثًا آخر.'],
-  addWithPlus: ['Add one with the + button.', 'أضف من زر +.'],
+  addWithPlus: ['Add one with the + button.', 'اضغط زر + للإضافة.'],
   archiveDetail: ['It leaves the list. Its history is kept.', 'سيختفي من القائمة ويبقى سجلّه محفوظًا.'],
   failed: ['That did not work. Try again.', 'لم تنجح العملية. حاول مجددًا.'],
   monthNames: [
@@ -41,7 +41,10 @@ export const common = {
   ],
   'short.minutes': ['{{count}} min', '{{count}} د'],
   'short.hours': ['{{count}} h', '{{count}} س'],
-  'short.days': ['{{count}} d', '{{count}} ي'],
+  'short.days': [
+    { one: '{{count}} d', other: '{{count}} d' },
+    { zero: 'اليوم', one: 'يوم', two: 'يومان', few: '{{count}} أيام', many: '{{count}} يومًا', other: '{{count}} يوم' },
+  ],
   'long.minutes': [
     { one: '{{count}} minute', other: '{{count}} minutes' },
     {

@@ -115,6 +115,10 @@ export const repairs = {
   'answer.declined': ['Declined', 'رفض'],
   'passed.quote': ['The total is above the agreed {{amount}}.', 'الإجمالي تجاوز السعر المتفق عليه {{amount}}.'],
   'passed.estimate': ['The total is above the estimate of {{amount}}.', 'الإجمالي تجاوز السعر التقديري {{amount}}.'],
+  laborMissing: [
+    'No labour is set, and the customer was told {{amount}}.',
+    'لم تُحدَّد أجرة اليد، والسعر المذكور للعميل {{amount}}.',
+  ],
   shopOnly: ['For the shop only', 'للمحل فقط'],
   becomesDebt: ['{{amount}} becomes a debt.', 'يُسجَّل {{amount}} دَينًا.'],
   payLater: ['Pay later', 'الدفع لاحقًا'],

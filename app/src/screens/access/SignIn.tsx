@@ -1,3 +1,4 @@
+import { LIMITS } from '@repair-shop/core';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Banner from '../../components/Banner';
@@ -50,6 +51,7 @@ export default function SignIn(): ReactElement {
         label={t('password')}
         required
         kind={isNew ? 'newPassword' : 'password'}
+        hint={isNew ? t('passwordHint', { min: LIMITS.passwordMin }) : undefined}
         onSubmitEditing={form.submit}
         {...form.field('password')}
       />

@@ -47,8 +47,8 @@ export default function CustomerPicker({ form, required, autoFocus }: Props): Re
   if (adding) {
     return (
       <Card title={t('newCustomer')} action={change}>
-        <Field label={t('field.name')} required kind="name" {...form.field('name')} />
-        <Field label={t('field.phone')} kind="phone" {...form.field('phone')} />
+        <Field label={t('field.name')} required kind="name" autoFocus={!form.values.name} {...form.field('name')} />
+        <Field label={t('field.phone')} kind="phone" autoFocus={Boolean(form.values.name)} {...form.field('phone')} />
       </Card>
     );
   }

@@ -19,7 +19,7 @@ export default function CustomerSheet({ customer }: { customer?: Customer }): Re
   });
   return (
     <FormSheet title={t(customer ? 'action.editCustomer' : 'newCustomer')} form={form} submitLabel={t('save')}>
-      <Field label={t('field.name')} required kind="name" {...form.field('name')} />
+      <Field label={t('field.name')} required autoFocus={!customer} kind="name" {...form.field('name')} />
       <Field label={t('field.phone')} kind="phone" {...form.field('phone')} />
       <Field label={t('field.notes')} kind="notes" {...form.field('notes')} />
     </FormSheet>

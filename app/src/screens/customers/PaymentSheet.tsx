@@ -1,5 +1,6 @@
 import { dueType, outstanding, refuse, timeOn, type Customer, type Due, type PaymentMethod } from '@repair-shop/core';
 import type { ReactElement } from 'react';
+import Choices from '../../components/Choices';
 import DayField from '../../components/DayField';
 import FormSheet from '../../components/FormSheet';
 import Line from '../../components/Line';
@@ -40,7 +41,14 @@ export default function PaymentSheet({ customer, due }: { customer: Customer; du
   return (
     <FormSheet title={t('action.recordPayment')} form={form} submitLabel={t('save')}>
       <Line strong label={t('stillOwed')} value={format.money(owed)} />
-      <AmountField label={t('field.amountCents')} required {...form.field('amountCents')} />
+      <AmountField label={t('field.amountCents')} required {...form.field('amountCents')}>
+        <Choices
+          options={[format.typed(owed)]}
+          value={form.values.amountCents}
+          labelOf={() => t('paidInFull')}
+          onChange={(amountCents) => form.set({ amountCents })}
+        />
+      </AmountField>
       <MethodChoice {...form.field('method')} />
       <DayField label={t('field.date')} latest={today} {...form.field('day')} />
     </FormSheet>

@@ -52,7 +52,7 @@ export default function ItemSheet({ item }: { item?: Item }): ReactElement {
   const offered = categories.filter(({ kind }) => kind === form.values.kind);
   return (
     <FormSheet title={t(item ? 'action.editItem' : 'addItem')} form={form} submitLabel={t('save')}>
-      <Field label={t('field.name')} required {...form.field('name')} />
+      <Field label={t('field.name')} required autoFocus={!item} {...form.field('name')} />
       <Choices
         label={t('field.kind')}
         options={ITEM_KINDS}

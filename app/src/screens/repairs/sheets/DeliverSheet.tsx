@@ -1,6 +1,16 @@
-import { amountText, deliveryOutcome, repairTotals, type PaymentMethod, type Repair } from '@repair-shop/core';
+import {
+  amountText,
+  deliveryOutcome,
+  lacksLabor,
+  repairTotals,
+  toldPrice,
+  type PaymentMethod,
+  type Repair,
+} from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Banner from '../../../components/Banner';
+import Button from '../../../components/Button';
 import Choices from '../../../components/Choices';
 import Field from '../../../components/Field';
 import FormSheet from '../../../components/FormSheet';
@@ -14,6 +24,7 @@ import { orderTitle } from '../../../i18n/format';
 import AmountField from '../../shell/AmountField';
 import MethodChoice from '../../shell/MethodChoice';
 import PrintSheet from './PrintSheet';
+import RepairAmountSheet from './RepairAmountSheet';
 
 export default function DeliverSheet({ repair }: { repair: Repair }): ReactElement {
   const { currency } = useShop();
@@ -41,6 +52,20 @@ export default function DeliverSheet({ repair }: { repair: Repair }): ReactEleme
   const { debtCents, refundCents } = deliveryOutcome(repair, preview.amountOrZero(form.values.paidCents, 'paidCents'));
   return (
     <FormSheet title={orderTitle(repair)} form={form} submitLabel={t('move.delivered')}>
+      {lacksLabor(repair) && (
+        <Banner
+          tone="warn"
+          text={t('laborMissing', { amount: money(toldPrice(repair).cents) })}
+          action={
+            <Button
+              small
+              look="quiet"
+              label={t('setLabor')}
+              onPress={() => replaceSheet(<RepairAmountSheet repair={repair} kind="labor" />)}
+            />
+          }
+        />
+      )}
       <View className="gap-1">
         <Line label={t('total')} value={money(totalCents)} />
         <Line label={t('deposit')} value={money(repair.depositCents)} />
