@@ -50,12 +50,17 @@ export const detailRoutes: Route[] = [
     handle: ({ database, caller, params: { repairId = '' } }) =>
       database.read(async (connection) => {
         const reader = new ShopReader(connection, caller.shopId);
-        const repair = (await reader.get('repair', repairId)) ?? refuse('not_found');
+        const [repair = refuse('not_found'), events, findings, parts] = await Promise.all([
+          reader.get('repair', repairId),
+          reader.find('repairEvent', { repairId }),
+          reader.find('repairFinding', { repairId }),
+          reader.find('repairPart', { repairId }),
+        ]);
         return {
           ...repair,
-          events: (await reader.find('repairEvent', { repairId })).sort(storedOrder),
-          findings: (await reader.find('repairFinding', { repairId })).sort(oldestFirst),
-          parts: (await reader.find('repairPart', { repairId })).filter((part) => !part.removedAt).sort(oldestFirst),
+          events: events.sort(storedOrder),
+          findings: findings.sort(oldestFirst),
+          parts: parts.filter((part) => !part.removedAt).sort(oldestFirst),
           totals: repairTotals(repair),
         };
       }),
@@ -87,14 +92,17 @@ export const detailRoutes: Route[] = [
     handle: ({ database, caller, params: { saleId = '' }, now }) =>
       database.read(async (connection) => {
         const reader = new ShopReader(connection, caller.shopId);
-        const sale = (await reader.get('sale', saleId)) ?? refuse('not_found');
-        const [plan = null] = await reader.find('installmentPlan', { saleId });
-        const installments = (await reader.find('installment', { saleId })).sort(storedOrder);
+        const [sale = refuse('not_found'), lines, [plan = null], installments] = await Promise.all([
+          reader.get('sale', saleId),
+          reader.find('saleLine', { saleId }),
+          reader.find('installmentPlan', { saleId }),
+          reader.find('installment', { saleId }),
+        ]);
         return {
           ...sale,
-          lines: (await reader.find('saleLine', { saleId })).sort(storedOrder),
+          lines: lines.sort(storedOrder),
           plan,
-          installments: installments.map((installment) => asOf('installment', installment, now, caller.timeZone)),
+          installments: installments.sort(storedOrder).map((due) => asOf('installment', due, now, caller.timeZone)),
         };
       }),
   }),

@@ -50,8 +50,11 @@ export function jsonOfRow(
     return nested.includes(column) ? parsed(stored) : stored;
   };
   const fields = [...columns.map((column) => [column, valueOf(column)] as const), ...extras];
-  const pairs = sql.join(fields.flatMap(([name, value]) => [sql.lit(name), value]));
-  return kind === 'sqlite' ? sql`cast(json_object(${pairs}) as blob)` : sql`json_build_object(${pairs})::text`;
+  if (kind === 'sqlite')
+    return sql`cast(json_object(${sql.join(fields.flatMap(([name, value]) => [sql.lit(name), value]))}) as blob)`;
+  // PostgreSQL leaves a subquery until after the sort and the limit. It would call a function on every match.
+  const named = sql.join(fields.map(([name, value]) => sql`${value} as ${sql.id(name)}`));
+  return sql`(select row_to_json(fields)::text from (select ${named} offset 0) fields)`;
 }
 
 /** Turns a row into its record, in place. */

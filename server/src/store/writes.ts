@@ -1,4 +1,5 @@
 import { refuse, runWrite, takesWrite, type Action, type WriteContext, type WriteReply } from '@repair-shop/core';
+import type { Connection } from './connection';
 import type { Database } from './database';
 import { ShopWriter } from './writer';
 
@@ -10,6 +11,19 @@ export interface Write {
   fingerprint: string;
 }
 
+function earlierWrite(
+  connection: Connection,
+  { shopId, key }: WriteContext,
+): Promise<{ fingerprint: string; reply: string } | undefined> {
+  return connection.one('earlier write', { shopId, key }, (sql, $) =>
+    sql
+      .selectFrom('write')
+      .select(['fingerprint', 'reply'])
+      .where('shopId', '=', $('shopId'))
+      .where('key', '=', $('key')),
+  );
+}
+
 /** Carries out a write exactly once, and gives its reply as JSON. A repeat gets the first reply. */
 export function applyWrite(
   database: Database,
@@ -17,18 +31,11 @@ export function applyWrite(
   now: string,
 ): Promise<string> {
   return database.write(async (connection) => {
-    const { shopId, key } = context;
-    const writer = await ShopWriter.lock(database, connection, shopId);
-    const earlier = await connection.one<{ fingerprint: string; reply: string }>(
-      'earlier write',
-      { shopId, key },
-      (sql, $) =>
-        sql
-          .selectFrom('write')
-          .select(['fingerprint', 'reply'])
-          .where('shopId', '=', $('shopId'))
-          .where('key', '=', $('key')),
-    );
+    // They run in this order, so the key is looked for once the shop's earlier writes have ended.
+    const [writer, earlier] = await Promise.all([
+      ShopWriter.lock(database, connection, context.shopId),
+      earlierWrite(connection, context),
+    ]);
     if (earlier) return earlier.fingerprint === fingerprint ? earlier.reply : refuse('key_reused', 'Idempotency-Key');
 
     let timeZone = '';

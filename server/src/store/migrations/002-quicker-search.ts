@@ -4,6 +4,7 @@ import { windowsOf } from '../search-windows';
 
 const PAGE = 500;
 
+/** Orders that the main index does not hold yet go into both when it takes them. */
 async function indexCancelledOrders(connection: Connection): Promise<void> {
   await sql`create virtual table "cancelledRepairSearch" using fts5(windows, content='', contentless_delete=1, detail=none, tokenize='ascii', prefix='2 3')`.execute(
     connection.sql,
@@ -21,7 +22,16 @@ async function indexCancelledOrders(connection: Connection): Promise<void> {
   }
 }
 
-/** Puts the customer's name on each order, and gives cancelled orders a search index of their own. */
+async function tunePostgresSearch({ sql: db }: Connection): Promise<void> {
+  for (const table of ['repair', 'customer', 'item']) {
+    // From its usual sample, the planner takes a rare name for a common one and reads the table without the index.
+    await sql`alter table ${sql.id(table)} alter search set statistics 1000`.execute(db);
+    // Every search reads all the entries that wait to be merged into the index, by default up to 4 MB.
+    await sql`alter index ${sql.id(`${table}Search`)} set (gin_pending_list_limit = 256)`.execute(db);
+  }
+}
+
+/** Puts the customer's name on each order, and tunes each database's search. */
 export async function up(connection: Connection): Promise<void> {
   const { sql: db, kind } = connection;
   await db.schema
@@ -32,5 +42,5 @@ export async function up(connection: Connection): Promise<void> {
     (select name from customer where customer."shopId" = repair."shopId" and customer.id = repair."customerId")`.execute(
     db,
   );
-  if (kind === 'sqlite') await indexCancelledOrders(connection);
+  await (kind === 'sqlite' ? indexCancelledOrders(connection) : tunePostgresSearch(connection));
 }
