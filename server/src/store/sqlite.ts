@@ -7,7 +7,7 @@ import { sqliteSearch } from './sqlite-search';
 
 const MOST_STATEMENTS = 2000;
 // The system's file cache stands behind these.
-const CACHE_KILOBYTES = { direct: 6000, longRead: 1000 };
+const CACHE_KILOBYTES = { direct: 4000, longRead: 1000 };
 const PAGES_A_PIECE = 500;
 const BUSY_TIMEOUT_MS = 5000;
 export const WIPE_AFTER_MS = 30_000;
