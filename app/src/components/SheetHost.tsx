@@ -1,11 +1,12 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { closeAllSheets, useSheets } from './sheets';
 
 /** Draws the open sheets over its children, which are out of reach meanwhile. */
 export default function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const open = useSheets((state) => state.open);
-  const covered = open.length > 0;
+  // Putting a whole screen out of reach restyles it all, so the sheet is shown first.
+  const covered = useDeferredValue(open.length > 0) && open.length > 0;
   useEffect(() => closeAllSheets, []);
   return (
     <>

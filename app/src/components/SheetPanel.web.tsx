@@ -5,7 +5,11 @@ import type { SheetPanelProps } from './SheetPanel';
 export default function SheetPanel({ onDismiss, header, children }: SheetPanelProps): ReactElement {
   const panel = useRef<HTMLDivElement>(null);
   useEffect(() => {
-    if (!panel.current?.contains(document.activeElement)) panel.current?.focus();
+    // Focusing lays the page out, which the coming frame does anyway.
+    const frame = requestAnimationFrame(() => {
+      if (!panel.current?.contains(document.activeElement)) panel.current?.focus();
+    });
+    return () => cancelAnimationFrame(frame);
   }, []);
   return (
     <div

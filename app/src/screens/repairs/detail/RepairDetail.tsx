@@ -94,8 +94,8 @@ export default function RepairDetail({
       }
     >
       <StageTracker repair={repair} events={events} />
-      <IntakeCard repair={repair} />
       <Later atFirst>
+      <IntakeCard repair={repair} />
         <WorkCards repair={repair} />
         <TotalsCard repair={repair} />
       </Later>
