@@ -5,7 +5,7 @@ import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { backUp } from '../../src/backup/backup';
 import { copyTables, tablesOf } from '../../src/backup/copy';
 import { restore } from '../../src/backup/restore';
-import { migrate, MIGRATIONS } from '../../src/store/migrate';
+import { migrate, MIGRATIONS, schemaVersion } from '../../src/store/migrate';
 import { openSqlite } from '../../src/store/sqlite';
 import { signIn } from '../support/client';
 import { cleanUp, tempFolder } from '../support/command';
@@ -15,10 +15,10 @@ import { startServer } from '../support/server';
 
 afterEach(cleanUp);
 
-/** The file's rows in a database of this project's kind, as release 0.1.0 would have left it. */
+/** The file's rows in a database of this project's kind, as its release would have left them. */
 async function unmigrated(file) {
   const [released, database] = [openSqlite(file), await newDatabase()];
-  await migrate(database, MIGRATIONS.slice(0, 1));
+  await migrate(database, MIGRATIONS.slice(0, await schemaVersion(released)));
   await database.write(async (to) => copyTables(await tablesOf(released.direct), released.direct, to));
   await released.close();
   return database;
@@ -41,9 +41,9 @@ const WAYS_IN = {
   },
 };
 
-function releasedFile() {
+function releasedFile(release) {
   const file = join(tempFolder(), 'shop.sqlite');
-  writeFileSync(file, gunzipSync(readFileSync(new URL('../fixtures/0.1.0.sqlite.gz', import.meta.url))));
+  writeFileSync(file, gunzipSync(readFileSync(new URL(`../fixtures/${release}.sqlite.gz`, import.meta.url))));
   return file;
 }
 
@@ -52,9 +52,12 @@ async function ownerOn(server) {
   return signIn(server, 'owner@example.com');
 }
 
-// The fixture was written by release 0.1.0. Never write it again: add one for each release that migrates.
-test.each(Object.keys(WAYS_IN))('a database of release 0.1.0 opens %s', async (way) => {
-  const owner = await ownerOn(await WAYS_IN[way](releasedFile()));
+// Never write a fixture again. For each release that migrates, add its backup of the last one, once migrated.
+const RELEASES = ['0.1.0', '0.1.1'];
+const CASES = RELEASES.flatMap((release) => Object.keys(WAYS_IN).map((way) => [release, way]));
+
+test.each(CASES)('a database of release %s opens %s', async (release, way) => {
+  const owner = await ownerOn(await WAYS_IN[way](releasedFile(release)));
   const [withPart, withDeposit] = (await owner.get('/repairs?q=احمد')).items;
   expect(withPart.customerName).toBe('أحمد الغامدي');
   expect(await owner.get(`/repairs/${withPart.id}`)).toMatchObject({
@@ -70,7 +73,7 @@ test.each(Object.keys(WAYS_IN))('a database of release 0.1.0 opens %s', async (w
 });
 
 test.each(Object.keys(WAYS_IN))('an order cancelled under release 0.1.0 is found when it opens %s', async (way) => {
-  const file = releasedFile();
+  const file = releasedFile('0.1.0');
   const released = openSqlite(file);
   await released.direct.sql.updateTable('repair').set({ status: 'cancelled' }).where('number', '=', 1).execute();
   await released.close();
