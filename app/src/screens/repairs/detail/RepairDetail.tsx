@@ -95,7 +95,7 @@ export default function RepairDetail({
     >
       <StageTracker repair={repair} events={events} />
       <Later atFirst>
-      <IntakeCard repair={repair} />
+        <IntakeCard repair={repair} />
         <WorkCards repair={repair} />
         <TotalsCard repair={repair} />
       </Later>
