@@ -34,6 +34,42 @@ test('a long list draws only the rows near the window, and keeps its place while
   await expect(row).toBeInViewport();
 });
 
+test('a long list stays short as new orders arrive at its top', async ({ page, server, owner }) => {
+  const customerId = (await addCustomer(owner)).id;
+  // An order that has moved on gives the list its header, which shifts every row.
+  await addRepair(owner, { customerId }, 'ready');
+  for (let count = 0; count < 150; count++) await addRepair(owner, { customerId });
+  await signIn(page, server, owner, '/repairs');
+  await expect.poll(() => rowsDrawn(page)).toBeGreaterThan(28);
+  for (const tab of ['Repairs', 'Sales']) {
+    await tap(page, tab, 'tab');
+    const { number } = await addRepair(owner, { customerId });
+    await expect(page.locator('button', { hasText: `#${number} ` })).toBeAttached();
+    await tap(page, 'Repairs', 'tab');
+    // A list grows ten rows at a time, so a runaway needs a moment to show.
+    await page.waitForTimeout(1500);
+    expect(await rowsDrawn(page)).toBeLessThan(50);
+  }
+});
+
+test('scrolling a long list of uneven rows passes every one, and never draws them all', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const customerId = (await addCustomer(owner)).id;
+  for (let count = 0; count < 150; count++)
+    await addRepair(owner, { customerId, model: count % 3 ? 'A52' : 'Galaxy Z Fold 5 Thom Browne Edition 512 GB' });
+  await signIn(page, server, owner, '/repairs');
+  for (let number = 150; number > 0; number--) {
+    const row = page.locator(`button[aria-label="Start diagnosis #${number}"]`);
+    await expect(row).toBeAttached();
+    if (number % 5 === 1) await row.evaluate((node) => node.scrollIntoView({ block: 'end' }));
+    expect(await rowsDrawn(page)).toBeLessThan(85);
+  }
+  await expect(page.getByRole('button', { name: /^#1 / })).toBeInViewport();
+});
+
 test('the keyboard does not reach a tab that is out of sight', async ({ page, server, owner }) => {
   await signIn(page, server, owner);
   await tap(page, 'Repairs', 'tab');

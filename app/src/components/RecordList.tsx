@@ -1,6 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 import LoadState, { type Loading } from './LoadState';
+import { useRowPlaces } from './useRowPlaces';
 
 /** About a phone's screenful. */
 const FIRST_ROWS = 8;
@@ -26,11 +27,13 @@ export default function RecordList<T extends { id: string }>({
   retry = () => undefined,
 }: Props<T>): ReactElement {
   const renderItem = useCallback(({ item }: { item: T }) => renderRow(item), [renderRow]);
+  const places = useRowPlaces<T>();
   return (
     <FlatList
       data={rows}
       keyExtractor={keyOf}
       renderItem={renderItem}
+      {...places}
       onEndReached={loadMore}
       initialNumToRender={FIRST_ROWS}
       windowSize={SCREENFULS_KEPT}
