@@ -16,7 +16,9 @@ void SplashScreen.preventAutoHideAsync();
 useSession.subscribe(({ sync }, before) => sync !== before.sync && closeAllSheets());
 
 export default function App(): ReactElement {
-  const { ready, sync, device } = useSession();
+  const ready = useSession((state) => state.ready);
+  const sync = useSession((state) => state.sync);
+  const locale = useSession((state) => state.device.locale);
   useEffect(() => {
     void resumeSession().finally(SplashScreen.hide);
     return watchHost({
@@ -36,7 +38,7 @@ export default function App(): ReactElement {
         </ShopContext.Provider>
       )}
       {ready && !sync && (
-        <Themed locale={device.locale} fontScale={1}>
+        <Themed locale={locale} fontScale={1}>
           <SignIn />
         </Themed>
       )}
