@@ -6,12 +6,12 @@ import { tempFolder } from '../server/test/support/command.js';
 import { addItem, control, fill, sheet, signIn, tap, test, text } from './shop.js';
 import { openBrowser, slowDown, timeLoad, timeTap } from './timing.js';
 
-const { REPAIRS = '100000', SEED = '1', SHOPS = '.cache/shops', ROUNDS = '9' } = process.env;
+const { REPAIRS = '100000', SEED = '1', SHOPS = '.cache/shops', ROUNDS = '14' } = process.env;
 /** Chromium keeps a script's compiled code from its second load on. */
 const WARM_UPS = 2;
 const DELAY_MS = 2000;
 const TABS = ['Repairs', 'Inventory', 'Sales', 'Customers', 'Dashboard'];
-const TAPS = ['save a repair', 'add a part', 'change stage'];
+const TAPS = ['save a repair', 'then its receipt', 'add a part', 'change stage'];
 
 async function timeLoads(server, signedIn, note) {
   const signedOut = await openBrowser(tempFolder());
@@ -26,13 +26,20 @@ async function timeOneOrder(page, note) {
   await tap(page, 'New repair');
   await text(page, 'New customer').click();
   await fill(page, { Name: 'Sara', Brand: 'Acme', Model: 'Bench', 'Reported fault': 'Broken' });
-  note(TAPS[0], await timeTap(page, control(page, 'Save repair'), '[role=status]', 'Received'));
+  const [order, receipt] = await timeTap(
+    page,
+    control(page, 'Save repair'),
+    ['[role=status]', 'Received'],
+    ['[role=dialog]', 'Print'],
+  );
+  note(TAPS[0], order);
+  note(TAPS[1], receipt);
   await tap(page, 'Close');
   await tap(page, 'Add part');
   await sheet(page).getByText('Bench screen').click();
-  note(TAPS[1], await timeTap(page, control(page, 'Add part'), '[aria-label=Parts]', 'Bench screen'));
+  note(TAPS[2], ...(await timeTap(page, control(page, 'Add part'), ['[aria-label=Parts]', 'Bench screen'])));
   await tap(page, 'Start diagnosis');
-  note(TAPS[2], await timeTap(page, control(page, 'Start diagnosis'), '[role=status]', 'Diagnosing'));
+  note(TAPS[3], ...(await timeTap(page, control(page, 'Start diagnosis'), ['[role=status]', 'Diagnosing'])));
   await tap(page, 'Back');
 }
 
@@ -40,8 +47,9 @@ async function timeTaps(page, note) {
   const setDelay = await slowDown(page);
   for (let round = -1; round < ROUNDS; round++) {
     for (const tab of TABS)
-      note(round, 'switch tabs', await timeTap(page, control(page, tab, 'tab'), '[aria-selected=true]', tab));
-    for (const delay of [0, DELAY_MS]) {
+      note(round, 'switch tabs', ...(await timeTap(page, control(page, tab, 'tab'), ['[aria-selected=true]', tab])));
+    // Whichever goes second finds the code warmer, so they take turns.
+    for (const delay of round % 2 ? [DELAY_MS, 0] : [0, DELAY_MS]) {
       await setDelay(delay);
       await timeOneOrder(page, (name, ms) => note(round, delay ? `${name}, delayed` : name, ms));
     }

@@ -5,14 +5,15 @@ import base from './playwright.config.js';
 const SETTLE_MS = 1500;
 
 /** Runs in the page: notes the time of the first frame after an element that matches has appeared. */
-function watchFor({ selector, words }) {
+function watchFor([selector, words]) {
   const count = () =>
     [...document.querySelectorAll(selector)].filter((node) => node.textContent.includes(words)).length;
   const before = count();
-  window.shown = new Promise((resolve) => {
+  const shown = new Promise((resolve) => {
     const look = () => (count() > before ? setTimeout(() => resolve(performance.now())) : requestAnimationFrame(look));
     requestAnimationFrame(look);
   });
+  (window.watched ??= []).push(shown);
 }
 
 /** A browser with a profile on disk, which keeps compiled scripts between loads as a user's does. */
@@ -32,22 +33,23 @@ export async function slowDown(page) {
   };
 }
 
-export async function timeTap(page, button, selector, words) {
+/** Gives the time until each result, a selector and the words in it, has been shown. */
+export async function timeTap(page, button, ...results) {
   await page.waitForTimeout(SETTLE_MS);
-  await page.evaluate(watchFor, { selector, words });
+  for (const result of results) await page.evaluate(watchFor, result);
   return button.evaluate(async (node) => {
     const start = performance.now();
     node.click();
-    return (await window.shown) - start;
+    return (await Promise.all(window.watched.splice(0))).map((shown) => shown - start);
   });
 }
 
 export async function timeLoad(browser, url, words) {
   const page = await browser.newPage();
   await slowDown(page);
-  await page.addInitScript(watchFor, { selector: 'button', words });
+  await page.addInitScript(watchFor, ['button', words]);
   await page.goto(url);
-  const ms = await page.evaluate(() => window.shown);
+  const ms = await page.evaluate(() => window.watched[0]);
   await page.waitForTimeout(SETTLE_MS);
   await page.close();
   return ms;

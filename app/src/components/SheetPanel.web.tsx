@@ -1,16 +1,12 @@
 import { useEffect, useRef, type ReactElement } from 'react';
+import { afterPaint } from './afterPaint';
 import type { SheetPanelProps } from './SheetPanel';
 
 /** Takes the focus, and closes on Escape. The browser is spared the gesture and animation libraries. */
 export default function SheetPanel({ onDismiss, header, children }: SheetPanelProps): ReactElement {
   const panel = useRef<HTMLDivElement>(null);
-  useEffect(() => {
-    // Focusing lays the page out, which the coming frame does anyway.
-    const frame = requestAnimationFrame(() => {
-      if (!panel.current?.contains(document.activeElement)) panel.current?.focus();
-    });
-    return () => cancelAnimationFrame(frame);
-  }, []);
+  // Moving the focus is slow, so the sheet is shown first.
+  useEffect(() => afterPaint(() => panel.current?.contains(document.activeElement) || panel.current?.focus()), []);
   return (
     <div
       ref={panel}

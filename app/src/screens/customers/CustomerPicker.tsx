@@ -13,6 +13,7 @@ import { t } from '../../i18n';
 import { phoneText } from '../../i18n/format';
 import type { CustomerChoice } from './choice';
 
+const NOBODY = { cachedOnly: true, keep: () => false };
 const SHOWN = 4;
 
 interface Props {
@@ -23,7 +24,7 @@ interface Props {
 
 export default function CustomerPicker({ form, required, autoFocus }: Props): ReactElement {
   const { customerId, lookup, adding } = form.values;
-  const { rows } = useList('customer', { q: lookup, match: { archived: false }, cachedOnly: !lookup.trim() });
+  const { rows } = useList('customer', lookup.trim() ? { q: lookup, match: { archived: false } } : NOBODY);
   useWhole('customer', customerId || null);
   const chosen = useRecord('customer', customerId) ?? rows.find(({ id }) => id === customerId);
   const change = (

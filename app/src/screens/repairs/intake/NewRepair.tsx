@@ -1,5 +1,6 @@
 import type { PaymentMethod } from '@repair-shop/core';
 import type { ReactElement } from 'react';
+import { afterPaint } from '../../../components/afterPaint';
 import FormPage from '../../../components/FormPage';
 import { openSheet } from '../../../components/sheets';
 import { madeId, useWriteForm } from '../../../hooks/useWriteForm';
@@ -30,7 +31,7 @@ export default function NewRepair({ navigation }: ScreenProps<'NewRepair'>): Rea
     },
     onSaved(key) {
       navigation.replace('RepairDetail', { id: madeId(key) });
-      openSheet(<PrintSheet id={madeId(key)} kind="intake" />);
+      afterPaint(() => openSheet(<PrintSheet id={madeId(key)} kind="intake" />));
     },
   });
   return (
