@@ -1,8 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import Later from './Later';
 
 /** Wider than this is likely a counter PC, whose mouse cannot swipe. */
 const WIDEST_PHONE = 700;
+/** About as many as a phone shows before a swipe. */
+const FIRST_CHIPS = 5;
 
 interface Props {
   /** One line that scrolls sideways, rather than as many lines as it takes. */
@@ -15,6 +18,7 @@ export default function ChipRow({ scrolls, inset, children }: Props): ReactEleme
   const { width } = useWindowDimensions();
   if (!scrolls || width > WIDEST_PHONE)
     return <View className={`flex-row flex-wrap gap-x-2 ${inset ? 'px-4' : ''}`}>{children}</View>;
+  const chips = Children.toArray(children);
   return (
     <ScrollView
       horizontal
@@ -23,7 +27,8 @@ export default function ChipRow({ scrolls, inset, children }: Props): ReactEleme
       className="shrink-0 grow-0"
       contentContainerClassName={`gap-2 ${inset ? 'px-4' : ''}`}
     >
-      {children}
+      {chips.slice(0, FIRST_CHIPS)}
+      {chips.length > FIRST_CHIPS && <Later atFirst>{chips.slice(FIRST_CHIPS)}</Later>}
     </ScrollView>
   );
 }
