@@ -22,7 +22,7 @@ function Chip({ label, chosen, onPress, count, role = 'radio' }: Props): ReactEl
       className="min-h-11 min-w-11 max-w-full justify-center py-1 active:opacity-60"
     >
       <View
-        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-sheet border px-3.5 ${chosen ? 'border-warn-edge bg-warn-fill' : 'border-edge bg-page'}`}
+        className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-sheet border px-3.5 py-0.5 ${chosen ? 'border-warn-edge bg-warn-fill' : 'border-edge bg-page'}`}
       >
         <Text
           size="secondary"

@@ -18,7 +18,7 @@ function Tile({ icon, label, count, onPress }: Props): ReactElement {
       role="button"
       aria-label={count ? `${count} ${label}` : label}
       onPress={() => onPress()}
-      className="w-1/4 items-center gap-1.5 py-2 active:opacity-60"
+      className="w-1/4 items-center gap-1.5 px-1 py-2 active:opacity-60"
     >
       <View className="h-14 w-14 items-center justify-center rounded-tile bg-tint">
         <Icon name={icon} size={24} tone="primary" />

@@ -49,6 +49,8 @@ export default function Settings(): ReactElement {
         <Line label={t('shopName')} value={shop.name} />
         <Line label={t('field.currency')} value={shop.currency} />
         <Line label={t('field.timeZone')} value={shop.timeZone} />
+      </Card>
+      <Card>
         <LookChoices />
       </Card>
       <Card title={t('field.locale')}>
