@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setPlan } from '../server/src/accounts/operator';
+import { setPlan } from '../server/src/auth/operator';
 import {
   addCustomer,
   addItem,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 import { colors, type Tone } from '../theme';
 import Icon, { type IconName } from './Icon';
-import steady from './steady';
+import memoByLook from './memoByLook';
 import Text from './Text';
 
 const LOOKS = {
@@ -54,4 +54,4 @@ function Button({ label, onPress, look = 'primary', icon, small, busy, disabled 
   );
 }
 
-export default steady(Button);
+export default memoByLook(Button);

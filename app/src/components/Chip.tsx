@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import steady from './steady';
+import memoByLook from './memoByLook';
 import Text from './Text';
 
 interface Props {
@@ -43,4 +43,4 @@ function Chip({ label, chosen, onPress, count, role = 'radio' }: Props): ReactEl
   );
 }
 
-export default steady(Chip);
+export default memoByLook(Chip);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Icon, { type IconName } from './Icon';
-import steady from './steady';
+import memoByLook from './memoByLook';
 import Text from './Text';
 
 interface Props {
@@ -35,4 +35,4 @@ function ChoiceCard({ icon, title, detail, chosen, onPress }: Props): ReactEleme
   );
 }
 
-export default steady(ChoiceCard);
+export default memoByLook(ChoiceCard);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Icon, { type IconName } from './Icon';
-import steady from './steady';
+import memoByLook from './memoByLook';
 
 const FILLS = { plain: 'active:bg-line', tinted: 'bg-tint active:bg-line', filled: 'bg-primary active:opacity-70' };
 const TONES = { plain: 'ink', tinted: 'primary', filled: 'page' } as const;
@@ -30,4 +30,4 @@ function IconButton({ icon, label, onPress, look = 'plain', dot, disabled }: Pro
   );
 }
 
-export default steady(IconButton);
+export default memoByLook(IconButton);

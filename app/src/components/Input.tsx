@@ -6,7 +6,7 @@ import { inputAlignment } from '../device/direction';
 import { t } from '../i18n';
 import { typeSizes } from '../theme';
 import IconButton from './IconButton';
-import steady from './steady';
+import memoByLook from './memoByLook';
 import Text from './Text';
 
 const EXACT = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -106,4 +106,4 @@ function Input({
   );
 }
 
-export default steady(Input);
+export default memoByLook(Input);

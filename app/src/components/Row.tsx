@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { Tone } from '../theme';
 import Icon, { type IconName } from './Icon';
-import steady from './steady';
+import memoByLook from './memoByLook';
 import Text from './Text';
 
 interface Props {
@@ -71,4 +71,4 @@ function Row({ title, detail, children, value, valueNote, tone, icon, onPress, t
   );
 }
 
-export default steady(Row);
+export default memoByLook(Row);

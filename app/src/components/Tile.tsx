@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import Icon, { type IconName } from './Icon';
-import steady from './steady';
+import memoByLook from './memoByLook';
 import Text from './Text';
 
 interface Props {
@@ -37,4 +37,4 @@ function Tile({ icon, label, count, onPress }: Props): ReactElement {
   );
 }
 
-export default steady(Tile);
+export default memoByLook(Tile);

@@ -39,7 +39,7 @@ export function useRemote<T>(load: ((signal: AbortSignal) => Promise<T>) | null,
 }
 
 /** Makes sure that an order, sale or customer is in the cache whole. */
-export function useWhole(type: 'repair' | 'sale' | 'customer', id: string | null): Remote<void> {
+export function useBundle(type: 'repair' | 'sale' | 'customer', id: string | null): Remote<void> {
   const sync = useSync();
   const record = useRecord(type, id);
   const cached = useShopState(({ whole }) => record !== undefined && (type === 'customer' || isWhole(whole, record)));

@@ -29,11 +29,11 @@ export interface FormOptions<V> {
   save: (values: V, key: string) => Promise<void>;
   onSaved?: (key: string) => void;
   /** The form's name for an input that the action names otherwise. */
-  blame?: Record<string, string>;
+  errorField?: Record<string, string>;
 }
 
 /** A Formik form whose refusals land beside their fields. What was typed is kept whatever goes wrong. */
-export function useForm<V extends object>({ initial, save, onSaved, blame }: FormOptions<V>): Form<V> {
+export function useForm<V extends object>({ initial, save, onSaved, errorField }: FormOptions<V>): Form<V> {
   const [opened] = useState(initial);
   const [key, setKey] = useState(newId);
   const [failure, setFailure] = useState<{ general?: string; first?: string; count: number }>({ count: 0 });
@@ -51,7 +51,7 @@ export function useForm<V extends object>({ initial, save, onSaved, blame }: For
     const placed: Record<string, string> = {};
     let general = problems.length === 0 ? failureText(error) : undefined;
     for (const problem of problems) {
-      const path = blame?.[problem.field ?? ''] ?? problem.field ?? '';
+      const path = errorField?.[problem.field ?? ''] ?? problem.field ?? '';
       if ((path.split('.')[0] ?? '') in opened) placed[path] ??= problemText(problem);
       else general ??= problemText(problem);
     }

@@ -21,7 +21,7 @@ type Keyless<W> = W extends unknown ? Omit<W, 'key'> : never;
 export type Write = Keyless<NewWrite>;
 
 /** Reads typed numbers. A bad one is noted against its field and read as a harmless 1, so that every problem shows at once. */
-export class Typed {
+export class TypedAmounts {
   readonly problems: Problem[] = [];
 
   constructor(private readonly currency: string) {}
@@ -72,7 +72,7 @@ export function changedFields<T extends object>(record: NoInfer<{ [K in keyof T]
 
 interface Options<V> extends Omit<FormOptions<V>, 'save'> {
   /** The writes that the form stands for. They are saved together or not at all. */
-  writes: (values: V, typed: Typed, id: (label?: string) => string) => (Write | false)[];
+  writes: (values: V, typed: TypedAmounts, id: (label?: string) => string) => (Write | false)[];
 }
 
 /** A form that saves through the queue. Unless told otherwise, it is in a sheet that closes on saving. */
@@ -86,7 +86,7 @@ export function useWriteForm<V extends object>({ writes, onSaved = closeSheet, .
       onSaved(key);
     },
     async save(values, key) {
-      const typed = new Typed(currency);
+      const typed = new TypedAmounts(currency);
       const wanted = writes(values, typed, (label) => madeId(key, label)).filter((write) => write !== false);
       for (const { action, input } of wanted) typed.attempt(() => checked(actions[action].input, input));
       if (typed.problems[0]) throw new Refusal(typed.problems as [Problem]);

@@ -16,7 +16,7 @@ import NewRepair from '../screens/repairs/intake/NewRepair';
 import NewSale from '../screens/sales/NewSale';
 import SaleDetail from '../screens/sales/SaleDetail';
 import Settings from '../screens/settings/Settings';
-import Background from '../screens/shell/Background';
+import BackgroundWork from './BackgroundWork';
 import SyncStrip from '../screens/sync/SyncStrip';
 import Unsent from '../screens/sync/Unsent';
 import Tabs from './Tabs';
@@ -89,7 +89,7 @@ export default function ShopRoutes(): ReactElement {
         </Stack.Navigator>
       )}
       {celebrates && !settingUp && <Confetti onEnd={() => setCelebrates(false)} />}
-      <Background />
+      <BackgroundWork />
     </Themed>
   );
 }

@@ -12,7 +12,7 @@ import Inventory from '../screens/inventory/Inventory';
 import Repairs from '../screens/repairs/Repairs';
 import Reports from '../screens/reports/Reports';
 import Sales from '../screens/sales/Sales';
-import ShopBar from '../screens/shell/ShopBar';
+import ShopBar from './ShopBar';
 import { typeSizes } from '../theme';
 import type { TabRoutes } from './types';
 

@@ -1,6 +1,6 @@
 import { DAY_MS, dashboardOf } from '@repair-shop/core';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { setPlan } from '../../../server/src/accounts/operator';
+import { setPlan } from '../../../server/src/auth/operator';
 import { openTrade } from '../../../server/test/api/trade';
 import { stagedServer, START } from '../../../server/test/support/stage';
 import { Unreachable } from '../../src/data/sync/api';

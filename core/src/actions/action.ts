@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { refuse } from '../input/refusal';
 import type { Alert, AnyRecord, RecordType, Shop } from '../records/schemas';
-import type { Books, Change, WriteContext } from './books';
+import type { Books, Change, WriteContext } from '../records/books';
 import { Draft, type Attachments, type LostValue } from './draft';
 
 export type Written = AnyRecord | Alert;

@@ -10,7 +10,7 @@ import {
 } from '../records/schemas';
 import { matches } from '../records/tables';
 import { dayOf } from '../time/days';
-import type { Books, Change, Match, WriteContext } from './books';
+import type { Books, Change, Match, WriteContext } from '../records/books';
 
 export type NewFields<T extends RecordType> = Omit<Records[T], keyof CommonFields | 'edits'>;
 

@@ -1,9 +1,9 @@
-import { installmentStatusOn } from '../accounts/dues';
+import { installmentStatusOn } from '../customers/dues';
 import { defineAction } from '../actions/action';
 import * as field from '../input/fields';
 import { refuse } from '../input/refusal';
-import { ALERT_TYPES, type AlertType } from '../records/kinds';
-import { compareText } from '../records/order';
+import { ALERT_TYPES, type AlertType } from '../records/choices';
+import { compareText } from '../records/sorting';
 import type { Alert, Installment, Item, Records, Repair } from '../records/schemas';
 import { addDays, DAY_MS, dayOf, isoTime, timeOn } from '../time/days';
 

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import * as kinds from './kinds';
+import * as kinds from './choices';
 
 const text = z.string();
 const int = z.number();

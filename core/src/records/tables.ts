@@ -1,4 +1,4 @@
-import type { Books, Change, Match } from '../actions/books';
+import type { Books, Change, Match } from './books';
 import { RECORD_TYPES, type AnyRecord, type Records, type RecordType } from './schemas';
 
 export type Table<T extends RecordType> = ReadonlyMap<string, Records[T]>;

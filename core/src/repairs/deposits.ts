@@ -1,4 +1,4 @@
-import { addPayment, type PaymentFields } from '../accounts/cash';
+import { addPayment, type PaymentFields } from '../customers/cash';
 import type { Draft } from '../actions/draft';
 import { refuse } from '../input/refusal';
 import { withinLimit } from '../money/sums';

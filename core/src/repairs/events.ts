@@ -3,7 +3,7 @@ import { defineAction } from '../actions/action';
 import type { Draft } from '../actions/draft';
 import * as field from '../input/fields';
 import { refuse } from '../input/refusal';
-import { QUOTE_ANSWERS } from '../records/kinds';
+import { QUOTE_ANSWERS } from '../records/choices';
 import type { Repair, RepairEvent } from '../records/schemas';
 import { isOpen } from './stages';
 
@@ -23,8 +23,8 @@ export function logEvent(
   );
 }
 
-export function mustBeOpen(repair: Repair, blame = 'status'): Repair {
-  return isOpen(repair) ? repair : refuse('order_closed', blame);
+export function mustBeOpen(repair: Repair, errorField = 'status'): Repair {
+  return isOpen(repair) ? repair : refuse('order_closed', errorField);
 }
 
 export const addRepairEvent = defineAction({

@@ -4,7 +4,7 @@ import type { Draft } from '../actions/draft';
 import { edit } from '../actions/edit';
 import * as field from '../input/fields';
 import { refuse } from '../input/refusal';
-import { FAULT_AREAS, FINDING_OUTCOMES } from '../records/kinds';
+import { FAULT_AREAS, FINDING_OUTCOMES } from '../records/choices';
 import type { Repair, RepairFinding } from '../records/schemas';
 import { logEvent, mustBeOpen } from './events';
 
@@ -19,9 +19,9 @@ function logFinding(draft: Draft, repair: Repair, finding: RepairFinding, verb: 
   });
 }
 
-export async function findingOf(draft: Draft, repairId: string, id: string, blame?: string): Promise<RepairFinding> {
-  const finding = await draft.need('repairFinding', id, blame);
-  return finding.repairId === repairId ? finding : refuse('not_found', blame);
+export async function findingOf(draft: Draft, repairId: string, id: string, errorField?: string): Promise<RepairFinding> {
+  const finding = await draft.need('repairFinding', id, errorField);
+  return finding.repairId === repairId ? finding : refuse('not_found', errorField);
 }
 
 export const addFinding = defineAction({

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { serveCustomer } from '../accounts/customers';
+import { markCustomerSeen } from '../customers/customers';
 import { defineAction } from '../actions/action';
 import type { Draft } from '../actions/draft';
 import { edit } from '../actions/edit';
@@ -7,7 +7,7 @@ import * as field from '../input/fields';
 import { LIMITS } from '../input/limits';
 import { withinLimit } from '../money/sums';
 import { referenceOf } from '../records/ids';
-import { PAYMENT_METHODS } from '../records/kinds';
+import { PAYMENT_METHODS } from '../records/choices';
 import { takeDeposit } from './deposits';
 import { logEvent, mustBeOpen } from './events';
 import { cleanImei } from './imei';
@@ -56,7 +56,7 @@ export const createRepair = defineAction({
       laborCents = 0,
       estimateCents = 0,
     } = input;
-    await serveCustomer(draft, customerId);
+    await markCustomerSeen(draft, customerId);
     await checkTechnician(draft, technicianId);
     const repair = draft.add(
       'repair',

@@ -1,4 +1,4 @@
-import { OPEN_STAGES, REPAIR_STATUSES, type OpenStage, type RepairStatus } from '../records/kinds';
+import { OPEN_STAGES, REPAIR_STATUSES, type OpenStage, type RepairStatus } from '../records/choices';
 import type { Repair, RepairEvent } from '../records/schemas';
 
 const LIKELY_NEXT: Record<OpenStage, RepairStatus> = {

@@ -1,11 +1,11 @@
 import * as z from 'zod';
-import { addDebt } from '../accounts/dues';
+import { addDebt } from '../customers/dues';
 import { defineAction } from '../actions/action';
 import type { Draft } from '../actions/draft';
 import * as field from '../input/fields';
 import { refuse } from '../input/refusal';
-import { PAYMENT_METHODS, REPAIR_STATUSES, type OpenStage, type PaymentMethod } from '../records/kinds';
-import { storedOrder } from '../records/order';
+import { PAYMENT_METHODS, REPAIR_STATUSES, type OpenStage, type PaymentMethod } from '../records/choices';
+import { storedOrder } from '../records/sorting';
 import type { Repair } from '../records/schemas';
 import { addRepairPayment } from './deposits';
 import { logEvent } from './events';

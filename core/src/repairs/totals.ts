@@ -1,4 +1,4 @@
-import { outstanding } from '../accounts/dues';
+import { outstanding } from '../customers/dues';
 import { sum } from '../money/sums';
 import type { Debt, Repair, RepairPart } from '../records/schemas';
 

@@ -1,5 +1,5 @@
 import { sum } from '../money/sums';
-import { OPEN_STAGES, REPAIR_STATUSES, type OpenStage, type RepairStatus, type Role } from '../records/kinds';
+import { OPEN_STAGES, REPAIR_STATUSES, type OpenStage, type RepairStatus, type Role } from '../records/choices';
 import { daysOfMonth, HOUR_MS, monthOf } from '../time/days';
 import { NOW, type Tallies } from './tallies';
 

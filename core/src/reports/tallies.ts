@@ -1,5 +1,5 @@
-import type { Change } from '../actions/books';
-import type { Role } from '../records/kinds';
+import type { Change } from '../records/books';
+import type { Role } from '../records/choices';
 import type { Records, RecordType } from '../records/schemas';
 import { isOpen } from '../repairs/stages';
 import { repairTotals } from '../repairs/totals';

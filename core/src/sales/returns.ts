@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { addPayment } from '../accounts/cash';
-import { changeDue, duesOfSale, spread } from '../accounts/dues';
+import { addPayment } from '../customers/cash';
+import { changeDue, duesOfSale, spread } from '../customers/dues';
 import { defineAction } from '../actions/action';
 import * as field from '../input/fields';
 import { LIMITS } from '../input/limits';

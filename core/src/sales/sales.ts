@@ -1,14 +1,14 @@
 import * as z from 'zod';
-import { addPayment } from '../accounts/cash';
-import { serveCustomer } from '../accounts/customers';
-import { addDebt, changeOwed } from '../accounts/dues';
+import { addPayment } from '../customers/cash';
+import { markCustomerSeen } from '../customers/customers';
+import { addDebt, changeOwed } from '../customers/dues';
 import { defineAction } from '../actions/action';
 import type { Draft } from '../actions/draft';
 import * as field from '../input/fields';
 import { LIMITS } from '../input/limits';
 import { refuse } from '../input/refusal';
 import { sum, withinLimit } from '../money/sums';
-import { PAY_TYPES, PAYMENT_METHODS } from '../records/kinds';
+import { PAY_TYPES, PAYMENT_METHODS } from '../records/choices';
 import type { Sale, SaleLine } from '../records/schemas';
 import { moveStock } from '../stock/movements';
 import { planTerms, scheduleFor, type PlanTerms } from './schedule';
@@ -61,7 +61,7 @@ export const createSale = defineAction({
     plan: planTerms.optional(),
   },
   async run(draft, { id, customerId = null, payType, method, lines: cart, plan }) {
-    if (customerId) await serveCustomer(draft, customerId);
+    if (customerId) await markCustomerSeen(draft, customerId);
     else if (payType !== 'cash') refuse('customer_required', 'customerId');
     if ((payType === 'installment') !== Boolean(plan)) refuse(plan ? 'unknown_field' : 'required', 'plan');
 

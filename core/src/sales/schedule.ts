@@ -2,7 +2,7 @@ import * as z from 'zod';
 import * as field from '../input/fields';
 import { LIMITS } from '../input/limits';
 import { refuse } from '../input/refusal';
-import { PERIODS } from '../records/kinds';
+import { PERIODS } from '../records/choices';
 import { addDays, addMonths } from '../time/days';
 
 const hundredths = (ratePct: number): number => Math.round(ratePct * 100);

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import * as field from '../input/fields';
 import { LIMITS } from '../input/limits';
-import { ROLES, type Role } from '../records/kinds';
+import { ROLES, type Role } from '../records/choices';
 import type { RecordType } from '../records/schemas';
 
 const refreshToken = z.string().min(1, 'required').max(LIMITS.name);

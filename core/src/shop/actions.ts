@@ -7,7 +7,7 @@ import { LIMITS } from '../input/limits';
 import { isCountry } from '../input/phone';
 import { refuse } from '../input/refusal';
 import { isCurrency } from '../money/currency';
-import { LOCALES, ROLES, type Locale } from '../records/kinds';
+import { LOCALES, ROLES, type Locale } from '../records/choices';
 import { isTimeZone } from '../time/days';
 import { STARTER_CATEGORIES } from './founding';
 

@@ -1,6 +1,6 @@
-import type { WriteContext } from '../actions/books';
+import type { WriteContext } from '../records/books';
 import { Draft } from '../actions/draft';
-import { ITEM_KINDS, type ItemKind, type Locale } from '../records/kinds';
+import { ITEM_KINDS, type ItemKind, type Locale } from '../records/choices';
 import type { Shop } from '../records/schemas';
 import { MemoryBooks } from '../records/tables';
 import { trialFrom } from './plan';

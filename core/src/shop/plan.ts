@@ -1,4 +1,4 @@
-import type { PlanStatus } from '../records/kinds';
+import type { PlanStatus } from '../records/choices';
 import type { Shop } from '../records/schemas';
 import { DAY_MS, isoTime } from '../time/days';
 

@@ -4,7 +4,7 @@ import type { Draft } from '../actions/draft';
 import { edit } from '../actions/edit';
 import * as field from '../input/fields';
 import { refuse } from '../input/refusal';
-import { ITEM_KINDS } from '../records/kinds';
+import { ITEM_KINDS } from '../records/choices';
 import type { Category } from '../records/schemas';
 import { fold } from '../search/fold';
 

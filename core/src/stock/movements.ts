@@ -1,7 +1,7 @@
 import type { Draft } from '../actions/draft';
 import { LIMITS } from '../input/limits';
 import { refuse } from '../input/refusal';
-import type { MovementType } from '../records/kinds';
+import type { MovementType } from '../records/choices';
 import type { Item, StockMovement } from '../records/schemas';
 import { STARTER_CATEGORIES } from '../shop/founding';
 
@@ -24,7 +24,7 @@ interface Movement {
   reason?: string | null;
 }
 
-/** The only way that an item's quantity changes. `field` is the input to blame when stock falls short. */
+/** The only way that an item's quantity changes. `field` is the input at fault when stock falls short. */
 export async function moveStock(draft: Draft, movement: Movement, field: string): Promise<StockMovement> {
   const { id, itemId, type, qtyDelta, refId = null, reason = null } = movement;
   const item = await draft.need('item', itemId, 'itemId');

@@ -2,7 +2,7 @@ import './engine-flags';
 import { PLAN_STATUSES, type PlanStatus } from '@repair-shop/core';
 import { Argument, InvalidArgumentError, program } from 'commander';
 import { version } from '../../../package.json';
-import { resetPassword, setPlan } from '../accounts/operator';
+import { resetPassword, setPlan } from '../auth/operator';
 import { backUp } from '../backup/backup';
 import { restore } from '../backup/restore';
 import { addDemoShop } from '../demo/demo';

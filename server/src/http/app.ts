@@ -1,11 +1,11 @@
 import fastifyStatic from '@fastify/static';
 import { checked, fields, LIMITS, pathFields, Refusal, refuse } from '@repair-shop/core';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
-import { callerOf, type Caller } from '../accounts/sessions';
+import { callerOf, type Caller } from '../auth/sessions';
 import { routes } from '../routes';
 import type { Database } from '../store/database';
 import { sendError } from './errors';
-import { News } from './news';
+import { ChangeSignal } from './change-signal';
 import { bearerToken, type Route, type Services } from './route';
 import { Throttle } from './throttle';
 
@@ -103,11 +103,11 @@ export function buildApp({
   });
   const services: Services = {
     database,
-    news: new News(),
+    changeSignal: new ChangeSignal(),
     throttle: new Throttle(rateLimit),
     clock: () => new Date(clock()).toISOString(),
   };
-  database.listen((shopId) => services.news.tell(shopId));
+  database.listen((shopId) => services.changeSignal.notify(shopId));
 
   // Clients often send a JSON content type on a DELETE that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
@@ -119,7 +119,7 @@ export function buildApp({
     reply.headers(SECURITY_HEADERS);
     done();
   });
-  app.addHook('preClose', async () => services.news.close());
+  app.addHook('preClose', async () => services.changeSignal.close());
   app.setErrorHandler(sendError);
   for (const route of routes) register(app, route, services);
 

@@ -1,13 +1,13 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import type { Caller } from '../accounts/sessions';
+import type { Caller } from '../auth/sessions';
 import type { Database } from '../store/database';
-import type { News } from './news';
+import type { ChangeSignal } from './change-signal';
 import type { Throttle } from './throttle';
 
 export interface Services {
   database: Database;
-  news: News;
+  changeSignal: ChangeSignal;
   throttle: Throttle;
   clock(): string;
 }

@@ -1,6 +1,6 @@
 import { openApiDocument } from '../http/openapi';
 import { route, type Route } from '../http/route';
-import { accountRoutes } from './accounts';
+import { accountRoutes } from './auth';
 import { detailRoutes } from './details';
 import { exportRoute } from './export';
 import { figureRoutes } from './figures';

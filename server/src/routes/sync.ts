@@ -10,7 +10,7 @@ import {
   type Tallies,
 } from '@repair-shop/core';
 import * as z from 'zod';
-import { callerOf, type Caller } from '../accounts/sessions';
+import { callerOf, type Caller } from '../auth/sessions';
 import { recordsJson } from '../export/json';
 import { bearerToken, flag, route, SHOP, type Route } from '../http/route';
 import { appliedAmong, readBundle, readWorkingSet } from '../store/bundles';
@@ -52,7 +52,7 @@ const changes = route({
     wait: z.coerce.number().min(0).max(LONGEST_WAIT_SECONDS).default(0),
     tallies: flag.default(false),
   }),
-  async handle({ database, news, caller, query, now, clock, request }) {
+  async handle({ database, changeSignal, caller, query, now, clock, request }) {
     const read = (who: Caller, serverTime: string): Promise<FeedReply> =>
       database.read(async (connection) => {
         const reader = new ShopReader(connection, who.shopId);
@@ -60,8 +60,8 @@ const changes = route({
         const tallies = query.tallies && !feed.more ? await deviceTallies(reader, who, serverTime) : undefined;
         return { ...feed, tallies, role: who.role, serverTime };
       });
-    if (query.wait === 0 || news.closed) return read(caller, now);
-    const watch = news.watch(caller.shopId, query.wait * 1000);
+    if (query.wait === 0 || changeSignal.closed) return read(caller, now);
+    const watch = changeSignal.watch(caller.shopId, query.wait * 1000);
     try {
       const first = await read(caller, now);
       if (first.nextCursor !== query.since) return first;

@@ -1,6 +1,6 @@
 import { actions, alertSchema, checked, fields, pathFields, recordSchemas, type Action } from '@repair-shop/core';
 import * as z from 'zod';
-import { sha256 } from '../accounts/secrets';
+import { sha256 } from '../auth/secrets';
 import { route, SHOP, type Route } from '../http/route';
 import { applyWrite } from '../store/writes';
 import { checkedLogo } from './logo';
@@ -28,7 +28,7 @@ function writeRoute(action: Action): Route {
         lostValues: z.array(z.object({ field: z.string(), lost: z.unknown(), kept: z.unknown() })),
         cursor: z.string(),
       }),
-    async handle({ database, news, caller: { shopId, memberId }, params, query, body, now, request, reply }) {
+    async handle({ database, changeSignal, caller: { shopId, memberId }, params, query, body, now, request, reply }) {
       const { 'Idempotency-Key': key, 'X-Device-Id': deviceId } = checked(headers, {
         'Idempotency-Key': request.headers['idempotency-key'],
         'X-Device-Id': request.headers['x-device-id'],
@@ -42,7 +42,7 @@ function writeRoute(action: Action): Route {
       );
       const context = { key, deviceId, shopId, memberId, at: updatedAt < now ? updatedAt : now };
       const answer = await applyWrite(database, { action, input, context, fingerprint }, now);
-      news.tell(shopId);
+      changeSignal.notify(shopId);
       reply.code(method === 'POST' && 'id' in input ? 201 : 200).type('application/json');
       return answer;
     },

@@ -88,8 +88,8 @@ export function openPostgres(connectionString: string): Database {
     longRead: read,
     write: transactions(hold, 'begin'),
     announce(connection, shopId) {
-      connection.send('announce', { news: `${serverId} ${shopId}` }, (db, $) =>
-        db.selectNoFrom((eb) => eb.fn('pg_notify', [eb.val(CHANNEL), eb.val($('news'))]).as('sent')),
+      connection.send('announce', { changeSignal: `${serverId} ${shopId}` }, (db, $) =>
+        db.selectNoFrom((eb) => eb.fn('pg_notify', [eb.val(CHANNEL), eb.val($('changeSignal'))]).as('sent')),
       );
     },
     listen,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { setPlan } from '../../src/accounts/operator';
+import { setPlan } from '../../src/auth/operator';
 import { call, PASSWORD, signUp } from '../support/client';
 import { START, stagedServer } from '../support/stage';
 import { openTrade, outcome } from './trade';

@@ -1,5 +1,5 @@
 import { afterAll, expect, test } from 'vitest';
-import { resetPassword } from '../../src/accounts/operator';
+import { resetPassword } from '../../src/auth/operator';
 import { call, openShop, PASSWORD } from '../support/client';
 import { everyRow } from '../support/databases';
 import { SampleShop } from '../support/samples';

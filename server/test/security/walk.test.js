@@ -1,7 +1,7 @@
 import { subscribe } from 'node:diagnostics_channel';
 import { DAY_MS } from '@repair-shop/core';
 import { afterAll, describe, expect, test } from 'vitest';
-import { setPlan } from '../../src/accounts/operator';
+import { setPlan } from '../../src/auth/operator';
 import { call, openShop } from '../support/client';
 import { everyRow } from '../support/databases';
 import { operationsIn, sampleRequest, send } from '../support/operations';

@@ -10,7 +10,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useList, type Listed, List } from '../../data/lists';
 import { useIsOwner, useNow, useRecord } from '../../data/records';
-import { useWhole } from '../../data/remote';
+import { useBundle } from '../../data/remote';
 import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
 import { joined, phoneText } from '../../i18n/format';
@@ -18,9 +18,9 @@ import { goBack } from '../../navigation/go';
 import type { ScreenProps } from '../../navigation/types';
 import RepairRow from '../repairs/RepairRow';
 import SaleRow from '../sales/SaleRow';
-import { useEditing } from '../settings/useEditing';
-import Awaited from '../shell/Awaited';
-import { useDelete } from '../shell/useDelete';
+import { useEditing } from '../../hooks/useEditing';
+import LoadingPage from '../../components/LoadingPage';
+import { useDelete } from '../../hooks/useDelete';
 import CustomerSheet from './CustomerSheet';
 import DebtSheet from './DebtSheet';
 import DueRow from './DueRow';
@@ -57,7 +57,7 @@ export default function CustomerDetail({
   },
 }: ScreenProps<'CustomerDetail'>): ReactElement {
   const [whole, customer, now, isOwner, remove] = [
-    useWhole('customer', id),
+    useBundle('customer', id),
     useRecord('customer', id),
     useNow(),
     useIsOwner(),
@@ -72,7 +72,7 @@ export default function CustomerDetail({
     useList('payment', theirs),
   ];
   const installments = useList('installment', { ...theirs, params: { limit: LIMITS.page } });
-  if (!customer) return <Awaited title={t('customer')} {...whole} />;
+  if (!customer) return <LoadingPage title={t('customer')} {...whole} />;
   const paymentRow = (payment: Payment): ReactElement => (
     <Row
       flush

@@ -7,7 +7,7 @@ import Field from '../../components/Field';
 import Row from '../../components/Row';
 import { useList } from '../../data/lists';
 import { useRecord } from '../../data/records';
-import { useWhole } from '../../data/remote';
+import { useBundle } from '../../data/remote';
 import type { Form } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { phoneText } from '../../i18n/format';
@@ -25,7 +25,7 @@ interface Props {
 export default function CustomerPicker({ form, required, autoFocus }: Props): ReactElement {
   const { customerId, lookup, adding } = form.values;
   const { rows } = useList('customer', lookup.trim() ? { q: lookup, match: { archived: false } } : NOBODY);
-  useWhole('customer', customerId || null);
+  useBundle('customer', customerId || null);
   const chosen = useRecord('customer', customerId) ?? rows.find(({ id }) => id === customerId);
   const change = (
     <Button

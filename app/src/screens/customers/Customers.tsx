@@ -11,7 +11,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
 import { phoneText } from '../../i18n/format';
 import { go } from '../../navigation/go';
-import { useEditing } from '../settings/useEditing';
+import { useEditing } from '../../hooks/useEditing';
 import CustomerSheet from './CustomerSheet';
 
 export default function Customers(): ReactElement {

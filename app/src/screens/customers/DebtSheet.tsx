@@ -3,7 +3,7 @@ import Field from '../../components/Field';
 import FormSheet from '../../components/FormSheet';
 import { useWriteForm } from '../../hooks/useWriteForm';
 import { t } from '../../i18n';
-import AmountField from '../shell/AmountField';
+import AmountField from '../../fields/AmountField';
 import { chosenCustomer, NO_CUSTOMER } from './choice';
 import CustomerPicker from './CustomerPicker';
 

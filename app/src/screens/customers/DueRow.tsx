@@ -6,7 +6,7 @@ import { useRecord, useToday } from '../../data/records';
 import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
-import { useEditing } from '../settings/useEditing';
+import { useEditing } from '../../hooks/useEditing';
 import PaymentSheet from './PaymentSheet';
 
 const DUE_TONES = { due: 'primary', paid: 'success', overdue: 'danger' } as const;

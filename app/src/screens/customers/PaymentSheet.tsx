@@ -8,8 +8,8 @@ import { useShop, useToday } from '../../data/records';
 import { useFormat } from '../../hooks/useFormat';
 import { useWriteForm } from '../../hooks/useWriteForm';
 import { t } from '../../i18n';
-import AmountField from '../shell/AmountField';
-import MethodChoice from '../shell/MethodChoice';
+import AmountField from '../../fields/AmountField';
+import MethodChoice from '../../fields/MethodChoice';
 
 const NOON = 12;
 
@@ -18,7 +18,7 @@ export default function PaymentSheet({ customer, due }: { customer: Customer; du
   const owed = due ? outstanding(due) : customer.owedCents;
   const form = useWriteForm({
     initial: { amountCents: due ? format.typed(owed) : '', method: 'cash' as PaymentMethod, day: today },
-    blame: { at: 'day' },
+    errorField: { at: 'day' },
     writes({ amountCents, method, day }, typed, id) {
       if (!day || day > today) refuse('bad_date', 'day');
       const at = day === today ? undefined : timeOn(day, NOON, timeZone);

@@ -1,4 +1,4 @@
-import { Typed, type Write } from '../../hooks/useWriteForm';
+import { TypedAmounts, type Write } from '../../hooks/useWriteForm';
 
 export interface CustomerChoice {
   customerId: string;
@@ -14,7 +14,7 @@ export const NO_CUSTOMER: CustomerChoice = { customerId: '', lookup: '', adding:
 /** The customer that a form names, with the write that adds them if they are new. */
 export function chosenCustomer(
   { customerId, lookup, adding, name, phone }: CustomerChoice,
-  typed: Typed,
+  typed: TypedAmounts,
   idIfNew: string,
   required: boolean,
 ): { customerId: string; create: Write | false } {

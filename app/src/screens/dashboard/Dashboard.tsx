@@ -27,7 +27,7 @@ import CustomerSheet from '../customers/CustomerSheet';
 import DebtSheet from '../customers/DebtSheet';
 import ItemSheet from '../inventory/ItemSheet';
 import UpgradeSheet from '../settings/UpgradeSheet';
-import { useEditing } from '../settings/useEditing';
+import { useEditing } from '../../hooks/useEditing';
 
 const PERIOD_NAMES = ['today', 'month'] as const;
 const URGENT_DAYS = 3;

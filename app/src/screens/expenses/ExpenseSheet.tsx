@@ -11,8 +11,8 @@ import { useRecords, useToday } from '../../data/records';
 import { useFormat } from '../../hooks/useFormat';
 import { changedFields, useWriteForm } from '../../hooks/useWriteForm';
 import { t } from '../../i18n';
-import AmountField from '../shell/AmountField';
-import { useDelete } from '../shell/useDelete';
+import AmountField from '../../fields/AmountField';
+import { useDelete } from '../../hooks/useDelete';
 
 export default function ExpenseSheet({ expense }: { expense?: Expense }): ReactElement {
   const [today, format, remove, history] = [useToday(), useFormat(), useDelete(), useRecords('expense')];

@@ -9,7 +9,7 @@ import { useList } from '../../data/lists';
 import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
 import { formatDay, joined } from '../../i18n/format';
-import { useEditing } from '../settings/useEditing';
+import { useEditing } from '../../hooks/useEditing';
 import ExpenseSheet from './ExpenseSheet';
 
 const latestFirst = (a: Expense, b: Expense): number => compareText(b.date, a.date) || newestFirst(a, b);

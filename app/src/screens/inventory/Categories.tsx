@@ -12,8 +12,8 @@ import Row from '../../components/Row';
 import { useRecords } from '../../data/records';
 import { useWriteForm } from '../../hooks/useWriteForm';
 import { t } from '../../i18n';
-import { useEditing } from '../settings/useEditing';
-import { useDelete } from '../shell/useDelete';
+import { useEditing } from '../../hooks/useEditing';
+import { useDelete } from '../../hooks/useDelete';
 
 function CategorySheet({ category }: { category?: Category }): ReactElement {
   const form = useWriteForm({

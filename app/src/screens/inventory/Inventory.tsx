@@ -18,7 +18,7 @@ import { t } from '../../i18n';
 import { joined } from '../../i18n/format';
 import { go } from '../../navigation/go';
 import type { TabRoutes } from '../../navigation/types';
-import { useEditing } from '../settings/useEditing';
+import { useEditing } from '../../hooks/useEditing';
 import ItemSheet from './ItemSheet';
 
 export default function Inventory({

@@ -16,9 +16,9 @@ import { t } from '../../i18n';
 import { joined, latin } from '../../i18n/format';
 import { go, goBack } from '../../navigation/go';
 import type { ScreenProps } from '../../navigation/types';
-import { useEditing } from '../settings/useEditing';
-import Awaited from '../shell/Awaited';
-import { useDelete } from '../shell/useDelete';
+import { useEditing } from '../../hooks/useEditing';
+import LoadingPage from '../../components/LoadingPage';
+import { useDelete } from '../../hooks/useDelete';
 import AdjustSheet from './AdjustSheet';
 import ItemSheet from './ItemSheet';
 
@@ -29,7 +29,7 @@ export default function ItemDetail({
 }: ScreenProps<'ItemDetail'>): ReactElement {
   const [item, { edit }, { money, moment }, remove] = [useRecord('item', id), useEditing(), useFormat(), useDelete()];
   const movements = useList('stockMovement', { match: { itemId: id } });
-  if (!item) return <Awaited title={t('tab.Inventory')} {...movements} />;
+  if (!item) return <LoadingPage title={t('tab.Inventory')} {...movements} />;
   const header = (
     <View className="gap-3 p-4 pb-1">
       <Card>

@@ -7,7 +7,7 @@ import { useRecords } from '../../data/records';
 import { useFormat } from '../../hooks/useFormat';
 import { changedFields, useWriteForm } from '../../hooks/useWriteForm';
 import { t } from '../../i18n';
-import AmountField from '../shell/AmountField';
+import AmountField from '../../fields/AmountField';
 
 export default function ItemSheet({ item }: { item?: Item }): ReactElement {
   const [categories, format] = [useRecords('category'), useFormat()];
@@ -23,7 +23,7 @@ export default function ItemSheet({ item }: { item?: Item }): ReactElement {
       qty: String(item?.qty ?? 0),
       minQty: String(item?.minQty ?? 0),
     },
-    blame: { qtyDelta: 'qty' },
+    errorField: { qtyDelta: 'qty' },
     writes({ name, categoryId, sku, ...values }, typed, id) {
       if (!categoryId) refuse('required', 'categoryId');
       const details = {

@@ -28,7 +28,7 @@ import { useMe, useNow, useTable, useToday } from '../../data/records';
 import { t } from '../../i18n';
 import { formatSpan, joined } from '../../i18n/format';
 import type { RepairFilter, TabRoutes } from '../../navigation/types';
-import { useEditing } from '../settings/useEditing';
+import { useEditing } from '../../hooks/useEditing';
 import RepairRow from './RepairRow';
 
 const FILTERS: RepairFilter[] = ['open', 'late', 'mine', ...REPAIR_STATUSES, 'all'];

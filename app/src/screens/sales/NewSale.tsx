@@ -12,13 +12,13 @@ import Stepper from '../../components/Stepper';
 import Text from '../../components/Text';
 import { useShop } from '../../data/records';
 import { useFormat } from '../../hooks/useFormat';
-import { madeId, Typed, useWriteForm } from '../../hooks/useWriteForm';
+import { madeId, TypedAmounts, useWriteForm } from '../../hooks/useWriteForm';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../../navigation/types';
 import { chosenCustomer, NO_CUSTOMER } from '../customers/choice';
 import CustomerPicker from '../customers/CustomerPicker';
 import ItemPicker from '../inventory/ItemPicker';
-import MethodChoice from '../shell/MethodChoice';
+import MethodChoice from '../../fields/MethodChoice';
 import { PLAN_BLAME, readPlan } from './plan-values';
 import PlanFields from './PlanFields';
 
@@ -37,7 +37,7 @@ export default function NewSale({ navigation }: ScreenProps<'NewSale'>): ReactEl
       count: '3',
       period: 'month' as Period,
     },
-    blame: PLAN_BLAME,
+    errorField: PLAN_BLAME,
     writes(values, typed, id) {
       const { payType, method } = values;
       const { customerId, create } = chosenCustomer(values, typed, id('customer'), payType !== 'cash');
@@ -65,7 +65,7 @@ export default function NewSale({ navigation }: ScreenProps<'NewSale'>): ReactEl
     onSaved: (key) => navigation.replace('SaleDetail', { id: madeId(key) }),
   });
   const { lines, payType } = form.values;
-  const preview = new Typed(currency);
+  const preview = new TypedAmounts(currency);
   const totalCents = linesTotal(
     lines.map(({ item, qty }) => ({ qty: preview.count(qty, 'qty'), unitPriceCents: item.priceCents })),
   );

@@ -7,15 +7,15 @@ import Line from '../../components/Line';
 import { useShop, useToday } from '../../data/records';
 import type { Form } from '../../hooks/useForm';
 import { useFormat } from '../../hooks/useFormat';
-import { Typed } from '../../hooks/useWriteForm';
+import { TypedAmounts } from '../../hooks/useWriteForm';
 import { t } from '../../i18n';
 import { formatDay } from '../../i18n/format';
-import AmountField from '../shell/AmountField';
+import AmountField from '../../fields/AmountField';
 import { readPlan, type PlanValues } from './plan-values';
 
 export default function PlanFields({ form, totalCents }: { form: Form<PlanValues>; totalCents: number }): ReactElement {
   const [today, { money }] = [useToday(), useFormat()];
-  const typed = new Typed(useShop().currency);
+  const typed = new TypedAmounts(useShop().currency);
   const schedule = typed.attempt(() =>
     scheduleFor(totalCents, checked(planTerms, readPlan(form.values, typed)), today),
   );

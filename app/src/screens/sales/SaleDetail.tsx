@@ -7,15 +7,15 @@ import Page from '../../components/Page';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useRecord, useRecords } from '../../data/records';
-import { useWhole } from '../../data/remote';
+import { useBundle } from '../../data/remote';
 import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
 import { joined, latin } from '../../i18n/format';
 import { go } from '../../navigation/go';
 import type { ScreenProps } from '../../navigation/types';
 import DueRow from '../customers/DueRow';
-import { useEditing } from '../settings/useEditing';
-import Awaited from '../shell/Awaited';
+import { useEditing } from '../../hooks/useEditing';
+import LoadingPage from '../../components/LoadingPage';
 import ReturnSheet from './ReturnSheet';
 
 export default function SaleDetail({
@@ -24,7 +24,7 @@ export default function SaleDetail({
   },
 }: ScreenProps<'SaleDetail'>): ReactElement {
   const [whole, sale, { edit }, { money, moment }] = [
-    useWhole('sale', id),
+    useBundle('sale', id),
     useRecord('sale', id),
     useEditing(),
     useFormat(),
@@ -36,7 +36,7 @@ export default function SaleDetail({
     useRecords('installmentPlan', { saleId: id }),
   ];
   const dues = [...useRecords('debt', { sourceId: id }), ...useRecords('installment', { saleId: id })];
-  if (!sale || whole.status !== 'ready') return <Awaited title={t('sale')} {...whole} />;
+  if (!sale || whole.status !== 'ready') return <LoadingPage title={t('sale')} {...whole} />;
   const kept = lines.filter((line) => returnable(line) > 0);
   return (
     <Page

@@ -6,7 +6,7 @@ import RecordList from '../../components/RecordList';
 import Text from '../../components/Text';
 import { useList, type Listed } from '../../data/lists';
 import { t } from '../../i18n';
-import { useEditing } from '../settings/useEditing';
+import { useEditing } from '../../hooks/useEditing';
 import SaleRow from './SaleRow';
 
 const renderRow = (sale: Listed<'sale'>): ReactElement => <SaleRow sale={sale} />;

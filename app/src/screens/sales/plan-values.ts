@@ -1,5 +1,5 @@
 import type { Period, PlanTerms } from '@repair-shop/core';
-import { Typed } from '../../hooks/useWriteForm';
+import { TypedAmounts } from '../../hooks/useWriteForm';
 
 export interface PlanValues {
   downCents: string;
@@ -10,7 +10,7 @@ export interface PlanValues {
 
 export const PLAN_BLAME = { 'plan.downCents': 'downCents', 'plan.ratePct': 'ratePct', 'plan.count': 'count' };
 
-export function readPlan({ downCents, ratePct, count, period }: PlanValues, typed: Typed): PlanTerms {
+export function readPlan({ downCents, ratePct, count, period }: PlanValues, typed: TypedAmounts): PlanTerms {
   return {
     downCents: typed.amountOrZero(downCents, 'downCents'),
     ratePct: typed.percent(ratePct || '0', 'ratePct'),

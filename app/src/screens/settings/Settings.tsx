@@ -21,7 +21,7 @@ import LookChoices from './LookChoices';
 import MemberSheet from './MemberSheet';
 import ProfileSheet from './ProfileSheet';
 import UpgradeSheet from './UpgradeSheet';
-import { useEditing } from './useEditing';
+import { useEditing } from '../../hooks/useEditing';
 
 const WORKBOOK = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 const EXPORT_TIMEOUT_MS = 10 * MINUTE_MS;

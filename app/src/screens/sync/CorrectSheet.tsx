@@ -26,7 +26,7 @@ export default function CorrectSheet({ write }: { write: QueuedWrite }): ReactEl
   };
   const form = useForm({
     initial: Object.fromEntries(parts.map((part) => [part.path.join('_'), shown(part)])),
-    blame: Object.fromEntries(parts.map(({ path }) => [path.join('.'), path.join('_')])),
+    errorField: Object.fromEntries(parts.map(({ path }) => [path.join('.'), path.join('_')])),
     save(values) {
       const corrected = parts.reduce((input, { path, name, value }) => {
         const [field, text = ''] = [path.join('.'), values[path.join('_')]];

@@ -10,13 +10,13 @@ import Sheet from '../../../components/Sheet';
 import { openSheet, replaceSheet } from '../../../components/sheets';
 import Text from '../../../components/Text';
 import { useRecord, useRecords } from '../../../data/records';
-import { useWhole } from '../../../data/remote';
+import { useBundle } from '../../../data/remote';
 import { t } from '../../../i18n';
 import { joined, latin, orderTitle } from '../../../i18n/format';
 import type { ScreenProps } from '../../../navigation/types';
 import { qrText, type SlipKind } from '../../../slips/content';
-import { useEditing } from '../../settings/useEditing';
-import Awaited from '../../shell/Awaited';
+import { useEditing } from '../../../hooks/useEditing';
+import LoadingPage from '../../../components/LoadingPage';
 import DeviceHistory from '../DeviceHistory';
 import EditRepairSheet from '../sheets/EditRepairSheet';
 import MoveSheet from '../sheets/MoveSheet';
@@ -51,12 +51,12 @@ export default function RepairDetail({
   },
 }: ScreenProps<'RepairDetail'>): ReactElement {
   const [whole, repair, events, { edit }] = [
-    useWhole('repair', id),
+    useBundle('repair', id),
     useRecord('repair', id),
     useRecords('repairEvent', { repairId: id }),
     useEditing(),
   ];
-  if (!repair || whole.status !== 'ready') return <Awaited title={t('tab.Repairs')} {...whole} />;
+  if (!repair || whole.status !== 'ready') return <LoadingPage title={t('tab.Repairs')} {...whole} />;
   const next = likelyNext(repair.status);
   const printButton = (kind: SlipKind): ReactElement => (
     <Button

@@ -10,7 +10,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { t } from '../../../i18n';
 import { fieldLabel, valueText } from '../../../i18n/fields';
 import { isolated, joined } from '../../../i18n/format';
-import { useEditing } from '../../settings/useEditing';
+import { useEditing } from '../../../hooks/useEditing';
 import NoteSheet from '../sheets/NoteSheet';
 
 function headline(

@@ -20,7 +20,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useWrite } from '../../../hooks/useWrite';
 import { t } from '../../../i18n';
 import PaymentSheet from '../../customers/PaymentSheet';
-import { useEditing } from '../../settings/useEditing';
+import { useEditing } from '../../../hooks/useEditing';
 import RepairAmountSheet from '../sheets/RepairAmountSheet';
 
 export default function TotalsCard({ repair }: { repair: Repair }): ReactElement {

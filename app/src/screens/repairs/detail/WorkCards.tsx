@@ -9,7 +9,7 @@ import { useRecords } from '../../../data/records';
 import { useFormat } from '../../../hooks/useFormat';
 import { t } from '../../../i18n';
 import { latin } from '../../../i18n/format';
-import { useEditing } from '../../settings/useEditing';
+import { useEditing } from '../../../hooks/useEditing';
 import AddPartSheet from '../sheets/AddPartSheet';
 import FindingSheet from '../sheets/FindingSheet';
 import PartSheet from '../sheets/PartSheet';

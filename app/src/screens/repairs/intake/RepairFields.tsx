@@ -9,7 +9,7 @@ import Field from '../../../components/Field';
 import { useRecords, useToday } from '../../../data/records';
 import type { Form } from '../../../hooks/useForm';
 import { t } from '../../../i18n';
-import AmountField from '../../shell/AmountField';
+import AmountField from '../../../fields/AmountField';
 import DeviceHistory from '../DeviceHistory';
 import { STARTER_MODELS, type RepairValues } from './values';
 

@@ -1,5 +1,5 @@
 import type { Repair } from '@repair-shop/core';
-import { Typed } from '../../../hooks/useWriteForm';
+import { TypedAmounts } from '../../../hooks/useWriteForm';
 
 export interface RepairValues {
   imei: string;
@@ -34,7 +34,7 @@ type Details = Pick<
 
 export function repairDetails(
   { imei, brand, model, reportedFault, condition, ...rest }: RepairValues,
-  typed: Typed,
+  typed: TypedAmounts,
 ): Details {
   const estimateCents = typed.amountOrZero(rest.estimateCents, 'estimateCents');
   return {

@@ -12,7 +12,7 @@ import { useWriteForm } from '../../../hooks/useWriteForm';
 import { t } from '../../../i18n';
 import { joined } from '../../../i18n/format';
 import ItemPicker from '../../inventory/ItemPicker';
-import AmountField from '../../shell/AmountField';
+import AmountField from '../../../fields/AmountField';
 import FindingChoice from './FindingChoice';
 
 export default function AddPartSheet({ repair }: { repair: Repair }): ReactElement {

@@ -18,11 +18,11 @@ import Line from '../../../components/Line';
 import { replaceSheet } from '../../../components/sheets';
 import { useShop } from '../../../data/records';
 import { useFormat } from '../../../hooks/useFormat';
-import { Typed, useWriteForm } from '../../../hooks/useWriteForm';
+import { TypedAmounts, useWriteForm } from '../../../hooks/useWriteForm';
 import { t } from '../../../i18n';
 import { orderTitle } from '../../../i18n/format';
-import AmountField from '../../shell/AmountField';
-import MethodChoice from '../../shell/MethodChoice';
+import AmountField from '../../../fields/AmountField';
+import MethodChoice from '../../../fields/MethodChoice';
 import PrintSheet from './PrintSheet';
 import RepairAmountSheet from './RepairAmountSheet';
 
@@ -48,7 +48,7 @@ export default function DeliverSheet({ repair }: { repair: Repair }): ReactEleme
     ],
     onSaved: () => replaceSheet(<PrintSheet id={repair.id} kind="delivery" />),
   });
-  const preview = new Typed(currency);
+  const preview = new TypedAmounts(currency);
   const { debtCents, refundCents } = deliveryOutcome(repair, preview.amountOrZero(form.values.paidCents, 'paidCents'));
   return (
     <FormSheet title={orderTitle(repair)} form={form} submitLabel={t('move.delivered')}>

@@ -8,7 +8,7 @@ import LoadState from '../../../components/LoadState';
 import Sheet from '../../../components/Sheet';
 import Text from '../../../components/Text';
 import { useRecord, useRecords } from '../../../data/records';
-import { useWhole } from '../../../data/remote';
+import { useBundle } from '../../../data/remote';
 import { useFormat } from '../../../hooks/useFormat';
 import { useWriteForm, type Write } from '../../../hooks/useWriteForm';
 import { t } from '../../../i18n';
@@ -68,7 +68,7 @@ function StageSheet({ repair, to }: { repair: Repair; to: RepairStatus }): React
 
 /** The second tap of a move, since none can be undone. */
 export default function MoveSheet({ id, to }: { id: string; to: RepairStatus }): ReactElement {
-  const whole = useWhole('repair', id);
+  const whole = useBundle('repair', id);
   const repair = useRecord('repair', id);
   if (!repair)
     return (

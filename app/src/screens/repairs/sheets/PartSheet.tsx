@@ -9,7 +9,7 @@ import { closeSheet } from '../../../components/sheets';
 import Stepper from '../../../components/Stepper';
 import { changedFields, useWriteForm } from '../../../hooks/useWriteForm';
 import { t } from '../../../i18n';
-import { useDelete } from '../../shell/useDelete';
+import { useDelete } from '../../../hooks/useDelete';
 import FindingChoice from './FindingChoice';
 
 export default function PartSheet({ part }: { part: RepairPart }): ReactElement {

@@ -4,8 +4,8 @@ import FormSheet from '../../../components/FormSheet';
 import { useFormat } from '../../../hooks/useFormat';
 import { useWriteForm } from '../../../hooks/useWriteForm';
 import { t } from '../../../i18n';
-import AmountField from '../../shell/AmountField';
-import MethodChoice from '../../shell/MethodChoice';
+import AmountField from '../../../fields/AmountField';
+import MethodChoice from '../../../fields/MethodChoice';
 
 const TITLES = { labor: 'field.laborCents', deposit: 'addDeposit', quote: 'giveQuote' } as const;
 
@@ -19,7 +19,7 @@ export default function RepairAmountSheet({
   const start = { labor: repair.laborCents, deposit: 0, quote: repairTotals(repair).totalCents }[kind];
   const form = useWriteForm({
     initial: { amountCents: useFormat().typed(start), method: 'cash' as PaymentMethod },
-    blame: { laborCents: 'amountCents' },
+    errorField: { laborCents: 'amountCents' },
     writes({ method, ...values }, typed, id) {
       const amountCents = typed.amount(values.amountCents, 'amountCents');
       const { id: repairId, customerId, version } = repair;

@@ -1,7 +1,7 @@
-import ConfirmSheet from '../../components/ConfirmSheet';
-import { useWrite } from '../../hooks/useWrite';
-import type { Write } from '../../hooks/useWriteForm';
-import { useEditing } from '../settings/useEditing';
+import ConfirmSheet from '../components/ConfirmSheet';
+import { useWrite } from './useWrite';
+import type { Write } from './useWriteForm';
+import { useEditing } from './useEditing';
 
 /** Asks first, then makes a write that removes or voids something. */
 export function useDelete(): (verb: string, detail: string, write: Write, then?: () => void) => void {

@@ -1,8 +1,8 @@
 import type { Draft } from '../actions/draft';
 import { withinLimit } from '../money/sums';
-import { compareText, oldestFirst } from '../records/order';
+import { compareText, oldestFirst } from '../records/sorting';
 import type { Debt, Installment } from '../records/schemas';
-import { serveCustomer } from './customers';
+import { markCustomerSeen } from './customers';
 
 /** Something a customer has to pay. */
 export type Due = Debt | Installment;
@@ -26,7 +26,7 @@ export function installmentStatusOn(installment: Installment, today: string): In
 
 /** Keeps the customer's balance equal to the sum of their dues. */
 export async function changeOwed(draft: Draft, customerId: string, byCents: number): Promise<void> {
-  const customer = await serveCustomer(draft, customerId);
+  const customer = await markCustomerSeen(draft, customerId);
   draft.update('customer', customer, { owedCents: withinLimit(customer.owedCents + byCents, 'amountCents') });
 }
 

@@ -1,4 +1,4 @@
-import type { Records, RecordType } from '../records/schemas';
+import type { Records, RecordType } from './schemas';
 
 export type Match<T extends RecordType> = Partial<Records[T]>;
 

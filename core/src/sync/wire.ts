@@ -1,9 +1,9 @@
 import type { Problem, RefusalCode } from '../input/refusal';
-import type { Role } from '../records/kinds';
+import type { Role } from '../records/choices';
 import type { AnyRecord, Member, Records, RecordType, Shop } from '../records/schemas';
 import type { Tallies } from '../reports/tallies';
-import { pathFields, type Action, type Written } from './action';
-import type { LostValue } from './draft';
+import { pathFields, type Action, type Written } from '../actions/action';
+import type { LostValue } from '../actions/draft';
 
 export interface Page<T> {
   items: T[];

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import IconButton from '../../components/IconButton';
-import Sheet from '../../components/Sheet';
-import { openSheet } from '../../components/sheets';
-import Text from '../../components/Text';
-import { useAlerts } from '../../data/figures';
-import { useLogo } from '../../data/logo';
-import { useIsOwner, useMe, useShop } from '../../data/records';
-import { t } from '../../i18n';
-import { isolated } from '../../i18n/format';
-import { go, goToTab } from '../../navigation/go';
-import AccountButtons from '../settings/AccountButtons';
-import SyncStrip from '../sync/SyncStrip';
+import IconButton from '../components/IconButton';
+import Sheet from '../components/Sheet';
+import { openSheet } from '../components/sheets';
+import Text from '../components/Text';
+import { useAlerts } from '../data/figures';
+import { useLogo } from '../data/logo';
+import { useIsOwner, useMe, useShop } from '../data/records';
+import { t } from '../i18n';
+import { isolated } from '../i18n/format';
+import { go, goToTab } from './go';
+import AccountButtons from '../screens/settings/AccountButtons';
+import SyncStrip from '../screens/sync/SyncStrip';
 
 function AlertsBell(): ReactElement {
   const unread = useAlerts().filter(({ readAt }) => !readAt).length;

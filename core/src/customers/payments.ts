@@ -4,7 +4,7 @@ import type { Draft } from '../actions/draft';
 import * as field from '../input/fields';
 import { refuse } from '../input/refusal';
 import { sum } from '../money/sums';
-import { PAYMENT_METHODS, PAYMENT_TARGETS } from '../records/kinds';
+import { PAYMENT_METHODS, PAYMENT_TARGETS } from '../records/choices';
 import type { Payment } from '../records/schemas';
 import { takeDeposit, voidDeposit } from '../repairs/deposits';
 import { addPayment } from './cash';

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { openSheet } from '../../components/sheets';
-import { useIsExpired } from '../../data/records';
-import { go } from '../../navigation/go';
-import UpgradeSheet from './UpgradeSheet';
+import { openSheet } from '../components/sheets';
+import { useIsExpired } from '../data/records';
+import { go } from '../navigation/go';
+import UpgradeSheet from '../screens/settings/UpgradeSheet';
 
 interface Editing {
   /** Opens a sheet that would write, or the upgrade prompt once the trial is over. */

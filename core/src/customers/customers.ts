@@ -10,7 +10,7 @@ import type { Customer } from '../records/schemas';
 const details = { phone: field.blankable(LIMITS.name), notes: field.blankable() };
 
 /** Notes a dealing with the customer, which also sends them to every device along with it. */
-export async function serveCustomer(draft: Draft, customerId: string): Promise<Customer> {
+export async function markCustomerSeen(draft: Draft, customerId: string): Promise<Customer> {
   const customer = await draft.need('customer', customerId, 'customerId');
   const { at } = draft.context;
   return draft.update('customer', customer, {

@@ -1,9 +1,9 @@
 import { accountInputs, fields, recordSchemas, refuse, type SessionReply } from '@repair-shop/core';
 import * as z from 'zod';
-import { findAccount, setPassword, signUp, verifiedAccount, type Account } from '../accounts/accounts';
-import { createInvite } from '../accounts/invites';
-import { passwordMatches } from '../accounts/secrets';
-import { endSession, renewSession, startSession, type MemberKey, type Tokens } from '../accounts/sessions';
+import { findAccount, setPassword, signUp, verifiedAccount, type Account } from '../auth/accounts';
+import { createInvite } from '../auth/invites';
+import { passwordMatches } from '../auth/secrets';
+import { endSession, renewSession, startSession, type MemberKey, type Tokens } from '../auth/sessions';
 import { route, type Route } from '../http/route';
 import type { Connection } from '../store/connection';
 import { lockShop } from '../store/counter';
@@ -49,13 +49,13 @@ export const accountRoutes: Route[] = [
     access: 'open',
     body: accountInputs.signUp,
     answers,
-    async handle({ database, news, throttle, body, now, request, reply }) {
+    async handle({ database, changeSignal, throttle, body, now, request, reply }) {
       const key = fields.id.safeParse(request.headers['idempotency-key']).data;
       const account = await throttle.guess(request.ip, body.email, async () => {
         await throttle.spend('addressSignUps', request.ip);
         return signUp(database, body, now, key);
       });
-      news.tell(account.shopId);
+      changeSignal.notify(account.shopId);
       reply.code(201);
       return signIn(database, account, now);
     },

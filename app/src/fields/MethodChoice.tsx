@@ -1,8 +1,8 @@
 import { PAYMENT_METHODS, type PaymentMethod } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import Choices from '../../components/Choices';
-import type { Bound } from '../../hooks/useForm';
-import { t } from '../../i18n';
+import Choices from '../components/Choices';
+import type { Bound } from '../hooks/useForm';
+import { t } from '../i18n';
 
 export default function MethodChoice(props: Bound<PaymentMethod>): ReactElement {
   return (

@@ -1,16 +1,16 @@
 import { remindersAfter } from '@repair-shop/core';
 import { Mutex } from 'async-mutex';
 import { useEffect } from 'react';
-import { useSync } from '../../../context/ShopContext';
-import { showNotice } from '../../components/Toasts';
-import { useLogoCopy } from '../../data/logo';
-import { useShop, useTable } from '../../data/records';
-import { remember, useNotices } from '../../data/session';
-import { scheduleReminders, type LocalReminder } from '../../device/reminders';
-import { t } from '../../i18n';
-import { fieldLabel, valueText } from '../../i18n/fields';
-import { isolated, joined } from '../../i18n/format';
-import { problemText } from '../../i18n/problems';
+import { useSync } from '../../context/ShopContext';
+import { showNotice } from '../components/Toasts';
+import { useLogoCopy } from '../data/logo';
+import { useShop, useTable } from '../data/records';
+import { remember, useNotices } from '../data/session';
+import { scheduleReminders, type LocalReminder } from '../device/reminders';
+import { t } from '../i18n';
+import { fieldLabel, valueText } from '../i18n/fields';
+import { isolated, joined } from '../i18n/format';
+import { problemText } from '../i18n/problems';
 
 function useNoticeToasts(): void {
   const { replica } = useSync();
@@ -67,7 +67,7 @@ function useReminders(): void {
 }
 
 /** What goes on whichever screen is open. */
-export default function Background(): null {
+export default function BackgroundWork(): null {
   const { locale } = useShop();
   useNoticeToasts();
   useReminders();

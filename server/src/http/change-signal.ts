@@ -1,5 +1,5 @@
 /** Wakes the requests that are waiting for a shop's next change. */
-export class News {
+export class ChangeSignal {
   private readonly waiting = new Map<string, Set<() => void>>();
   closed = false;
 
@@ -21,13 +21,13 @@ export class News {
   }
 
   /** Null wakes every shop's. */
-  tell(shopId: string | null): void {
+  notify(shopId: string | null): void {
     for (const id of shopId === null ? [...this.waiting.keys()] : [shopId])
       for (const stop of this.waiting.get(id) ?? []) stop();
   }
 
   close(): void {
     this.closed = true;
-    this.tell(null);
+    this.notify(null);
   }
 }
