@@ -1,11 +1,19 @@
-export { dueType, installmentStatusOn, oldestDueFirst, outstanding, type Due } from './customers/dues';
-export { isVoidable } from './customers/payments';
 export * from './actions/action';
-export * from './records/books';
-export * from './catalogue';
 export * from './actions/draft';
-export * from './sync/wire';
-export { alertsAt, newestAlertFirst, READY_ALERT_MS, remindersAfter, type Reminder } from './alerts/alerts';
+export {
+  alertsAt,
+  alertSourceId,
+  newestAlertFirst,
+  READY_ALERT_MS,
+  remindersAfter,
+  type Reminder,
+} from './alerts/alerts';
+export * from './catalogue';
+export { EDITABLE_TYPES, lostValuesOf, writeUsing } from './conflicts/lost-values';
+export { refundMethods } from './customers/cash';
+export { isErased } from './customers/customers';
+export { dueType, installmentStatusOn, isCancelledDue, oldestDueFirst, outstanding, type Due } from './customers/dues';
+export * from './doubts';
 export * from './input/check';
 export * as fields from './input/fields';
 export * from './input/limits';
@@ -15,25 +23,48 @@ export * from './input/typed-number';
 export * from './input/typed-text';
 export * from './money/currency';
 export { sum } from './money/sums';
-export * from './records/ids';
+export { isVoidable } from './payments/payments';
+export * from './records/books';
 export * from './records/choices';
-export * from './records/sorting';
+export * from './records/descriptions';
+export * from './records/ids';
 export * from './records/schemas';
+export * from './records/sorting';
 export * from './records/tables';
+export { adjustmentOutcome } from './repairs/adjustments';
+export { deliveryOutcome, type Tender } from './repairs/closing';
+export { likelyOutcome } from './repairs/findings';
+export { holdTimes, msOnHold } from './repairs/holds';
 export * from './repairs/imei';
+export { moneyLines, type MoneyLine } from './repairs/money';
+export { partsToAskAbout } from './repairs/parts';
+export { mayRemovePhoto } from './repairs/photos';
+export {
+  chargesFor,
+  isUnpriced,
+  lacksLabor,
+  passedPrice,
+  proposedPrice,
+  quoteState,
+  toldPrice,
+  type QuoteState,
+  type ToldPrice,
+} from './repairs/price';
 export * from './repairs/stages';
-export { deliveryOutcome } from './repairs/status';
 export * from './repairs/suggestions';
 export * from './repairs/totals';
+export * from './repairs/warranty';
 export * from './reports/figures';
 export * from './reports/tallies';
-export { returnable } from './sales/returns';
+export { returnable, returnOutcome } from './sales/returns';
 export { linesTotal } from './sales/sales';
 export * from './sales/schedule';
-export * from './search/fold';
+export * from './search';
 export * from './shop/access';
 export { logoUrlOf } from './shop/actions';
 export * from './shop/founding';
 export * from './shop/plan';
-export { isLow } from './stock/movements';
+export { averageCost, isLow } from './stock/movements';
+export { skuKeyOf } from './stock/sku';
+export * from './sync';
 export * from './time/days';

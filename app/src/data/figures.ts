@@ -12,15 +12,21 @@ export function useDashboard(): Dashboard {
 
 export function useAlerts(): Alert[] {
   const [items, installments, repairs] = [useTable('item'), useTable('installment'), useTable('repair')];
+  const wanted = useTable('wantedPart');
   const now = useNow();
   const { timeZone } = useShop();
   return useMemo(
     () =>
       alertsAt(
-        { items: items.values(), installments: installments.values(), repairs: repairs.values() },
+        {
+          items: items.values(),
+          installments: installments.values(),
+          repairs: repairs.values(),
+          wantedParts: wanted.values(),
+        },
         now,
         timeZone,
       ),
-    [items, installments, repairs, now, timeZone],
+    [items, installments, repairs, wanted, now, timeZone],
   );
 }

@@ -15,6 +15,8 @@ export interface Action<Input extends z.ZodObject = z.ZodObject> {
   input: Input;
   returns: RecordType | 'alert';
   ownerOnly?: boolean;
+  /** Its request's body is a file, so it has a route of its own and joins no batch. */
+  carriesFile?: boolean;
   /** Whether this input is still taken once the plan has expired. */
   worksExpired?(input: z.output<Input>): boolean;
   run(draft: Draft, input: z.output<Input>): Promise<Written>;

@@ -24,6 +24,7 @@ export interface LostValue {
 export interface Attachments {
   passcode?: { repairId: string; note: string | null };
   logo?: { base64: string | null };
+  photo?: { id: string; bytes: Uint8Array | null };
 }
 
 /** One write in the making. Reads see its earlier changes; nothing is stored until it is whole. */
@@ -51,6 +52,11 @@ export class Draft {
   /** The fields that say who did something, and when. */
   get signature(): { byMemberId: string; at: string } {
     return { byMemberId: this.context.memberId, at: this.context.at };
+  }
+
+  /** For an action that only some inputs make the owner's. */
+  async mustBeOwner(): Promise<void> {
+    if ((await this.need('member', this.context.memberId)).role !== 'owner') refuse('owner_only');
   }
 
   /** The record, or a refusal if this shop has none with that id. */

@@ -4,7 +4,8 @@ import * as field from '../input/fields';
 import { refuse } from '../input/refusal';
 import { ALERT_TYPES, type AlertType } from '../records/choices';
 import { compareText } from '../records/sorting';
-import type { Alert, Installment, Item, Records, Repair } from '../records/schemas';
+import type { Alert, Installment, Item, Records, Repair, WantedPart } from '../records/schemas';
+import { isCollectable, uncollectedSince } from '../repairs/stages';
 import { addDays, DAY_MS, dayOf, isoTime, timeOn } from '../time/days';
 
 export const READY_ALERT_MS = 3 * DAY_MS;
@@ -16,6 +17,7 @@ const SOURCES = {
   installment_due: { type: 'installment', readMark: 'dueReadAt' },
   installment_overdue: { type: 'installment', readMark: 'overdueReadAt' },
   repair_waiting: { type: 'repair', readMark: 'waitingReadAt' },
+  part_arrived: { type: 'wantedPart', readMark: 'arrivedReadAt' },
 } as const;
 type Source = Records[(typeof SOURCES)[AlertType]['type']];
 
@@ -25,14 +27,22 @@ function flipId(id: string, type: AlertType): string {
   return (parseInt(id.slice(0, 4), 16) ^ mask).toString(16).padStart(4, '0') + id.slice(4);
 }
 
+/** The id of the record that causes an alert. For `part_arrived` that is the wanted part, not the order. */
+export function alertSourceId({ id, type }: Alert): string {
+  return flipId(id, type);
+}
+
 function alertOn(type: AlertType, record: Source, createdAt: string): Alert {
   const readAt = record[SOURCES[type].readMark as keyof Source] as string | null;
-  return { id: flipId(record.id, type), shopId: record.shopId, type, refId: record.id, createdAt, readAt };
+  const refId = 'arrivedAt' in record ? record.repairId : record.id;
+  return { id: flipId(record.id, type), shopId: record.shopId, type, refId, createdAt, readAt };
 }
 
 function raisedAt(type: AlertType, record: Source, timeZone: string): string {
   if ('lowSince' in record) return record.lowSince ?? record.updatedAt;
-  if ('stageSince' in record) return isoTime(Date.parse(record.stageSince) + READY_ALERT_MS);
+  if ('arrivedAt' in record) return record.arrivedAt ?? record.updatedAt;
+  if ('stageSince' in record)
+    return isoTime(Date.parse(uncollectedSince(record) ?? record.stageSince) + READY_ALERT_MS);
   return timeOn(type === 'installment_due' ? record.dueDate : addDays(record.dueDate, 1), 0, timeZone);
 }
 
@@ -40,13 +50,18 @@ export interface AlertSources {
   items: Iterable<Item>;
   installments: Iterable<Installment>;
   repairs: Iterable<Repair>;
+  wantedParts: Iterable<WantedPart>;
 }
 
 export function newestAlertFirst(a: Alert, b: Alert): number {
-  return compareText(b.createdAt, a.createdAt) || compareText(b.refId, a.refId);
+  return compareText(b.createdAt, a.createdAt) || compareText(b.id, a.id);
 }
 
-export function alertsAt({ items, installments, repairs }: AlertSources, now: string, timeZone: string): Alert[] {
+export function alertsAt(
+  { items, installments, repairs, wantedParts }: AlertSources,
+  now: string,
+  timeZone: string,
+): Alert[] {
   const today = dayOf(now, timeZone);
   const alerts: Alert[] = [];
   const raise = (type: AlertType, record: Source): void => {
@@ -54,7 +69,8 @@ export function alertsAt({ items, installments, repairs }: AlertSources, now: st
     if (type !== 'repair_waiting' || createdAt < now) alerts.push(alertOn(type, record, createdAt));
   };
   for (const item of items) if (item.lowSince) raise('low_stock', item);
-  for (const repair of repairs) if (repair.status === 'ready') raise('repair_waiting', repair);
+  for (const repair of repairs) if (isCollectable(repair)) raise('repair_waiting', repair);
+  for (const want of wantedParts) if (want.arrivedAt && !want.endedAt) raise('part_arrived', want);
   for (const installment of installments) {
     const status = installmentStatusOn(installment, today);
     if (status !== 'paid' && installment.dueDate <= today) raise(`installment_${status}`, installment);

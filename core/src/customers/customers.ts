@@ -6,15 +6,26 @@ import { LIMITS } from '../input/limits';
 import { readPhone } from '../input/phone';
 import { refuse } from '../input/refusal';
 import type { Customer } from '../records/schemas';
+import { latest } from '../time/days';
 
 const details = { phone: field.blankable(LIMITS.name), notes: field.blankable() };
 
-/** Notes a dealing with the customer, which also sends them to every device along with it. */
+/** Deleted with no history. The record stays, unseen, only so that a queued write can bring them back. */
+export function isErased({ archived, lastSeenAt, mergedIntoId }: Customer): boolean {
+  return archived && !lastSeenAt && !mergedIntoId;
+}
+
+/** The customer that a write names or, if they were merged, the one who was kept. */
+export async function keptCustomer(draft: Draft, id: string, errorField?: string): Promise<Customer> {
+  const customer = await draft.need('customer', id, errorField);
+  return customer.mergedIntoId ? keptCustomer(draft, customer.mergedIntoId, errorField) : customer;
+}
+
+/** Notes a dealing with the customer, which brings back one who was deleted. Use the id of the customer it gives. */
 export async function markCustomerSeen(draft: Draft, customerId: string): Promise<Customer> {
-  const customer = await draft.need('customer', customerId, 'customerId');
-  const { at } = draft.context;
+  const customer = await keptCustomer(draft, customerId, 'customerId');
   return draft.update('customer', customer, {
-    lastSeenAt: customer.lastSeenAt && customer.lastSeenAt > at ? customer.lastSeenAt : at,
+    lastSeenAt: latest(draft.context.at, customer.lastSeenAt),
     archived: false,
   });
 }
@@ -27,7 +38,11 @@ export const createCustomer = defineAction({
   input: { id: field.id, name: field.name, ...details },
   async run(draft, { id, name, phone = null, notes = null }) {
     const e164 = phone && readPhone(phone, draft.shop.country);
-    return draft.add('customer', { name, phone: e164, notes, owedCents: 0, lastSeenAt: null, archived: false }, id);
+    return draft.add(
+      'customer',
+      { name, phone: e164, notes, owedCents: 0, lastSeenAt: null, mergedIntoId: null, archived: false },
+      id,
+    );
   },
 });
 
@@ -38,13 +53,14 @@ export const editCustomer = defineAction({
   returns: 'customer',
   input: { id: field.id, name: field.name.optional(), ...details, baseVersion: field.baseVersion },
   async run(draft, { id, baseVersion, phone, ...fields }) {
-    const customer = await draft.need('customer', id);
+    const customer = await keptCustomer(draft, id);
     return edit(
       draft,
       'customer',
       customer,
       { ...fields, phone: phone && readPhone(phone, draft.shop.country) },
-      baseVersion,
+      // The version of a merged customer says nothing of the one who was kept.
+      customer.id === id ? baseVersion : undefined,
     ).record;
   },
 });
@@ -58,8 +74,18 @@ export const deleteCustomer = defineAction({
   async run(draft, { id }) {
     const customer = await draft.need('customer', id);
     if (customer.owedCents > 0) refuse('customer_owes', 'id');
-    return customer.lastSeenAt
-      ? draft.update('customer', customer, { archived: true })
-      : draft.remove('customer', customer);
+    const open = await draft.find('repair', { customerId: id, closedDay: null });
+    if (open.length > 0) refuse('customer_has_open_order', 'id');
+    return draft.update('customer', customer, { archived: true });
   },
+});
+
+export const restoreCustomer = defineAction({
+  summary: 'Bring an archived customer back',
+  method: 'POST',
+  path: '/customers/:customerId/restore',
+  returns: 'customer',
+  input: { customerId: field.id },
+  run: async (draft, { customerId }) =>
+    draft.update('customer', await keptCustomer(draft, customerId), { archived: false }),
 });

@@ -1,7 +1,7 @@
 import type { Draft } from '../actions/draft';
 import { withinLimit } from '../money/sums';
 import { compareText, oldestFirst } from '../records/sorting';
-import type { Debt, Installment } from '../records/schemas';
+import type { Customer, Debt, Installment } from '../records/schemas';
 import { markCustomerSeen } from './customers';
 
 /** Something a customer has to pay. */
@@ -12,7 +12,12 @@ export function dueType(due: Due): 'debt' | 'installment' {
 }
 
 export function outstanding(due: Due): number {
-  return due.amountCents - due.paidCents;
+  return due.status === 'voided' ? 0 : due.amountCents - due.paidCents;
+}
+
+/** Voided, or cut to nothing by a return or an adjustment. */
+export function isCancelledDue(due: Due): boolean {
+  return due.status === 'voided' || due.amountCents === 0;
 }
 
 export function oldestDueFirst(a: Due, b: Due): number {
@@ -25,9 +30,9 @@ export function installmentStatusOn(installment: Installment, today: string): In
 }
 
 /** Keeps the customer's balance equal to the sum of their dues. */
-export async function changeOwed(draft: Draft, customerId: string, byCents: number): Promise<void> {
+export async function changeOwed(draft: Draft, customerId: string, byCents: number): Promise<Customer> {
   const customer = await markCustomerSeen(draft, customerId);
-  draft.update('customer', customer, { owedCents: withinLimit(customer.owedCents + byCents, 'amountCents') });
+  return draft.update('customer', customer, { owedCents: withinLimit(customer.owedCents + byCents, 'amountCents') });
 }
 
 export async function changeDue(
@@ -43,10 +48,10 @@ export async function changeDue(
 type DebtFields = Pick<Debt, 'customerId' | 'sourceType' | 'sourceId' | 'amountCents'> & Partial<Pick<Debt, 'note'>>;
 
 export async function addDebt(draft: Draft, fields: DebtFields, id?: string): Promise<Debt> {
-  await changeOwed(draft, fields.customerId, fields.amountCents);
+  const customer = await changeOwed(draft, fields.customerId, fields.amountCents);
   return draft.add(
     'debt',
-    { ...fields, note: fields.note ?? null, dueDate: draft.day, paidCents: 0, status: 'due' },
+    { ...fields, customerId: customer.id, note: fields.note ?? null, dueDate: draft.day, paidCents: 0, status: 'due' },
     id,
   );
 }

@@ -32,6 +32,8 @@ export const quantity = z.int().min(1, 'not_positive').max(LIMITS.quantity);
 export const quantityChange = z.int().min(-LIMITS.quantity).max(LIMITS.quantity);
 
 export const day = z.iso.date('bad_date').refine(withinCalendar, 'bad_date');
+export const timeOfDay = z.iso.time({ precision: -1, error: 'bad_time' });
+export const warrantyDays = z.int().min(0, 'negative').max(LIMITS.warrantyDays);
 export const month = z
   .string()
   .regex(/^\d{4}-(0[1-9]|1[0-2])$/, 'bad_date')

@@ -8,7 +8,7 @@ export function isCountry(code: string): boolean {
 
 /** A phone number in E.164, if it is one. Without a country, only the international form is understood. */
 export function validPhone(typed: string, country?: string): string | undefined {
-  const phone = parsePhoneNumberFromString(plainText(typed).replace(/^00/, '+'), {
+  const phone = parsePhoneNumberFromString(plainText(typed).replace(/^[(\s]*(00|\+)/, '+'), {
     defaultCountry: country as CountryCode,
     extract: false,
   });

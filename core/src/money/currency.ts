@@ -13,6 +13,14 @@ const CURRENCY_WORDS: [written: RegExp, codes: RegExp][] = [
   [/دولار|\$/, /USD|CAD|AUD|NZD|SGD/],
   [/يورو|€/, /EUR/],
 ];
+/** In whole units, an amount some ten times the dearest phone or more. Currencies not listed take `USUAL_LARGE`. */
+const LARGE_AMOUNTS: [units: number, codes: RegExp][] = [
+  [10_000, /KWD|BHD|OMR|JOD/],
+  [5_000_000, /EGP|DZD|YER|TRY|INR|PKR|BDT|JPY|KES|PHP|RUB|LKR|NPR|HUF|THB|UAH|MRU|DJF/],
+  [50_000_000, /IQD|SDG|NGN|KRW|COP|CLP|ARS|TZS|UGX|XOF|XAF|SOS/],
+  [1_000_000_000, /LBP|SYP|IRR|IDR|VND|UZS/],
+];
+const USUAL_LARGE = 100_000;
 const placesByCurrency = new Map<string, number>();
 
 export function isCurrency(code: string): boolean {
@@ -24,6 +32,16 @@ export function decimalsOf(currency: string): number {
   let places = placesByCurrency.get(currency);
   if (places === undefined) placesByCurrency.set(currency, (places = currencyByCode(currency)?.digits ?? 2));
   return places;
+}
+
+/** The smallest amount that people hand over, in minor units. */
+export function cashUnitOf(currency: string): number {
+  return FRACTION_UNUSED.has(currency) ? 10 ** decimalsOf(currency) : 1;
+}
+
+/** From here up, an amount is more likely a scanned barcode or a stuck key than a price. */
+export function largeAmountOf(currency: string): number {
+  return (LARGE_AMOUNTS.find(([, codes]) => codes.test(currency))?.[0] ?? USUAL_LARGE) * 10 ** decimalsOf(currency);
 }
 
 export function readAmount(typed: string, currency: string, field?: string): number {

@@ -22,4 +22,6 @@ export interface WriteContext {
   memberId: string;
   /** Tells a device's own earlier edits from other devices'. */
   deviceId?: string;
+  /** It comes from a device's queue, so it may have been made on a view that has since moved on. */
+  queued?: boolean;
 }

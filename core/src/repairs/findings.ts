@@ -4,8 +4,9 @@ import type { Draft } from '../actions/draft';
 import { edit } from '../actions/edit';
 import * as field from '../input/fields';
 import { refuse } from '../input/refusal';
-import { FAULT_AREAS, FINDING_OUTCOMES } from '../records/choices';
+import { FAULT_AREAS, FINDING_OUTCOMES, type FindingOutcome } from '../records/choices';
 import type { Repair, RepairFinding } from '../records/schemas';
+import { oldestFirst } from '../records/sorting';
 import { logEvent, mustBeOpen } from './events';
 
 const area = z.enum(FAULT_AREAS, 'required');
@@ -19,9 +20,26 @@ function logFinding(draft: Draft, repair: Repair, finding: RepairFinding, verb: 
   });
 }
 
-export async function findingOf(draft: Draft, repairId: string, id: string, errorField?: string): Promise<RepairFinding> {
+export async function findingOf(
+  draft: Draft,
+  repairId: string,
+  id: string,
+  errorField?: string,
+): Promise<RepairFinding> {
   const finding = await draft.need('repairFinding', id, errorField);
   return finding.repairId === repairId ? finding : refuse('not_found', errorField);
+}
+
+/** What the open findings have most likely come to when the order is marked ready. */
+export function likelyOutcome({ declinedCents }: Repair): FindingOutcome {
+  return declinedCents === null ? 'fixed' : 'declined';
+}
+
+export async function closeOpenFindings(draft: Draft, repair: Repair, as: FindingOutcome): Promise<void> {
+  for (const finding of (await draft.find('repairFinding', { repairId: repair.id })).sort(oldestFirst)) {
+    if (finding.outcome === 'open')
+      logFinding(draft, repair, edit(draft, 'repairFinding', finding, { outcome: as }, Infinity).record, 'changed');
+  }
 }
 
 export const addFinding = defineAction({

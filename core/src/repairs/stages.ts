@@ -1,5 +1,6 @@
 import { OPEN_STAGES, REPAIR_STATUSES, type OpenStage, type RepairStatus } from '../records/choices';
 import type { Repair, RepairEvent } from '../records/schemas';
+import { latest, wallClock } from '../time/days';
 
 const LIKELY_NEXT: Record<OpenStage, RepairStatus> = {
   received: 'diagnosing',
@@ -42,12 +43,30 @@ export function likelyNext(from: RepairStatus): RepairStatus | null {
 /** The stages in which a promise can still be missed: a phone that is ready waits on its owner. */
 export const WORKING_STAGES = OPEN_STAGES.filter((stage) => stage !== 'ready');
 
-export function isLate(repair: Repair, today: string): boolean {
-  return (
-    repair.promisedDate !== null &&
-    repair.promisedDate < today &&
-    WORKING_STAGES.some((stage) => stage === repair.status)
-  );
+/** A Ready order on hold is not ready. */
+export function isCollectable({ status, hold }: Repair): boolean {
+  return status === 'ready' && !hold;
+}
+
+/** Since when the phone has been waiting for its owner, or null if it is not. */
+export function uncollectedSince(repair: Repair): string | null {
+  return isCollectable(repair) ? latest(repair.stageSince, repair.holdChangedAt) : null;
+}
+
+/** A promise without a time holds to the end of its day. */
+export const END_OF_DAY = '24:00';
+
+/** When the promise falls due on the shop's clock, as `YYYY-MM-DDTHH:mm`. It sorts as text. */
+export function promisedFor({
+  promisedDate,
+  promisedTime,
+}: Pick<Repair, 'promisedDate' | 'promisedTime'>): string | null {
+  return promisedDate && `${promisedDate}T${promisedTime ?? END_OF_DAY}`;
+}
+
+export function isLate(repair: Repair, now: string, timeZone: string): boolean {
+  const due = promisedFor(repair);
+  return due !== null && isOpen(repair) && !isCollectable(repair) && due <= wallClock(now, timeZone);
 }
 
 export function msInStage(repair: Repair, now: string): number {

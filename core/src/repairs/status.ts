@@ -1,57 +1,36 @@
 import * as z from 'zod';
-import { addDebt } from '../customers/dues';
 import { defineAction } from '../actions/action';
 import type { Draft } from '../actions/draft';
 import * as field from '../input/fields';
+import { LIMITS } from '../input/limits';
 import { refuse } from '../input/refusal';
-import { PAYMENT_METHODS, REPAIR_STATUSES, type OpenStage, type PaymentMethod } from '../records/choices';
-import { storedOrder } from '../records/sorting';
-import type { Repair } from '../records/schemas';
-import { addRepairPayment } from './deposits';
+import { PAYMENT_METHODS, REPAIR_STATUSES, type OpenStage, type RepairStatus } from '../records/choices';
+import type { EventDetail, Repair } from '../records/schemas';
+import { cancel, deliver, refuseSecondDelivery } from './closing';
 import { logEvent } from './events';
-import { returnToStock } from './parts';
-import { isOpenStage, moveProblem, msInStage } from './stages';
-import { repairTotals } from './totals';
+import { endHold, timeOfTurn } from './holds';
+import { isOpenStage, moveProblem, msInStage, stageRank } from './stages';
 
-interface Handover {
-  expectedTotalCents?: number;
-  paidCents?: number;
-  method?: PaymentMethod;
-}
-
-/** What is left of the balance once this much is paid: a debt to record, or a deposit to give back. */
-export function deliveryOutcome(repair: Repair, paidCents: number): { debtCents: number; refundCents: number } {
-  const { balanceCents } = repairTotals(repair);
-  return { debtCents: Math.max(0, balanceCents - paidCents), refundCents: Math.max(0, -balanceCents) };
-}
-
-async function deliver(
+export function enterStage(
   draft: Draft,
   repair: Repair,
-  { expectedTotalCents, paidCents, method }: Handover,
-): Promise<void> {
-  if (expectedTotalCents === undefined) refuse('required', 'expectedTotalCents');
-  if (paidCents === undefined) refuse('required', 'paidCents');
-  const { totalCents, balanceCents } = repairTotals(repair);
-  if (expectedTotalCents !== totalCents) refuse('total_changed', 'expectedTotalCents');
-  if (paidCents > Math.max(0, balanceCents)) refuse('overpayment', 'paidCents');
-  const { debtCents, refundCents } = deliveryOutcome(repair, paidCents);
-  if (paidCents > 0) addRepairPayment(draft, repair, 'delivery', { amountCents: paidCents, method });
-  if (refundCents > 0) addRepairPayment(draft, repair, 'refund', { amountCents: -refundCents, method });
-  if (debtCents > 0)
-    await addDebt(draft, {
-      customerId: repair.customerId,
-      sourceType: 'repair',
-      sourceId: repair.id,
-      amountCents: debtCents,
-    });
+  status: RepairStatus,
+  note?: string,
+  detail?: EventDetail,
+): Repair {
+  const at = timeOfTurn(draft, repair);
+  endHold(draft, repair);
+  const waitingFor = (status === 'waiting_parts' && note) || null;
+  const moved = draft.update('repair', repair, { status, stageSince: at, waitingFor });
+  const left = { from: repair.status as OpenStage, waitedMs: msInStage(repair, at) };
+  logEvent(draft, moved, 'status', { note, at, detail: { ...left, ...detail } });
+  return moved;
 }
 
-async function cancel(draft: Draft, repair: Repair, { method }: Handover): Promise<void> {
-  const parts = await draft.find('repairPart', { repairId: repair.id });
-  for (const part of parts.sort(storedOrder))
-    if (!part.removedAt && !part.damaged) await returnToStock(draft, repair, part);
-  if (repair.depositCents > 0) addRepairPayment(draft, repair, 'refund', { amountCents: -repair.depositCents, method });
+/** A repeated move, or one that the order overtook while it waited to be sent. */
+function isDoneWith({ context }: Draft, repair: Repair, status: RepairStatus): boolean {
+  const isPassed = isOpenStage(status) && stageRank(status) < stageRank(repair.status);
+  return status === repair.status || (isPassed && (context.queued === true || context.at < repair.stageSince));
 }
 
 export const moveRepair = defineAction({
@@ -66,12 +45,20 @@ export const moveRepair = defineAction({
     expectedTotalCents: field.amount.optional(),
     paidCents: field.amount.optional(),
     method: z.enum(PAYMENT_METHODS).optional(),
+    tenders: z
+      .array(z.strictObject({ method: z.enum(PAYMENT_METHODS), amountCents: field.amount }))
+      .max(LIMITS.tenders)
+      .optional(),
+    abandoned: z.boolean().optional(),
   },
   async run(draft, { repairId, status, note, ...handover }) {
+    if (handover.abandoned) await (status === 'cancelled' ? draft.mustBeOwner() : refuse('unknown_field', 'abandoned'));
     const repair = await draft.need('repair', repairId);
-    if (repair.status === status) {
-      // Repeating a move is harmless, unless it would drop money that this delivery says it took.
-      if (status === 'delivered' && handover.paidCents) await checkSameHandover(draft, repair, handover.paidCents);
+    if (status === 'delivered' && repair.status === status) await refuseSecondDelivery(draft, repair);
+    // One says that the deposit went back to the customer, and the other that it did not.
+    if (status === 'cancelled' && repair.status === status && repair.abandoned !== Boolean(handover.abandoned))
+      refuse('order_closed', 'status');
+    if (isDoneWith(draft, repair, status)) {
       if (note && note !== repair.waitingFor) logEvent(draft, repair, 'note', { note });
       return repair;
     }
@@ -79,29 +66,6 @@ export const moveRepair = defineAction({
     if (problem) refuse(problem, 'status');
     if (status === 'delivered') await deliver(draft, repair, handover);
     if (status === 'cancelled') await cancel(draft, repair, handover);
-
-    // A move that was made offline can be older than the stage it ends.
-    const at = draft.context.at > repair.stageSince ? draft.context.at : repair.stageSince;
-    const closing = isOpenStage(status)
-      ? null
-      : { closedDay: draft.day, deliveredAt: status === 'delivered' ? draft.context.at : null, hasPasscode: false };
-    if (closing && repair.hasPasscode) draft.attachments.passcode = { repairId, note: null };
-    const moved = draft.update('repair', repair, {
-      status,
-      stageSince: at,
-      waitingFor: (status === 'waiting_parts' && note) || null,
-      ...closing,
-    });
-    logEvent(draft, moved, 'status', {
-      note,
-      at,
-      detail: { from: repair.status as OpenStage, waitedMs: msInStage(repair, at) },
-    });
-    return moved;
+    return enterStage(draft, repair, status, note, handover.abandoned ? { verb: 'abandoned' } : undefined);
   },
 });
-
-async function checkSameHandover(draft: Draft, repair: Repair, paidCents: number): Promise<void> {
-  const [taken] = await draft.find('payment', { targetId: repair.id, kind: 'delivery' });
-  if (taken?.amountCents !== paidCents) refuse('order_closed', 'paidCents');
-}

@@ -32,13 +32,32 @@ export function partsTotals(parts: readonly RepairPart[]): PartsTotals {
   };
 }
 
-export function repairTotals({ laborCents, depositCents, partsCostCents, partsPriceCents }: Repair): RepairTotals {
-  const totalCents = laborCents + partsPriceCents;
+type Priced = Pick<Repair, 'laborCents' | 'partsPriceCents' | 'discountCents'>;
+
+/** The discount that counts. Parts may have come off since it was given, and a total is never below 0. */
+export function discountOf({ laborCents, partsPriceCents, discountCents }: Priced): number {
+  return Math.min(discountCents, laborCents + partsPriceCents);
+}
+
+/** The total before any adjustment after delivery. */
+export function billOf(repair: Priced): number {
+  return repair.laborCents + repair.partsPriceCents - discountOf(repair);
+}
+
+export function repairTotals(repair: Repair): RepairTotals {
+  const { depositCents, partsCostCents, partsPriceCents, adjustedCents } = repair;
+  const totalCents = billOf(repair) + adjustedCents;
   return { partsCostCents, partsPriceCents, totalCents, balanceCents: totalCents - depositCents };
 }
 
+export function keptDeposit({ abandoned, depositCents }: Repair): number {
+  return abandoned ? depositCents : 0;
+}
+
 export function repairMargin(repair: Repair): number {
-  return (repair.status === 'cancelled' ? 0 : repairTotals(repair).totalCents) - repair.partsCostCents;
+  return (
+    (repair.status === 'cancelled' ? keptDeposit(repair) : repairTotals(repair).totalCents) - repair.partsCostCents
+  );
 }
 
 /** What the customer has yet to pay; negative when the shop owes them. After delivery it is what is left of the debt. */
@@ -46,25 +65,4 @@ export function stillOwed(repair: Repair, debt: Debt | null | undefined): number
   if (repair.status === 'cancelled') return 0;
   if (repair.status === 'delivered') return debt ? outstanding(debt) : 0;
   return repairTotals(repair).balanceCents;
-}
-
-export interface ToldPrice {
-  kind: 'quote' | 'estimate';
-  cents: number;
-}
-
-/** The price that the customer expects. An agreed quote takes the estimate's place. */
-export function toldPrice({ agreedCents, estimateCents }: Repair): ToldPrice {
-  return agreedCents === null ? { kind: 'estimate', cents: estimateCents } : { kind: 'quote', cents: agreedCents };
-}
-
-/** The figure that the total has passed. An estimate of 0 means that none was given. */
-export function passedPrice(repair: Repair): ToldPrice | null {
-  const told = toldPrice(repair);
-  return (told.kind === 'quote' || told.cents > 0) && repairTotals(repair).totalCents > told.cents ? told : null;
-}
-
-/** Whether the labour seems to have been forgotten, which cannot be put right once the order is delivered. */
-export function lacksLabor(repair: Repair): boolean {
-  return repair.laborCents === 0 && repairTotals(repair).totalCents < toldPrice(repair).cents;
 }

@@ -1,7 +1,16 @@
 import { sum } from '../money/sums';
-import { OPEN_STAGES, REPAIR_STATUSES, type OpenStage, type RepairStatus, type Role } from '../records/choices';
+import {
+  OPEN_STAGES,
+  PAYMENT_METHODS,
+  REPAIR_STATUSES,
+  type OpenStage,
+  type PaymentMethod,
+  type RepairStatus,
+  type Role,
+} from '../records/choices';
+import { compareText } from '../records/sorting';
 import { daysOfMonth, HOUR_MS, monthOf } from '../time/days';
-import { NOW, type Tallies } from './tallies';
+import { NOW, TECHNICIAN, type Tallies } from './tallies';
 
 export interface MoneyTotals {
   revenueCents: number;
@@ -12,14 +21,32 @@ export interface MoneyTotals {
   interestCents: number;
 }
 
+export interface TechnicianMonth {
+  memberId: string;
+  delivered: number;
+  revenueCents: number;
+  partsCostCents: number;
+  /** Their earlier repairs that came back in this month. */
+  comebacks: number;
+}
+
 export interface RepairMoney {
   laborCents: number;
   partsPriceCents: number;
-  /** Includes the damaged cost. */
+  discountCents: number;
+  adjustmentsCents: number;
+  /** Of abandoned phones. */
+  keptDepositsCents: number;
+  /** The five above, with the discount taken off. */
+  revenueCents: number;
+  /** Includes the damaged cost and the comebacks' cost. */
   partsCostCents: number;
   damagedCostCents: number;
   marginCents: number;
   openPartsCostCents: number;
+  comebacks: number;
+  comebackCostCents: number;
+  technicians: TechnicianMonth[];
 }
 
 export interface RepairPace {
@@ -29,6 +56,10 @@ export interface RepairPace {
 }
 
 export interface Report extends MoneyTotals {
+  /** The net cost of stock corrections, which is outside profit. */
+  writtenOffCents: number;
+  /** Payments less refunds: what the drawer and the card machine should show. */
+  takenCents: Record<PaymentMethod, number>;
   days: (MoneyTotals & { day: string })[];
   /** On a month's report only. */
   repairs?: RepairMoney;
@@ -54,16 +85,48 @@ export function moneyTotals(tallies: Tallies, bucket: string): MoneyTotals {
   };
 }
 
+function technicianMonths(measures: Tallies[string]): TechnicianMonth[] {
+  const byMember = new Map<string, TechnicianMonth>();
+  for (const [measure, amount] of Object.entries(measures)) {
+    if (!measure.startsWith(TECHNICIAN)) continue;
+    const [, memberId = '', name = ''] = measure.split(':');
+    const soFar = byMember.get(memberId) ?? {
+      memberId,
+      delivered: 0,
+      revenueCents: 0,
+      partsCostCents: 0,
+      comebacks: 0,
+    };
+    byMember.set(memberId, { ...soFar, [name]: amount });
+  }
+  return [...byMember.values()].sort((a, b) => b.revenueCents - a.revenueCents || compareText(a.memberId, b.memberId));
+}
+
 export function repairMoney(tallies: Tallies, month: string): RepairMoney {
-  const { laborCents = 0, partsPriceCents = 0, partsCostCents = 0, damagedCostCents = 0 } = tallies[month] ?? {};
-  const marginCents = laborCents + partsPriceCents - partsCostCents;
+  const measures = tallies[month] ?? {};
+  const {
+    laborCents = 0,
+    partsPriceCents = 0,
+    discountCents = 0,
+    adjustmentsCents = 0,
+    keptDepositsCents = 0,
+  } = measures;
+  const { partsCostCents = 0, damagedCostCents = 0, comebacks = 0, comebackCostCents = 0 } = measures;
+  const revenueCents = laborCents + partsPriceCents - discountCents + adjustmentsCents + keptDepositsCents;
   return {
     laborCents,
     partsPriceCents,
+    discountCents,
+    adjustmentsCents,
+    keptDepositsCents,
+    revenueCents,
     partsCostCents,
     damagedCostCents,
-    marginCents,
+    marginCents: revenueCents - partsCostCents,
     openPartsCostCents: tallies[NOW]?.openPartsCostCents ?? 0,
+    comebacks,
+    comebackCostCents,
+    technicians: technicianMonths(measures),
   };
 }
 
@@ -108,5 +171,15 @@ export function dashboardOf(tallies: Tallies, today: string, role: Role): Dashbo
 export function reportOf(tallies: Tallies, period: string): Report {
   const isMonth = period === monthOf(period);
   const days = (isMonth ? daysOfMonth(period) : [period]).map((day) => ({ day, ...moneyTotals(tallies, day) }));
-  return { ...moneyTotals(tallies, period), days, ...(isMonth && { repairs: repairMoney(tallies, period) }) };
+  const measures = tallies[period] ?? {};
+  const takenCents = Object.fromEntries(
+    PAYMENT_METHODS.map((method) => [method, measures[`taken:${method}Cents`] ?? 0]),
+  ) as Report['takenCents'];
+  return {
+    ...moneyTotals(tallies, period),
+    writtenOffCents: measures.writtenOffCents ?? 0,
+    takenCents,
+    days,
+    ...(isMonth && { repairs: repairMoney(tallies, period) }),
+  };
 }

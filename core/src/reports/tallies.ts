@@ -1,8 +1,8 @@
 import type { Change } from '../records/books';
 import type { Role } from '../records/choices';
-import type { Records, RecordType } from '../records/schemas';
+import type { Records, RecordType, Repair } from '../records/schemas';
 import { isOpen } from '../repairs/stages';
-import { repairTotals } from '../repairs/totals';
+import { billOf, discountOf, keptDeposit } from '../repairs/totals';
 import { isLow } from '../stock/movements';
 import { dayOf, HOUR_MS, monthOf } from '../time/days';
 
@@ -12,6 +12,8 @@ import { dayOf, HOUR_MS, monthOf } from '../time/days';
  */
 export type Tallies = Record<string, Record<string, number>>;
 export const NOW = 'now';
+/** Starts the measures `technician:MEMBER:NAME`. */
+export const TECHNICIAN = 'technician:';
 
 type Count = (bucket: string, measure: string, amount: number) => void;
 
@@ -28,22 +30,49 @@ function book(count: Count, day: string, amounts: Record<string, number>): void 
   }
 }
 
+function credit(count: Count, day: string, technicianId: string | null, amounts: Record<string, number>): void {
+  if (!technicianId) return;
+  for (const [name, amount] of Object.entries(amounts))
+    count(monthOf(day), `${TECHNICIAN}${technicianId}:${name}`, amount);
+}
+
+function countRepair(repair: Repair, count: Count): void {
+  const { closedDay, comeback, deliveredAt, partsCostCents } = repair;
+  count(NOW, `status:${repair.status}`, 1);
+  if (isOpen(repair)) count(NOW, 'openPartsCostCents', partsCostCents);
+  if (comeback) {
+    count(monthOf(comeback.day), 'comebacks', 1);
+    credit(count, comeback.day, comeback.technicianId, { comebacks: 1 });
+  }
+  if (!closedDay) return;
+  const month = monthOf(closedDay);
+  const revenueCents = deliveredAt ? billOf(repair) : keptDeposit(repair);
+  book(count, closedDay, { costCents: partsCostCents, revenueCents });
+  credit(count, closedDay, repair.technicianId, { delivered: deliveredAt ? 1 : 0, revenueCents, partsCostCents });
+  count(month, 'partsCostCents', partsCostCents);
+  count(month, 'damagedCostCents', repair.damagedCostCents);
+  count(month, 'keptDepositsCents', keptDeposit(repair));
+  if (comeback) count(month, 'comebackCostCents', partsCostCents);
+  if (!deliveredAt) return;
+  count(month, 'laborCents', repair.laborCents);
+  count(month, 'partsPriceCents', repair.partsPriceCents);
+  count(month, 'discountCents', discountOf(repair));
+  count(month, `turnaround:${turnaroundHours(Date.parse(deliveredAt) - Date.parse(repair.createdAt))}`, 1);
+}
+
 const COUNTERS: { [T in RecordType]?: (record: Records[T], count: Count, timeZone: string) => void } = {
-  repair(repair, count) {
-    count(NOW, `status:${repair.status}`, 1);
-    if (isOpen(repair)) count(NOW, 'openPartsCostCents', repair.partsCostCents);
-    if (!repair.closedDay) return;
-    const month = monthOf(repair.closedDay);
-    book(count, repair.closedDay, {
-      costCents: repair.partsCostCents,
-      revenueCents: repair.deliveredAt ? repairTotals(repair).totalCents : 0,
-    });
-    count(month, 'partsCostCents', repair.partsCostCents);
-    count(month, 'damagedCostCents', repair.damagedCostCents);
-    if (!repair.deliveredAt) return;
-    count(month, 'laborCents', repair.laborCents);
-    count(month, 'partsPriceCents', repair.partsPriceCents);
-    count(month, `turnaround:${turnaroundHours(Date.parse(repair.deliveredAt) - Date.parse(repair.createdAt))}`, 1);
+  repair: countRepair,
+  repairAdjustment({ day, amountCents, technicianId }, count) {
+    book(count, day, { revenueCents: amountCents });
+    count(monthOf(day), 'adjustmentsCents', amountCents);
+    credit(count, day, technicianId, { revenueCents: amountCents });
+  },
+  payment({ day, at, method, amountCents, voidedAt }, count, timeZone) {
+    if (!voidedAt) book(count, day ?? dayOf(at, timeZone), { [`taken:${method}Cents`]: amountCents });
+  },
+  stockMovement({ type, at, qtyDelta, unitCostCents }, count, timeZone) {
+    if (type === 'adjust' && unitCostCents)
+      book(count, dayOf(at, timeZone), { writtenOffCents: -qtyDelta * unitCostCents });
   },
   repairEvent({ detail, at }, count, timeZone) {
     if (!detail?.from) return;
@@ -80,7 +109,7 @@ export function tallied(tallies: Tallies, changes: readonly Change[], timeZone: 
   return result;
 }
 
-/** Sums of money are the owner's. */
+/** Sums of money and each technician's record are the owner's. */
 export function maySeeMeasure(role: Role, measure: string): boolean {
-  return role === 'owner' || !measure.endsWith('Cents');
+  return role === 'owner' || !(measure.endsWith('Cents') || measure.startsWith(TECHNICIAN));
 }

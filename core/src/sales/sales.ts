@@ -7,6 +7,7 @@ import type { Draft } from '../actions/draft';
 import * as field from '../input/fields';
 import { LIMITS } from '../input/limits';
 import { refuse } from '../input/refusal';
+import { cashUnitOf } from '../money/currency';
 import { sum, withinLimit } from '../money/sums';
 import { PAY_TYPES, PAYMENT_METHODS } from '../records/choices';
 import type { Sale, SaleLine } from '../records/schemas';
@@ -18,9 +19,15 @@ export function linesTotal(lines: readonly Pick<SaleLine, 'qty' | 'unitPriceCent
 }
 
 async function openPlan(draft: Draft, sale: Sale, customerId: string, terms: PlanTerms): Promise<void> {
-  const { financedCents, interestCents, payments } = scheduleFor(sale.totalCents, terms, sale.day);
+  const { currency } = draft.shop;
+  const { financedCents, interestCents, payments } = scheduleFor(sale.totalCents, terms, sale.day, currency);
   const owner = { saleId: sale.id, customerId };
-  const plan = draft.add('installmentPlan', { ...owner, ...terms, firstDue: payments[0]?.dueDate ?? sale.day });
+  const plan = draft.add('installmentPlan', {
+    ...owner,
+    ...terms,
+    firstDue: payments[0]?.dueDate ?? sale.day,
+    wholeUnits: cashUnitOf(currency) > 1,
+  });
   for (const payment of payments) {
     const status = payment.amountCents > 0 ? 'due' : 'paid';
     draft.add('installment', {
@@ -60,9 +67,9 @@ export const createSale = defineAction({
       .max(LIMITS.cartLines),
     plan: planTerms.optional(),
   },
-  async run(draft, { id, customerId = null, payType, method, lines: cart, plan }) {
-    if (customerId) await markCustomerSeen(draft, customerId);
-    else if (payType !== 'cash') refuse('customer_required', 'customerId');
+  async run(draft, { id, customerId: named, payType, method = 'cash', lines: cart, plan }) {
+    const customerId = named ? (await markCustomerSeen(draft, named)).id : null;
+    if (!customerId && payType !== 'cash') refuse('customer_required', 'customerId');
     if ((payType === 'installment') !== Boolean(plan)) refuse(plan ? 'unknown_field' : 'required', 'plan');
 
     const lines: SaleLine[] = [];
@@ -84,11 +91,13 @@ export const createSale = defineAction({
         .slice(0, 3)
         .map((line) => line.name)
         .join(' · ') + (lines.length > 3 ? ' …' : '');
+    const amountCents = payType === 'cash' ? totalCents : (plan?.downCents ?? 0);
     const sale = draft.add(
       'sale',
       {
         customerId,
         payType,
+        method: amountCents > 0 ? method : null,
         summary,
         totalCents,
         costCents,
@@ -104,7 +113,6 @@ export const createSale = defineAction({
     if (customerId && payType === 'debt' && totalCents > 0) {
       await addDebt(draft, { customerId, sourceType: 'sale', sourceId: id, amountCents: totalCents });
     }
-    const amountCents = payType === 'cash' ? totalCents : (plan?.downCents ?? 0);
     if (amountCents > 0)
       addPayment(draft, {
         customerId,

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import * as field from '../input/fields';
 import { LIMITS } from '../input/limits';
 import { refuse } from '../input/refusal';
+import { cashUnitOf } from '../money/currency';
 import { PERIODS } from '../records/choices';
 import { addDays, addMonths } from '../time/days';
 
@@ -25,21 +26,24 @@ export interface Schedule {
   payments: { seq: number; dueDate: string; amountCents: number }[];
 }
 
-/** Flat interest on what the down payment leaves of the goods, in integers and rounded half up. */
+/** Flat interest on what the down payment leaves of the goods, in integers and rounded half up to the unit. */
 export function interestOn(
   goodsCents: number,
   { downCents, ratePct }: Pick<PlanTerms, 'downCents' | 'ratePct'>,
+  unitCents: number,
 ): number {
   const financed = BigInt(Math.max(0, goodsCents - downCents));
-  return Number((financed * BigInt(hundredths(ratePct)) + 5000n) / 10000n);
+  const unit = BigInt(unitCents);
+  return Number((financed * BigInt(hundredths(ratePct)) + 5000n * unit) / (10000n * unit)) * unitCents;
 }
 
-export function scheduleFor(totalCents: number, terms: PlanTerms, saleDay: string): Schedule {
+export function scheduleFor(totalCents: number, terms: PlanTerms, saleDay: string, currency: string): Schedule {
+  const unitCents = cashUnitOf(currency);
   if (terms.downCents >= totalCents) refuse('down_too_high', 'plan.downCents');
   const financedCents = totalCents - terms.downCents;
-  const interestCents = interestOn(totalCents, terms);
+  const interestCents = interestOn(totalCents, terms, unitCents);
   const owed = financedCents + interestCents;
-  const each = Math.floor(owed / terms.count);
+  const each = Math.floor(owed / (terms.count * unitCents)) * unitCents;
   const payments = Array.from({ length: terms.count }, (_, index) => {
     const seq = index + 1;
     // Always counted from the sale, so that 31 January is followed by 28 February and then 31 March.

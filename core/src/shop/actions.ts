@@ -32,6 +32,11 @@ export const editShop = defineAction({
     fontScale: z.number().min(0.85).max(1.3).optional(),
     timeZone: field.text(LIMITS.name).refine(isTimeZone, 'bad_time_zone').optional(),
     country: z.string().trim().toUpperCase().refine(isCountry, 'bad_country').optional(),
+    /** Printed as typed, since a shop may give two numbers or a short one. */
+    phone: field.blankable(LIMITS.name),
+    address: field.blankable(),
+    terms: field.blankable(),
+    warrantyDays: field.warrantyDays.optional(),
     baseVersion: field.baseVersion,
   },
   async run(draft, { baseVersion, ...fields }) {
@@ -80,18 +85,19 @@ export const removeLogo = defineAction({
 });
 
 export const editMember = defineAction({
-  summary: "Change a member's role, or switch them off or on",
+  summary: "Change a member's name or role, or switch them off or on",
   method: 'PATCH',
   path: '/members/:id',
   returns: 'member',
   ownerOnly: true,
   input: {
     id: field.id,
+    name: field.name.optional(),
     role: z.enum(ROLES).optional(),
     active: z.boolean().optional(),
     baseVersion: field.baseVersion,
   },
-  worksExpired: ({ role, active }) => active === false && role === undefined,
+  worksExpired: ({ name, role, active }) => active === false && role === undefined && name === undefined,
   async run(draft, { id, baseVersion, ...fields }) {
     const { record } = edit(draft, 'member', await draft.need('member', id), fields, baseVersion);
     const owners = await draft.find('member', { role: 'owner', active: true });

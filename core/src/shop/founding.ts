@@ -20,6 +20,10 @@ export function foundShop(context: WriteContext, owner: { authUserId: string; na
     locale: 'en' as const,
     timeZone: 'Asia/Riyadh',
     country: 'SA',
+    phone: null,
+    address: null,
+    terms: null,
+    warrantyDays: 0,
     hasAmounts: false,
     ...trialFrom(context.at),
   };

@@ -62,6 +62,10 @@ export function isoTime(time: number): string {
   return new Date(time).toISOString();
 }
 
+export function latest(at: string, ...others: (string | null)[]): string {
+  return others.reduce<string>((last, other) => (other && other > last ? other : last), at);
+}
+
 /** What a clock on the shop's wall shows, as `YYYY-MM-DDTHH:mm`. */
 export function wallClock(at: string, timeZone: string): string {
   const time = Date.parse(at);

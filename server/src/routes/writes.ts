@@ -49,4 +49,6 @@ function writeRoute(action: Action): Route {
   });
 }
 
-export const writeRoutes = Object.values(actions).map(writeRoute);
+export const writeRoutes = Object.values(actions)
+  .filter(({ carriesFile }) => !carriesFile)
+  .map(writeRoute);

@@ -2,7 +2,7 @@ import { alertsAt, dayOf, refuse, type Alert, type Page, type Shop } from '@repa
 import type { ShopReader } from './reader';
 
 const CURSOR = /^[\dT:.Z-]{24}_[\da-f-]{36}$/;
-const cursorOf = (alert: Alert): string => `${alert.createdAt}_${alert.refId}`;
+const cursorOf = (alert: Alert): string => `${alert.createdAt}_${alert.id}`;
 
 export async function readAlerts(reader: ShopReader, shop: Pick<Shop, 'timeZone'>, now: string): Promise<Alert[]> {
   const items = await reader.select('item', 'low', {}, (query) => query.where('r.lowSince', 'is not', null));
@@ -10,7 +10,8 @@ export async function readAlerts(reader: ShopReader, shop: Pick<Shop, 'timeZone'
   const installments = await reader.select('installment', 'due by', { today: dayOf(now, shop.timeZone) }, (query, $) =>
     query.where('r.status', '=', 'due').where('r.dueDate', '<=', $('today')),
   );
-  return alertsAt({ items, repairs, installments }, now, shop.timeZone);
+  const wantedParts = await reader.find('wantedPart', { endedAt: null });
+  return alertsAt({ items, repairs, installments, wantedParts }, now, shop.timeZone);
 }
 
 export function pageOfAlerts(alerts: Alert[], limit: number, cursor?: string): Page<Alert> {

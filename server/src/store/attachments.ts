@@ -1,4 +1,25 @@
+import type { Attachments } from '@repair-shop/core';
+import { slots, type Row } from './connection';
+import type { Database } from './database';
 import type { ShopReader } from './reader';
+
+function replace({ connection, shopId }: ShopReader, table: string, owner: Row, column: string, value: unknown): void {
+  const key = { ...owner, shopId };
+  connection.send(`clear ${table}`, key, (sql, $) =>
+    sql.deleteFrom(table).where((eb) => eb.and(slots(Object.keys(key), $))),
+  );
+  if (value !== null) connection.insert(table, { ...key, [column]: value });
+}
+
+export async function storeAttachments(
+  database: Database,
+  shop: ShopReader,
+  { passcode, logo }: Attachments,
+): Promise<void> {
+  if (passcode) replace(shop, 'passcode', { repairId: passcode.repairId }, 'note', passcode.note);
+  if (passcode) database.wipeErased();
+  if (logo) replace(shop, 'logo', {}, 'base64', logo.base64);
+}
 
 export async function readPasscode({ connection, shopId }: ShopReader, repairId: string): Promise<string | null> {
   const row = await connection.one<{ note: string }>('passcode', { shopId, repairId }, (sql, $) =>

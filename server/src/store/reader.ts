@@ -62,8 +62,15 @@ export class ShopReader {
   find<T extends RecordType>(type: T, match: Match<T>): Promise<Records[T][]> {
     const columns = Object.keys(match);
     const values = Object.fromEntries(Object.entries(match).map(([column, value]) => [column, toColumn(value)]));
-    return this.select(type, `where ${columns.join()}`, values, (query, $) =>
-      columns.reduce((narrowed, column) => narrowed.where(`r.${column}`, '=', $(column)), query),
+    const name = columns.map((column) => (values[column] === null ? `no ${column}` : column)).join();
+    return this.select(type, `where ${name}`, values, (query, $) =>
+      columns.reduce(
+        (narrowed, column) =>
+          values[column] === null
+            ? narrowed.where(`r.${column}`, 'is', null)
+            : narrowed.where(`r.${column}`, '=', $(column)),
+        query,
+      ),
     );
   }
 

@@ -8,6 +8,7 @@ import {
   type RecordType,
   type WriteContext,
 } from '@repair-shop/core';
+import { storeAttachments } from './attachments';
 import { slots, type Connection, type Row } from './connection';
 import { cursorAt, lockShop, saveCounter, type Counter } from './counter';
 import type { Database, SearchedType } from './database';
@@ -55,10 +56,7 @@ export class ShopWriter extends ShopReader implements Books {
       await this.storeChange(change);
     }
     addTallies(this.connection, this.shopId, tallied({}, changes, timeZone));
-    const { passcode, logo } = attachments;
-    if (passcode) this.replace('passcode', { repairId: passcode.repairId }, 'note', passcode.note);
-    if (passcode) this.database.wipeErased();
-    if (logo) this.replace('logo', {}, 'base64', logo.base64);
+    await storeAttachments(this.database, this, attachments);
   }
 
   /** Ends the write: logs it for the change feed, with the reply that a repeat of it will get. */
@@ -131,13 +129,5 @@ export class ShopWriter extends ShopReader implements Books {
     this.connection.send(`update ${type} ${columns.join()}`, { ...row, position }, (sql, $) =>
       sql.updateTable(type).set(slots(columns, $)).where('position', '=', $('position')),
     );
-  }
-
-  private replace(table: string, owner: Row, column: string, value: string | null): void {
-    const key = { ...owner, shopId: this.shopId };
-    this.connection.send(`clear ${table}`, key, (sql, $) =>
-      sql.deleteFrom(table).where((eb) => eb.and(slots(Object.keys(key), $))),
-    );
-    if (value !== null) this.connection.insert(table, { ...key, [column]: value });
   }
 }

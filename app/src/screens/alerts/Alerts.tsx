@@ -18,6 +18,7 @@ const ICONS = {
   installment_due: 'calendar-outline',
   installment_overdue: 'alert-circle-outline',
   repair_waiting: 'time-outline',
+  part_arrived: 'cube-outline',
 } as const;
 
 export default function Alerts(): ReactElement {

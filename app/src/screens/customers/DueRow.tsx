@@ -9,7 +9,7 @@ import { formatDay } from '../../i18n/format';
 import { useEditing } from '../../hooks/useEditing';
 import PaymentSheet from './PaymentSheet';
 
-const DUE_TONES = { due: 'primary', paid: 'success', overdue: 'danger' } as const;
+const DUE_TONES = { due: 'primary', paid: 'success', overdue: 'danger', voided: 'muted' } as const;
 
 /** A debt or an installment. Tapping one that is unpaid takes a payment for it. */
 export default function DueRow({ due }: { due: Due }): ReactElement {

@@ -1,4 +1,4 @@
-import { dayOf, isLate, likelyNext, msInStage } from '@repair-shop/core';
+import { isLate, likelyNext, msInStage } from '@repair-shop/core';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import IconButton from '../../components/IconButton';
@@ -24,7 +24,7 @@ interface Props {
 
 function RepairRow({ repair, now, edit, flush }: Props): ReactElement {
   const customer = useRecord('customer', repair.customerId);
-  const late = isLate(repair, dayOf(now, useShop().timeZone));
+  const late = isLate(repair, now, useShop().timeZone);
   const next = likelyNext(repair.status);
   const advance = edit && next && (
     <IconButton

@@ -1,23 +1,15 @@
 import * as z from 'zod';
 import { defineAction } from '../actions/action';
 import type { Draft } from '../actions/draft';
+import { addPayment } from '../customers/cash';
+import { keptCustomer } from '../customers/customers';
+import { changeDue, duesOfSale, dueType, oldestDueFirst, outstanding, spread, type Due } from '../customers/dues';
 import * as field from '../input/fields';
 import { refuse } from '../input/refusal';
 import { sum } from '../money/sums';
 import { PAYMENT_METHODS, PAYMENT_TARGETS } from '../records/choices';
 import type { Payment } from '../records/schemas';
-import { takeDeposit, voidDeposit } from '../repairs/deposits';
-import { addPayment } from './cash';
-import { addDebt, changeDue, duesOfSale, dueType, oldestDueFirst, outstanding, spread, type Due } from './dues';
-
-export const createDebt = defineAction({
-  summary: 'Record a debt by hand. It is not revenue',
-  method: 'POST',
-  path: '/debts',
-  returns: 'debt',
-  input: { id: field.id, customerId: field.id, amountCents: field.positiveAmount, note: field.blankable() },
-  run: (draft, { id, ...fields }) => addDebt(draft, { ...fields, sourceType: 'manual', sourceId: null }, id),
-});
+import { logPayment, takeDeposit, voidRepairPayment } from '../repairs/money';
 
 type Target = { type: Exclude<Payment['targetType'], 'repair'>; id: string } | null;
 
@@ -29,6 +21,13 @@ async function payableDues(draft: Draft, customerId: string, target: Target): Pr
   const record = await draft.need(target.type, target.id, 'targetId');
   if (record.customerId !== customerId) refuse('not_found', 'targetId');
   return 'payType' in record ? duesOfSale(draft, record.id) : [record];
+}
+
+/** Puts a payment's share on a due, or takes it off again once the payment is void. */
+async function payDue(draft: Draft, due: Due, payment: Payment, shareCents: number): Promise<void> {
+  await changeDue(draft, due, { paidCents: due.paidCents + (payment.voidedAt ? -shareCents : shareCents) });
+  if ('sourceType' in due && due.sourceType === 'repair' && due.sourceId)
+    logPayment(draft, await draft.need('repair', due.sourceId), payment, shareCents);
 }
 
 export const recordPayment = defineAction({
@@ -45,10 +44,10 @@ export const recordPayment = defineAction({
     targetId: field.id.optional(),
     at: field.time.optional(),
   },
-  async run(draft, { customerId, targetType, targetId, ...taken }) {
+  async run(draft, { customerId: named, targetType, targetId, ...taken }) {
     if (!targetType !== !targetId) refuse('required', targetType ? 'targetId' : 'targetType');
     const payment = { ...taken, at: taken.at && taken.at < draft.context.at ? taken.at : draft.context.at };
-    await draft.need('customer', customerId, 'customerId');
+    const { id: customerId } = await keptCustomer(draft, named, 'customerId');
     if (targetType === 'repair') {
       const repair = await draft.need('repair', targetId ?? '', 'targetId');
       return repair.customerId === customerId ? takeDeposit(draft, repair, payment) : refuse('not_found', 'targetId');
@@ -61,9 +60,8 @@ export const recordPayment = defineAction({
     const shares = spread(payment.amountCents, dues);
     const [first] = shares;
     if (!first || payment.amountCents > sum(dues, outstanding)) refuse('overpayment', 'amountCents');
-    for (const { due, cents } of shares) await changeDue(draft, due, { paidCents: due.paidCents + cents });
     const allocations = shares.map(({ due, cents }) => ({ type: dueType(due), id: due.id, amountCents: cents }));
-    return addPayment(draft, {
+    const settlement = addPayment(draft, {
       ...payment,
       customerId,
       kind: 'settlement',
@@ -71,11 +69,13 @@ export const recordPayment = defineAction({
       targetId: first.due.id,
       allocations,
     });
+    for (const { due, cents } of shares) await payDue(draft, due, settlement, cents);
+    return settlement;
   },
 });
 
 export function isVoidable(payment: Payment): boolean {
-  return !payment.voidedAt && (payment.kind === 'settlement' || payment.kind === 'deposit');
+  return !payment.voidedAt && ['settlement', 'deposit', 'delivery'].includes(payment.kind);
 }
 
 export const voidPayment = defineAction({
@@ -89,11 +89,10 @@ export const voidPayment = defineAction({
     const payment = await draft.need('payment', id);
     if (payment.voidedAt) return payment;
     if (!isVoidable(payment)) refuse('cannot_void', 'id');
-    if (payment.kind === 'deposit') await voidDeposit(draft, payment);
-    for (const share of payment.allocations) {
-      const due = await draft.need(share.type, share.id);
-      await changeDue(draft, due, { paidCents: due.paidCents - share.amountCents });
-    }
-    return draft.update('payment', payment, { voidedAt: draft.context.at });
+    const voided = draft.update('payment', payment, { voidedAt: draft.context.at });
+    if (payment.targetType === 'repair') await voidRepairPayment(draft, voided);
+    for (const { type, id: dueId, amountCents } of payment.allocations)
+      await payDue(draft, await draft.need(type, dueId), voided, amountCents);
+    return voided;
   },
 });
