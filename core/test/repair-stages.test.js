@@ -83,8 +83,11 @@ describe('stages', () => {
   });
 
   test('an order is late from the day after its promised date, until it is ready', async () => {
-    expect(['2027-03-12', '2027-03-13'].map((today) => isLate(order(), today))).toEqual([false, true]);
-    expect(isLate(await shop.move(repairId, 'ready'), '2027-03-13')).toBe(false);
+    expect(['2027-03-12T20:59:00Z', '2027-03-12T21:00:00Z'].map((now) => isLate(order(), now, 'Asia/Riyadh'))).toEqual([
+      false,
+      true,
+    ]);
+    expect(isLate(await shop.move(repairId, 'ready'), '2027-03-13T09:00:00Z', 'Asia/Riyadh')).toBe(false);
   });
 
   test("the month's pace is the median turnaround and the stage with the longest average wait", async () => {

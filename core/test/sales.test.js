@@ -21,7 +21,7 @@ beforeEach(async () => {
 
 describe('schedules', () => {
   const schedule = (total, terms, day = '2027-01-31') =>
-    scheduleFor(total, { downCents: 0, ratePct: 0, count: 3, period: 'month', ...terms }, day);
+    scheduleFor(total, { downCents: 0, ratePct: 0, count: 3, period: 'month', ...terms }, day, 'SAR');
   const column = ({ payments }, field) => payments.map((payment) => payment[field]);
 
   test('1,000 with 200 down at 10% is four of 220', () => {

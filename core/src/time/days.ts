@@ -8,6 +8,8 @@ export const DAY_MS = 24 * HOUR_MS;
 // Every zone's offset is a whole number of these.
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const MOST_OFFSETS = 512;
+/** Some engines take an offset as a zone and others throw. None is accepted now, but a shop may have stored one. */
+const FIXED_OFFSET = /^(?:GMT|UTC)?([+-])(\d\d?):?(\d\d)?$/;
 
 interface ZoneClock {
   format: Intl.DateTimeFormat;
@@ -36,6 +38,8 @@ function clockOf(timeZone: string): ZoneClock {
 
 /** Reads the formatted text, as phones' JavaScript engine lacks the offset names that date libraries rely on. */
 function offsetAt(time: number, timeZone: string): number {
+  const [, sign, hours, minutes = 0] = FIXED_OFFSET.exec(timeZone) ?? [];
+  if (sign) return Number(`${sign}1`) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS);
   const { format, offsets } = clockOf(timeZone);
   const quarter = time - (time % QUARTER_HOUR_MS);
   let offset = offsets.get(quarter);
@@ -52,7 +56,7 @@ function offsetAt(time: number, timeZone: string): number {
 export function isTimeZone(name: string): boolean {
   try {
     new Intl.DateTimeFormat('en-US', { timeZone: name }).format(0);
-    return true;
+    return !FIXED_OFFSET.test(name);
   } catch {
     return false;
   }

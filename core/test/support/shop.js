@@ -65,7 +65,12 @@ export class TestShop extends MemoryBooks {
   }
 
   alerts() {
-    const sources = { items: this.all('item'), installments: this.all('installment'), repairs: this.all('repair') };
+    const sources = {
+      items: this.all('item'),
+      installments: this.all('installment'),
+      repairs: this.all('repair'),
+      wantedParts: this.all('wantedPart'),
+    };
     return alertsAt(sources, this.now, this.settings.timeZone);
   }
 

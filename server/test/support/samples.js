@@ -42,6 +42,43 @@ const INPUTS = {
     const { repairId, id } = await shop.make('addPart');
     return { repairId, id };
   },
+  wantPart: async (shop) => ({
+    repairId: await shop.repairId(),
+    id: newId(),
+    itemId: await shop.idOf('createItem', { qty: 0 }),
+    qty: 1,
+  }),
+  async editWantedPart(shop) {
+    const { repairId, id } = await shop.make('wantPart');
+    return { repairId, id, ordered: true };
+  },
+  async dropWantedPart(shop) {
+    const { repairId, id } = await shop.make('wantPart');
+    return { repairId, id };
+  },
+  holdRepair: async (shop) => ({ repairId: await shop.idOf('createRepair'), reason: 'outside', note: 'Board repair' }),
+  liftHold: async (shop) => ({ repairId: await shop.idOf('holdRepair') }),
+  settlePrice: async (shop) => ({ repairId: await shop.repairId(), totalCents: randomInt(1, 50_000) }),
+  returnUnrepaired: async (shop) => ({ repairId: await shop.idOf('createRepair'), reason: 'declined', feeCents: 2000 }),
+  resumeRepair: async (shop) => ({ repairId: await shop.idOf('returnUnrepaired') }),
+  async adjustRepair(shop) {
+    const repairId = await shop.idOf('moveRepair', { status: 'ready' });
+    await shop.client.write('moveRepair', {
+      repairId,
+      status: 'delivered',
+      expectedTotalCents: 10_000,
+      paidCents: 9000,
+    });
+    return { repairId, id: newId(), amountCents: -2000, reason: 'Charged twice', method: 'card' };
+  },
+  addPhoto: async (shop) => {
+    const { repairId, id: findingId } = await shop.make('addFinding');
+    return { repairId, id: newId(), findingId };
+  },
+  async removePhoto(shop) {
+    const { repairId, id } = await shop.make('addPhoto');
+    return { repairId, id };
+  },
   createCategory: () => ({ id: newId(), name: `Shelf ${digits(12)}`, kind: 'accessory' }),
   editCategory: async (shop) => ({ id: await shop.categoryId(), name: `Parts ${digits(12)}` }),
   deleteCategory: async (shop) => ({ id: await shop.idOf('createCategory') }),
@@ -58,7 +95,13 @@ const INPUTS = {
     categoryId: await shop.categoryId(),
     priceCents: randomInt(4000, 6000),
   }),
-  deleteItem: async (shop) => ({ id: await shop.idOf('createItem') }),
+  deleteItem: async (shop) => ({ id: await shop.idOf('createItem', { qty: 0 }) }),
+  async restoreItem(shop) {
+    const itemId = await shop.idOf('createItem', { qty: 1 });
+    await shop.make('adjustStock', { itemId, type: 'return', qtyDelta: -1 });
+    await shop.client.write('deleteItem', { id: itemId });
+    return { itemId };
+  },
   adjustStock: async (shop) => ({ id: newId(), itemId: await shop.itemId(), type: 'purchase', qtyDelta: 5 }),
   createSale: async (shop) => ({
     id: newId(),
@@ -74,6 +117,12 @@ const INPUTS = {
   createCustomer: () => ({ id: newId(), name: 'أحمد الغامدي', phone: `050${digits(7)}` }),
   editCustomer: async (shop) => ({ id: await shop.customerId(), notes: `Call after ${digits(2)}` }),
   deleteCustomer: async (shop) => ({ id: await shop.idOf('createCustomer') }),
+  restoreCustomer: async (shop) => ({ customerId: await shop.idOf('deleteCustomer') }),
+  mergeCustomer: async (shop) => ({
+    customerId: await shop.idOf('createCustomer'),
+    intoId: await shop.idOf('createCustomer'),
+  }),
+  voidDebt: async (shop) => ({ id: await shop.idOf('createDebt') }),
   createDebt: async (shop) => ({ id: newId(), customerId: await shop.customerId(), amountCents: 30_000 }),
   async recordPayment(shop) {
     const { customerId, id: targetId, amountCents } = await shop.make('createDebt');
@@ -117,8 +166,8 @@ export class SampleShop {
     return this.client.write(action, { ...(await this.input(action)), ...changes });
   }
 
-  async idOf(action) {
-    return (await this.make(action)).id;
+  async idOf(action, changes) {
+    return (await this.make(action, changes)).id;
   }
 
   once(name, make) {
@@ -153,7 +202,15 @@ export class SampleShop {
     await this.make('createRepair', { passcodeNote: '2580', depositCents: 3000 });
     const plan = { downCents: 2000, ratePct: 10, count: 4, period: 'month' };
     await this.make('createSale', { payType: 'installment', plan });
-    for (const action of ['addPart', 'returnSale', 'recordPayment', 'createExpense', 'setLogo'])
+    for (const action of [
+      'addPart',
+      'wantPart',
+      'adjustRepair',
+      'returnSale',
+      'recordPayment',
+      'createExpense',
+      'setLogo',
+    ])
       await this.make(action);
     return this;
   }
