@@ -2,6 +2,7 @@ import type { Wordings } from './wording';
 
 export const trade = {
   addItem: ['Add item', 'إضافة صنف'],
+  newItem: ['New item', 'صنف جديد'],
   noItems: ['No items yet', 'لا توجد أصناف بعد'],
   searchItems: ['Name or SKU', 'الاسم أو الرمز'],
   inStock: ['{{qty}} in stock', 'المتوفر {{qty}}'],
@@ -55,6 +56,7 @@ export const trade = {
   'due.due': ['Due', 'مستحق'],
   'due.paid': ['Paid', 'مدفوع'],
   'due.overdue': ['Overdue', 'متأخر'],
+  'due.cancelled': ['Cancelled', 'ملغى'],
   payments: ['Payments', 'الدفعات'],
   'payment.deposit': ['Deposit', 'عربون'],
   'payment.delivery': ['On delivery', 'عند التسليم'],

@@ -1,4 +1,4 @@
-import { installmentStatusOn, outstanding, type Due } from '@repair-shop/core';
+import { installmentStatusOn, isCancelledDue, outstanding, type Due } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
@@ -9,7 +9,7 @@ import { formatDay } from '../../i18n/format';
 import { useEditing } from '../../hooks/useEditing';
 import PaymentSheet from './PaymentSheet';
 
-const DUE_TONES = { due: 'primary', paid: 'success', overdue: 'danger', voided: 'muted' } as const;
+const DUE_TONES = { due: 'primary', paid: 'success', overdue: 'danger', cancelled: 'muted' } as const;
 
 /** A debt or an installment. Tapping one that is unpaid takes a payment for it. */
 export default function DueRow({ due }: { due: Due }): ReactElement {
@@ -19,7 +19,13 @@ export default function DueRow({ due }: { due: Due }): ReactElement {
     useEditing(),
     useRecord('customer', due.customerId),
   ];
-  const status = 'planId' in due ? installmentStatusOn(due, today) : due.status;
+  const status = isCancelledDue(due)
+    ? 'cancelled'
+    : 'planId' in due
+      ? installmentStatusOn(due, today)
+      : outstanding(due) > 0
+        ? 'due'
+        : 'paid';
   const title = 'planId' in due ? t('installmentNumber', { seq: due.seq }) : (due.note ?? t(`debt.${due.sourceType}`));
   const partly = due.paidCents > 0 && status !== 'paid';
   return (

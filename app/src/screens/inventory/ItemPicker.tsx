@@ -19,10 +19,23 @@ interface Props {
   onPick: (item: Item) => void;
   /** Puts the items that fit a device first. */
   fit?: (item: Item) => number;
+  /** A pill on each item that is out of stock, saying what picking it will do. */
+  outOfStockLabel?: string;
+  /** Offers to make an item that the shop does not have yet, named as typed. */
+  onNew?: (name: string) => void;
+  onDismiss?: () => void;
   footer?: ReactNode;
 }
 
-export default function ItemPicker({ title, onPick, fit, footer }: Props): ReactElement {
+export default function ItemPicker({
+  title,
+  onPick,
+  fit,
+  outOfStockLabel,
+  onNew,
+  onDismiss,
+  footer,
+}: Props): ReactElement {
   const [q, setQ] = useState('');
   const { money } = useFormat();
   const { rows } = useList('item', { q, match: { archived: false }, cachedOnly: true });
@@ -44,12 +57,14 @@ export default function ItemPicker({ title, onPick, fit, footer }: Props): React
       onPress={() => onPick(item)}
     >
       {score >= FITS_MODEL && <Pill label={t('fitsDevice')} tone="success" />}
+      {outOfStockLabel && item.qty === 0 && <Pill label={outOfStockLabel} tone="warn" />}
     </Row>
   );
   return (
-    <Sheet title={title} footer={footer}>
+    <Sheet title={title} footer={footer} onDismiss={onDismiss}>
       <SearchBox label={t('searchItems')} value={q} onChange={setQ} />
       <View className="min-h-64">
+        {onNew && <Row flush icon="add" title={t('newItem')} detail={q.trim()} onPress={() => onNew(q.trim())} />}
         {ranked.slice(0, IN_VIEW).map(rowOf)}
         <Later>{ranked.slice(IN_VIEW).map(rowOf)}</Later>
         {ranked.length === 0 && <EmptyState icon="cube-outline" title={t(q ? 'nothingFound' : 'noItems')} />}

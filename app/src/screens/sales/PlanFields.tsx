@@ -15,9 +15,10 @@ import { readPlan, type PlanValues } from './plan-values';
 
 export default function PlanFields({ form, totalCents }: { form: Form<PlanValues>; totalCents: number }): ReactElement {
   const [today, { money }] = [useToday(), useFormat()];
-  const typed = new TypedAmounts(useShop().currency);
+  const { currency } = useShop();
+  const typed = new TypedAmounts(currency);
   const schedule = typed.attempt(() =>
-    scheduleFor(totalCents, checked(planTerms, readPlan(form.values, typed)), today),
+    scheduleFor(totalCents, checked(planTerms, readPlan(form.values, typed)), today, currency),
   );
   return (
     <>
