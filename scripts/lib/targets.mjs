@@ -1,12 +1,14 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { installWhatIsMissing } from './install.mjs';
 import { QUIET_EXPO, root, run, TO_STDERR } from './shell.mjs';
 import { whenStale } from './stamps.mjs';
 
 const SHARED_SOURCES = ['core/src', 'package.json', 'package-lock.json', 'scripts/lib/targets.mjs'];
-const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf|ico)$/;
+const COMPRESSIBLE = /\.(html|js|css|json|svg|ttf|ico|wasm)$/;
+// The two levels above this one take many times as long, on every build.
+const QUICK_BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 
 async function bundleServer() {
   const esbuild = await import('esbuild');
@@ -38,7 +40,7 @@ function exportWeb() {
   for (const name of readdirSync(folder, { recursive: true }).filter((file) => COMPRESSIBLE.test(file))) {
     const bytes = readFileSync(join(folder, name));
     writeFileSync(join(folder, `${name}.gz`), gzipSync(bytes, { level: 9 }));
-    writeFileSync(join(folder, `${name}.br`), brotliCompressSync(bytes));
+    writeFileSync(join(folder, `${name}.br`), brotliCompressSync(bytes, QUICK_BROTLI));
   }
 }
 
