@@ -43,6 +43,17 @@ export const sync = {
   'notice.refused': ['Needs attention: {{subject}}', 'يحتاج مراجعة: {{subject}}'],
   bothKept: ['Both edits were kept.', 'حُفظ التعديلان.'],
   valueLost: ['{{field}}: kept {{kept}}, not {{lost}}', '{{field}}: اعتُمد {{kept}} بدل {{lost}}'],
+  editedTwice: ['Edited on two devices at once', 'عُدّل من جهازين في الوقت نفسه'],
+  valueKept: ['Kept', 'القيمة المعتمدة'],
+  valueNotKept: ['Not kept', 'القيمة غير المعتمدة'],
+  useLostValue: ['Use it instead', 'اعتمادها بدلًا منها'],
+  dismissNotice: ['Dismiss', 'تجاهل'],
+  notSentYet: ['Not sent yet', 'لم يُرسل بعد'],
+  moreUnsent: ['And {{count}} more', 'وتغييرات أخرى: {{count}}'],
+  handedOverUnsent: [
+    'Handed over on {{time}}, and {{amount}} was taken. The shop’s records do not have this yet.',
+    'سُلّم الجهاز في {{time}} واستُلم {{amount}}. لم يصل ذلك إلى سجلات المحل بعد.',
+  ],
   unreachable: [
     'The server did not answer. Check the connection and try again.',
     'لم يستجب الخادم. تحقق من الاتصال وحاول مجددًا.',

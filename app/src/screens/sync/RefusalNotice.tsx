@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useSync } from '../../../context/ShopContext';
+import Button from '../../components/Button';
+import ConfirmSheet from '../../components/ConfirmSheet';
+import { openSheet } from '../../components/sheets';
+import Text from '../../components/Text';
+import { showNotice } from '../../components/Toasts';
+import type { QueuedWrite } from '../../data/sync/queue';
+import { useFormat } from '../../hooks/useFormat';
+import { t } from '../../i18n';
+import { joined } from '../../i18n/format';
+import { failureText, problemText } from '../../i18n/problems';
+import { correctable } from './correctable';
+import CorrectSheet from './CorrectSheet';
+import Notice from './Notice';
+import { useWriteFigures } from './useWriteFigures';
+import { writeTitle } from './write-text';
+
+interface Props {
+  write: QueuedWrite;
+  /** Away from the record's own screen, the notice says which record it is about. */
+  named?: boolean;
+}
+
+function showFailure(error: unknown): void {
+  showNotice(failureText(error));
+}
+
+export default function RefusalNotice({ write, named }: Props): ReactElement {
+  const { replica } = useSync();
+  const { moment } = useFormat();
+  const figures = useWriteFigures(write);
+  const correct = correctable(write.input).length > 0 && (() => openSheet(<CorrectSheet write={write} />));
+  const retry = (): void => void replica.retry(write.key).catch(showFailure);
+  const discard = (): void =>
+    openSheet(
+      <ConfirmSheet
+        title={t('discard')}
+        detail={[joined(writeTitle(write), figures), t('discardWrite')].join('\n')}
+        confirm={t('discard')}
+        onConfirm={() => void replica.discard(write.key).catch(showFailure)}
+      />,
+    );
+  return (
+    <Notice
+      tone="danger"
+      icon="alert-circle-outline"
+      title={t('needsAttention')}
+      actions={
+        <>
+          {correct && <Button small look="outlined" label={t('correct')} onPress={correct} />}
+          <Button small look="outlined" label={t('retry')} onPress={retry} />
+          <Button small look="quietDanger" label={t('discard')} onPress={discard} />
+        </>
+      }
+    >
+      <Text weight="medium">{joined(writeTitle(write), named && write.subject)}</Text>
+      {figures ? <Text size="secondary">{figures}</Text> : null}
+      <Text size="secondary">{moment(write.at)}</Text>
+      <Text size="secondary" weight="medium" tone="danger">
+        {[...new Set(write.problems?.map(problemText))].join('\n')}
+      </Text>
+    </Notice>
+  );
+}
