@@ -50,10 +50,6 @@ export const sync = {
   dismissNotice: ['Dismiss', 'تجاهل'],
   notSentYet: ['Not sent yet', 'لم يُرسل بعد'],
   moreUnsent: ['And {{count}} more', 'وتغييرات أخرى: {{count}}'],
-  handedOverUnsent: [
-    'Handed over on {{time}}, and {{amount}} was taken. The shop’s records do not have this yet.',
-    'سُلّم الجهاز في {{time}} واستُلم {{amount}}. لم يصل ذلك إلى سجلات المحل بعد.',
-  ],
   unreachable: [
     'The server did not answer. Check the connection and try again.',
     'لم يستجب الخادم. تحقق من الاتصال وحاول مجددًا.',

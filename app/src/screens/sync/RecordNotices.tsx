@@ -1,22 +1,20 @@
 import type { EditableType } from '@repair-shop/core';
 import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Text from '../../components/Text';
 import { useMe, useRecord, useRecords, useShop, useShopState, useTable } from '../../data/records';
 import type { QueuedWrite } from '../../data/sync/queue';
-import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
-import { formatPrice, joined } from '../../i18n/format';
+import { joined } from '../../i18n/format';
 import { go } from '../../navigation/go';
-import { concerns, isDelivery } from './concerns';
+import { concerns } from './concerns';
 import { lossesIn, type Loss } from './losses';
 import LossNotice from './LossNotice';
 import Notice from './Notice';
 import RefusalNotice from './RefusalNotice';
 import { useWriteFigures } from './useWriteFigures';
-import { currencyOf, writeFigures, writeTitle } from './write-text';
+import { writeFigures, writeTitle } from './write-text';
 
 /** Of each kind of notice. The rest are under Unsent, so that the record itself stays in view. */
 const MOST_SHOWN = 3;
@@ -46,7 +44,6 @@ function WaitingLine({ write }: { write: QueuedWrite }): ReactElement {
 /** What the server lacks of a record, and what a conflict cost it. It draws nothing when all is well. */
 function RecordNotices({ type, id }: Props): ReactElement | null {
   const { currency } = useShop();
-  const { moment } = useFormat();
   const losses = useLossesOf({ type, id });
   const { tables, waiting, refused, held, connection, paused } = useShopState((state) => state);
   const isBehind = connection === 'offline' || paused !== null;
@@ -58,22 +55,11 @@ function RecordNotices({ type, id }: Props): ReactElement | null {
   const unsent = own.filter(({ key, problems }) => !problems && (isBehind || held.has(key)));
   if (refusals.length + unsent.length + losses.length === 0) return null;
 
-  // The phone has left the shop, though a refusal has put its order back on the shelf.
-  const handover = type === 'repair' && tables.repair.get(id)?.status !== 'delivered' && own.find(isDelivery);
   const rank = (write: QueuedWrite): number => (writeFigures(write, tables, currency) ? 1 : 0);
   const worthShowing = new Set([...unsent].sort((a, b) => rank(a) - rank(b)).slice(-MOST_SHOWN));
   const hiddenCount = unsent.length - worthShowing.size + Math.max(0, refusals.length - MOST_SHOWN);
   return (
     <View className="gap-2">
-      {handover && (
-        <Banner
-          tone="warn"
-          text={t('handedOverUnsent', {
-            time: moment(handover.at),
-            amount: formatPrice(Number(handover.input.paidCents), currencyOf(handover, currency)),
-          })}
-        />
-      )}
       {refusals.slice(0, MOST_SHOWN).map((write) => (
         <RefusalNotice key={write.key} write={write} named={type !== 'repair'} />
       ))}
