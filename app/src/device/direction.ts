@@ -3,16 +3,28 @@ import type { Locale } from '@repair-shop/core';
 import { reloadAppAsync } from 'expo';
 import { I18nManager, type TextStyle } from 'react-native';
 
-const TRIED_KEY = 'directionTried';
+const RELOADED_FOR_KEY = 'directionTried';
 
-/** A phone changes direction only by reloading. That is tried once, so one that refuses does not reload for ever. */
-export async function applyDirection(locale: Locale): Promise<void> {
+/** The language that the app was reloaded for, if that is how this run began. */
+let reloadedFor: Promise<string | null> | undefined;
+
+async function takeReloadNote(): Promise<string | null> {
+  const locale = await AsyncStorage.getItem(RELOADED_FOR_KEY);
+  if (locale) await AsyncStorage.removeItem(RELOADED_FOR_KEY);
+  return locale;
+}
+
+/** A phone changes direction only by reloading, so `storeLanguage` must first leave the new language on disk. */
+export async function applyDirection(locale: Locale, storeLanguage?: () => Promise<void>): Promise<void> {
   const rtl = locale === 'ar';
   I18nManager.allowRTL(rtl);
   I18nManager.forceRTL(rtl);
-  if (I18nManager.isRTL === rtl) return AsyncStorage.removeItem(TRIED_KEY);
-  if ((await AsyncStorage.getItem(TRIED_KEY)) === locale) return;
-  await AsyncStorage.setItem(TRIED_KEY, locale);
+  const isStart = !reloadedFor;
+  const tried = await (reloadedFor ??= takeReloadNote());
+  // One reload never leads to another, even if the phone would not turn or the language could not be stored.
+  if (I18nManager.isRTL === rtl || tried === locale || (tried && isStart)) return;
+  await storeLanguage?.();
+  await AsyncStorage.setItem(RELOADED_FOR_KEY, locale);
   await reloadAppAsync();
 }
 

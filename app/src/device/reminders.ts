@@ -20,6 +20,9 @@ Notifications.setNotificationHandler({
   }),
 });
 
+/** Android allows a second question, which would otherwise follow a refusal at the very next sync. */
+let hasAsked = false;
+
 async function isAllowed(channelName: string): Promise<boolean> {
   // Android 13 asks for permission only once a channel exists.
   if (Platform.OS === 'android') {
@@ -28,8 +31,11 @@ async function isAllowed(channelName: string): Promise<boolean> {
       importance: Notifications.AndroidImportance.DEFAULT,
     });
   }
-  const { granted, status } = await Notifications.getPermissionsAsync();
-  return granted || (status === 'undetermined' && (await Notifications.requestPermissionsAsync()).granted);
+  // Not `status`, which from Android 13 on is `denied` before anyone has been asked.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain || hasAsked) return granted;
+  hasAsked = true;
+  return (await Notifications.requestPermissionsAsync()).granted;
 }
 
 /** Replaces every pending reminder. Permission is first asked when there is something to remind of. */

@@ -5,7 +5,7 @@ import { useSync } from '../../context/ShopContext';
 import { showNotice } from '../components/Toasts';
 import { useLogoCopy } from '../data/logo';
 import { useShop, useTable } from '../data/records';
-import { remember, useNotices } from '../data/session';
+import { remember, useNotices, useSession } from '../data/session';
 import { scheduleReminders, type LocalReminder } from '../device/reminders';
 import { t } from '../i18n';
 import { fieldLabel, valueText } from '../i18n/fields';
@@ -52,6 +52,9 @@ function remind(reminders: LocalReminder[]): void {
   scheduling.runExclusive(() => scheduleReminders(reminders)).catch(() => undefined);
 }
 
+// Not on unmounting: Android also tears the screens down when the user backs out of the app.
+useSession.subscribe(({ sync }, before) => before.sync && !sync && remind([]));
+
 function useReminders(): void {
   const { replica } = useSync();
   const { timeZone } = useShop();
@@ -63,7 +66,6 @@ function useReminders(): void {
     }, REMIND_AFTER_MS);
     return () => clearTimeout(timer);
   }, [installments, replica, timeZone]);
-  useEffect(() => () => remind([]), []);
 }
 
 /** What goes on whichever screen is open. */

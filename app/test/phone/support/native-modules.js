@@ -1,24 +1,24 @@
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
+jest.mock('@react-native-async-storage/async-storage', () => require('./native/async-storage'));
+jest.mock('react-native/Libraries/ReactNative/NativeI18nManager', () => require('./native/i18n-manager'));
+jest.mock('react-native/Libraries/Network/RCTNetworking', () => require('./native/networking'));
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-secure-store', () => ({
-  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
-  getItemAsync: jest.fn(async () => null),
-  setItemAsync: jest.fn(async () => {}),
-  deleteItemAsync: jest.fn(async () => {}),
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageCode: 'en', regionCode: 'US', currencyCode: 'USD' }]),
+  getCalendars: jest.fn(() => [{ timeZone: 'Asia/Riyadh' }]),
 }));
-jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  cancelAllScheduledNotificationsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-}));
+jest.mock('expo-notifications', () => require('./native/notifications'));
+jest.mock('expo-print', () => require('./native/print'));
+jest.mock('expo-secure-store', () => require('./native/secure-store'));
+jest.mock('expo-sharing', () => {
+  const { nativeCall, phone } = require('./phone');
+  return { shareAsync: nativeCall((uri) => void phone.shared.push(uri)) };
+});
+
+globalThis.expo.reloadAppAsync = async () => {
+  const { phone } = require('./phone');
+  phone.reloads++;
+  phone.onReload();
+};

@@ -1,0 +1,98 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { realFetch } from './native/networking';
+import { phone, resetPhone } from './phone';
+
+const PATIENCE = { timeout: 60_000, interval: 25 };
+const realTimers = { setTimeout, setInterval };
+const timers = new Set();
+/** The testing library, as loaded with the app that is now running. */
+let library;
+
+/** Ends the process as the system does: nothing more is stored, sent or drawn. */
+export function kill() {
+  phone.processId++;
+  library?.cleanup();
+  library = undefined;
+  for (const timer of timers) clearTimeout(timer);
+  timers.clear();
+}
+
+/** Android takes the screens down when the user backs out of the app, and leaves the process running. */
+export function tearDownScreens() {
+  library.cleanup();
+}
+
+/** Starts the app in a new process, which knows only what the phone has stored. */
+export function launch() {
+  kill();
+  jest.resetModules();
+  globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
+  library = require('@testing-library/react-native/pure');
+  library.render(require('react').createElement(require('../../../App').default));
+}
+
+/** Gives each test of the file a new phone, and all of them one real server, in a process of its own. */
+export function withPhoneAndServer() {
+  const server = {};
+  let child;
+  beforeAll(async () => {
+    Object.assign(globalThis, { fetch: realFetch, IS_REACT_ACT_ENVIRONMENT: false });
+    for (const [name, start] of Object.entries(realTimers))
+      globalThis[name] = (...args) => {
+        const timer = start(...args);
+        timers.add(timer);
+        return timer;
+      };
+    phone.onReload = () => {
+      phone.processId++;
+      setTimeout(launch);
+    };
+    child = fork(require.resolve('./serve.mjs'), { execArgv: ['--import', 'tsx'] });
+    [server.url] = await once(child, 'message');
+  });
+  beforeEach(resetPhone);
+  afterEach(kill);
+  afterAll(() => child.kill());
+  return server;
+}
+
+function textOnScreen() {
+  const texts = library?.screen.queryAllByText(/[\p{L}\d]/u) ?? [];
+  return texts.map(({ props }) => props.children).join(' | ');
+}
+
+/** Tries until `check` stops throwing. Unlike the library's `waitFor`, it outlasts a reload. */
+export async function eventually(check) {
+  for (const deadline = Date.now() + PATIENCE.timeout; ;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > deadline) throw new Error(`${error.message}\nOn screen: ${textOnScreen()}`);
+      await new Promise((resolve) => realTimers.setTimeout(resolve, PATIENCE.interval));
+    }
+  }
+}
+
+function find(what, query) {
+  return eventually(() => {
+    const found = query(library.screen).at(-1);
+    if (!found) throw new Error(`No ${what}`);
+    return found;
+  });
+}
+
+export const see = (words) => find(`text ${words}`, (screen) => screen.queryAllByText(words));
+
+export async function tap(name, role = 'button') {
+  const control = await find(`${role} ${name}`, (screen) => screen.queryAllByRole(role, { name, disabled: false }));
+  library.fireEvent.press(control);
+}
+
+export async function fill(values) {
+  for (const [label, text] of Object.entries(values)) {
+    const inputs = (screen) => screen.queryAllByLabelText(label).filter(({ type }) => type === 'TextInput');
+    const input = await find(`field ${label}`, inputs);
+    library.fireEvent.changeText(input, text);
+  }
+}
