@@ -4,9 +4,15 @@ import type { Database } from './database';
 import * as firstRelease from './migrations/001-first-release';
 import * as quickerSearch from './migrations/002-quicker-search';
 import * as offPlan from './migrations/003-off-plan';
+import * as photos from './migrations/004-photos';
 
 /** A database's version is how many of these it has had. Released ones never change. */
-export const MIGRATIONS: { up(connection: Connection): Promise<void> }[] = [firstRelease, quickerSearch, offPlan];
+export const MIGRATIONS: { up(connection: Connection): Promise<void> }[] = [
+  firstRelease,
+  quickerSearch,
+  offPlan,
+  photos,
+];
 const SERVER_WIDE_LOCK = 7_261_001;
 
 export class NewerDatabaseError extends Error {

@@ -105,10 +105,18 @@ export class ShopWriter extends ShopReader implements Books {
       Object.assign(row, await searchColumnsOf(this, after as Records[SearchedType]));
     if (before) this.update(type, position, row);
     else this.insert(type, row);
+    if (type === 'member' && before && row.active === 1) this.endSessions(after.id);
     if (!isSearched(type)) return;
     if (!before) return search.added(connection, type, position);
     if ('search' in row || row.status === 'cancelled') await search.changed(connection, type, position);
     if (type === 'customer' && ('name' in row || 'phone' in row)) await refreshOrdersOf(this, search, after);
+  }
+
+  /** A member who is let back in signs in afresh. */
+  private endSessions(memberId: string): void {
+    this.connection.send('end sessions of returning member', { shopId: this.shopId, memberId }, (sql, $) =>
+      sql.deleteFrom('token').where('shopId', '=', $('shopId')).where('memberId', '=', $('memberId')),
+    );
   }
 
   private insert(type: RecordType, row: Row): void {
