@@ -35,10 +35,15 @@ describe('low stock', () => {
   test.each([
     ['a purchase', 'adjustStock', ({ id }) => ({ itemId: id, type: 'purchase', qtyDelta: 1 })],
     ['a lower minimum', 'editItem', ({ id }) => ({ id, minQty: 2 })],
-    ['archiving', 'deleteItem', ({ id }) => ({ id })],
   ])('%s ends it', async (_cause, action, inputFor) => {
     await shop.sell(item, 1);
     await shop.write(action, inputFor(item));
+    expect([shown(), shop.dashboard().lowStockCount]).toEqual([[], 0]);
+  });
+
+  test('archiving ends it', async () => {
+    await shop.sell(item, item.qty);
+    await shop.write('deleteItem', { id: item.id });
     expect([shown(), shop.dashboard().lowStockCount]).toEqual([[], 0]);
   });
 

@@ -3,6 +3,7 @@ import {
   addMonths,
   dayOf,
   daysOfMonth,
+  isTimeZone,
   planSetTo,
   planStatusAt,
   takesWrite,
@@ -56,4 +57,12 @@ describe('the trial', () => {
     expect(takesWrite(expired, '2027-05-31T09:00:00.000Z', '2027-06-07T09:00:00.000Z')).toBe(true);
     expect(planSetTo(expired, 'expired', '2027-07-01T09:00:00.000Z')).toEqual(expired);
   });
+});
+
+test.each([
+  ['+03:00', '2027-04-01'],
+  ['GMT+0230', '2027-04-01'],
+  ['-05:00', '2027-03-31'],
+])('%s is not taken as a time zone, but a shop that stored it still has its days', (zone, day) => {
+  expect([isTimeZone(zone), dayOf('2027-03-31T21:30:00Z', zone)]).toEqual([false, day]);
 });

@@ -136,11 +136,11 @@ describe('delivery', () => {
     });
   });
 
-  test('delivering again is harmless, unless it says that it took other money', async () => {
+  test('delivering again is refused, whatever it says that it took', async () => {
     await shop.deliver(repairId, 100_00, 60_00);
     const again = (paidCents) =>
       shop.refusal('moveRepair', { repairId, status: 'delivered', expectedTotalCents: 100_00, paidCents });
-    expect([await again(60_00), await again(100_00)]).toEqual([undefined, 'order_closed']);
+    expect([await again(60_00), await again(100_00)]).toEqual(['already_delivered', 'already_delivered']);
     expect(cash()).toEqual([['delivery', 60_00]]);
     expect(shop.report('2027-03').revenueCents).toBe(100_00);
   });

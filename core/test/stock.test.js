@@ -53,6 +53,7 @@ describe('items', () => {
 
   test('an item with history is archived, and one without is deleted', async () => {
     const unused = await shop.addItem({ qty: 0 });
+    await shop.sell(item, 5);
     for (const { id } of [item, unused]) await shop.write('deleteItem', { id });
     expect(shop.all('item')).toMatchObject([{ id: item.id, archived: true }]);
   });

@@ -53,9 +53,9 @@ export const dismissLostValue = defineAction({
   input: { id: field.id, type: z.enum(EDITABLE_TYPES), field: field.name },
   async run(draft, { id, type, field: name }) {
     const { memberId } = draft.context;
-    const record = await draft.books.get(type, id);
-    const stamp = record?.edits?.[name];
-    if (record && stamp?.lost) {
+    const record = await draft.need(type, id);
+    const stamp = record.edits?.[name];
+    if (stamp?.lost) {
       const lost = stamp.lost
         .map(({ value, shownTo }) => ({ value, shownTo: shownTo.filter((shown) => shown !== memberId) }))
         .filter(({ shownTo }) => shownTo.length > 0);

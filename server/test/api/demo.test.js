@@ -24,6 +24,18 @@ test.each([START, '2027-01-31T21:00:00.000Z'])('at %s the demo shows every stage
   expect(owner.shop).toMatchObject({ name: 'Noor Mobile', planStatus: 'trial' });
 });
 
+test('the demo shows the ways in which a repair goes off plan', async () => {
+  const owner = await openDemo();
+  const { repair, wantedPart, repairPhoto } = await allRecords(server, owner.shop.id);
+  const turns = 'hold unrepaired abandoned discountCents adjustedCents underWarranty shelf leftWith promisedTime'.split(
+    ' ',
+  );
+  expect(turns.filter((turn) => !repair.some((order) => order[turn]))).toEqual([]);
+  expect(kindsOf(wantedPart, 'ordered')).toEqual([false, true]);
+  const { headers } = await owner.tryGet(`/repairs/${repairPhoto[0].repairId}/photos/${repairPhoto[0].id}`);
+  expect(headers.get('content-type')).toBe('image/jpeg');
+});
+
 test('a history of several batches balances, and its reports equal a recount', async () => {
   const owner = await openDemo({ repairs: 900, seed: 7 });
   const records = await allRecords(server, owner.shop.id);

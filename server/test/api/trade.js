@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { beforeEach } from 'vitest';
 import { openShop } from '../support/client';
 
 /** An owner whose shop has a customer and three screens of cost 30 and price 50, with shortcuts for its trade. */
@@ -25,6 +26,14 @@ export async function openTrade(server, settings) {
     cart,
     addItem,
     takeIn: (fields, options) => owner.write('createRepair', { ...intake, ...fields }, options),
+    order: (repairId) => owner.get(`/repairs/${repairId}`),
+    move: (repairId, status, fields) => owner.write('moveRepair', { repairId, status, ...fields }),
+    fit: (repairId, fields) => owner.write('addPart', { repairId, itemId: item.id, qty: 1, ...fields }),
+    refusal: async (...write) => (await owner.tryWrite(...write)).body.code,
+    report: (period = '2027-03') => owner.get(`/reports?${period.length > 7 ? 'day' : 'month'}=${period}`),
+    owed: async ({ id } = customer) => (await owner.get(`/customers/${id}`)).owedCents,
+    alertsOf: async (type) =>
+      (await owner.list('/alerts')).filter((alert) => alert.type === type).map(({ refId }) => refId),
     stock: async () => (await owner.get(`/items/${item.id}`)).qty,
     async deliver(repairId, total, paidCents = total) {
       await owner.write('moveRepair', { repairId, status: 'ready' });
@@ -35,6 +44,13 @@ export async function openTrade(server, settings) {
       await owner.renew();
     },
   });
+}
+
+/** The owner of a fresh trade for each test of the file. */
+export function tradeForEachTest(server) {
+  let current;
+  beforeEach(async () => void (current = await openTrade(server)));
+  return new Proxy({}, { get: (_, name) => current[name] });
 }
 
 export const outcome = ({ status, body }) => [status, body.code];

@@ -142,6 +142,7 @@ const INPUTS = {
   editShop: () => ({ name: `Noor Mobile ${digits(3)}` }),
   setLogo: () => ({ base64: pngOf(64).toString('base64') }),
   removeLogo: () => ({}),
+  dismissLostValue: async (shop) => ({ id: await shop.customerId(), type: 'customer', field: 'name' }),
   editMember: async (shop) => ({
     id: await shop.once('member', async () => (await shop.client.invite()).member.id),
     active: true,
