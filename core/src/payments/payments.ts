@@ -8,8 +8,9 @@ import * as field from '../input/fields';
 import { refuse } from '../input/refusal';
 import { sum } from '../money/sums';
 import { PAYMENT_METHODS, PAYMENT_TARGETS } from '../records/choices';
-import type { Payment } from '../records/schemas';
-import { logPayment, takeDeposit, voidRepairPayment } from '../repairs/money';
+import type { Payment, Repair } from '../records/schemas';
+import { logPayment, takeDeposit, voidRepairPayment, type MoneyLine } from '../repairs/money';
+import { isOpen } from '../repairs/stages';
 
 type Target = { type: Exclude<Payment['targetType'], 'repair'>; id: string } | null;
 
@@ -76,6 +77,11 @@ export const recordPayment = defineAction({
 
 export function isVoidable(payment: Payment): boolean {
   return !payment.voidedAt && ['settlement', 'deposit', 'delivery'].includes(payment.kind);
+}
+
+/** Whether it can be voided from its order. A later payment may cover other debts, so that is done from the customer. */
+export function isVoidableOn(repair: Repair, { kind, voidedAt }: MoneyLine): boolean {
+  return !voidedAt && (kind === 'delivery' || (kind === 'deposit' && isOpen(repair)));
 }
 
 export const voidPayment = defineAction({
