@@ -100,6 +100,7 @@ test('low stock shows in the filter, the dashboard and the alerts, until the ite
     (await owner.list('/alerts')).map(({ refId }) => refId),
   ];
   expect(await low()).toEqual([[id], 1, [id]]);
+  await owner.write('createSale', owner.cart(2, { id }));
   await owner.write('deleteItem', { id });
   expect(await low()).toEqual([[], 0, []]);
 });
