@@ -22,6 +22,7 @@ interface Device {
   /** The language until a shop sets it. */
   locale: Locale;
   paper: 'roll' | 'a4';
+  hideFigures: boolean;
 }
 
 interface Session {
@@ -34,7 +35,7 @@ interface Session {
 
 export const useSession = create<Session>(() => ({
   ready: false,
-  device: { id: newId(), serverUrl: defaultServerUrl, locale: deviceLocale(), paper: 'roll' },
+  device: { id: newId(), serverUrl: defaultServerUrl, locale: deviceLocale(), paper: 'roll', hideFigures: false },
   sync: null,
   ended: null,
 }));
@@ -178,4 +179,14 @@ export async function signOut(sync: ShopSync): Promise<void> {
   server
     .call({ method: 'POST', url: '/auth/signout', data: { refreshToken: tokens.refreshToken }, expect: 'ok' })
     .catch(() => undefined);
+}
+
+export async function joinShop(sync: ShopSync, inviteCode: string): Promise<void> {
+  const data = checked(accountInputs.join, { inviteCode });
+  const reply = await sync.api.call<SessionReply>({ method: 'POST', url: '/auth/join', data, expect: 'token' });
+  await closeShop(sync, null);
+  const scope: Scope = { serverUrl: sync.api.server.url, shopId: reply.shop.id, memberId: reply.member.id };
+  await keepTokens(reply);
+  await AsyncStorage.setItem(SESSION_KEY, JSON.stringify(scope));
+  useSession.setState({ sync: await openShop(scope, reply, reply) });
 }

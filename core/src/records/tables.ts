@@ -1,37 +1,44 @@
 import type { Books, Change, Match } from './books';
+import { indexedFields } from './descriptions';
 import { RECORD_TYPES, type AnyRecord, type Records, type RecordType } from './schemas';
+import { Table } from './table';
 
-export type Table<T extends RecordType> = ReadonlyMap<string, Records[T]>;
+export { matches, Table, type TablePage } from './table';
+
 /** Records held in memory, by type and id. */
 export type Tables = { readonly [T in RecordType]: Table<T> };
 
-export const EMPTY_TABLES = Object.fromEntries(RECORD_TYPES.map((type) => [type, new Map()])) as unknown as Tables;
-
-export function matches<T extends RecordType>(record: Records[T], match: Match<T>): boolean {
-  for (const field in match) if (record[field] !== match[field]) return false;
-  return true;
+/** Each set has indexes of its own, which are freed with it. */
+export function emptyTables(): Tables {
+  return Object.fromEntries(RECORD_TYPES.map((type) => [type, Table.of([], indexedFields(type))])) as unknown as Tables;
 }
 
 export function findIn<T extends RecordType>(table: Table<T>, match: Match<T>): Records[T][] {
-  const found: Records[T][] = [];
-  for (const record of table.values()) if (matches(record, match)) found.push(record);
-  return found;
+  return table.find(match);
 }
 
-/** Books in memory. It copies a table on the first change to it, so the tables it started from stay as they were. */
-export class MemoryBooks implements Books {
-  tables: Tables;
+/** The tables with these records of one kind added or replaced, and then those ids removed. */
+export function tablesWith(
+  tables: Tables,
+  type: RecordType,
+  records: readonly AnyRecord[],
+  removedIds?: readonly string[],
+): Tables {
+  const before = tables[type] as Table<RecordType>;
+  const after = before.with(records, removedIds);
+  return after === before ? tables : { ...tables, [type]: after };
+}
 
-  constructor(private readonly base: Tables = EMPTY_TABLES) {
-    this.tables = base;
-  }
+/** Books in memory. The tables that it started from stay as they were. */
+export class MemoryBooks implements Books {
+  constructor(public tables: Tables = emptyTables()) {}
 
   async get<T extends RecordType>(type: T, id: string): Promise<Records[T] | undefined> {
     return this.tables[type].get(id);
   }
 
   async find<T extends RecordType>(type: T, match: Match<T>): Promise<Records[T][]> {
-    return findIn(this.tables[type], match);
+    return this.tables[type].find(match);
   }
 
   takeRepairNumber(): number | null {
@@ -39,11 +46,11 @@ export class MemoryBooks implements Books {
   }
 
   put(type: RecordType, record: AnyRecord): void {
-    this.writable(type).set(record.id, record);
+    this.tables = tablesWith(this.tables, type, [record]);
   }
 
   remove(type: RecordType, id: string): void {
-    if (this.tables[type].has(id)) this.writable(type).delete(id);
+    this.tables = tablesWith(this.tables, type, [], [id]);
   }
 
   apply(changes: readonly Change[]): void {
@@ -51,12 +58,5 @@ export class MemoryBooks implements Books {
       if (after) this.put(type, after);
       else this.remove(type, id);
     }
-  }
-
-  private writable(type: RecordType): Map<string, AnyRecord> {
-    if (this.tables[type] === this.base[type]) {
-      this.tables = { ...this.tables, [type]: new Map<string, AnyRecord>(this.base[type]) };
-    }
-    return this.tables[type] as Map<string, AnyRecord>;
   }
 }

@@ -1,5 +1,6 @@
 import {
-  EMPTY_TABLES,
+  indexedFields,
+  Table,
   RECORD_TYPES,
   recordSchemas,
   type AnyRecord,
@@ -67,16 +68,17 @@ function encode(cache: Cache, needed: ReadonlySet<unknown>): string {
 function decode(text: string): Cache | undefined {
   const { format, whole, applied, tables: stored, ...rest } = JSON.parse(text) as Stored;
   if (format !== CACHE_FORMAT) return undefined;
-  const tables: Record<string, unknown> = { ...EMPTY_TABLES };
+  const tables: Record<string, unknown> = {};
   for (const type of RECORD_TYPES) {
     const { columns, rows } = stored[type];
     const blank: Row = Object.fromEntries(columns.map((column) => [column, null]));
-    const table = (tables[type] = new Map<unknown, Row>());
+    const table = new Map<unknown, Row>();
     for (const values of rows) {
       const record = { ...blank };
       columns.forEach((column, index) => (record[column] = values[index]));
       table.set(record.id, record);
     }
+    tables[type] = Table.of([...table.values()] as AnyRecord[], indexedFields(type));
   }
   return { ...rest, tables: tables as Tables, whole: new Set(whole), applied: new Set(applied), gone: new Set() };
 }

@@ -1,5 +1,5 @@
 import {
-  EMPTY_TABLES,
+  emptyTables,
   MemoryBooks,
   RECORD_TYPES,
   type FeedEntry,
@@ -29,7 +29,7 @@ export function emptyCache(role: Role): Cache {
   return {
     role,
     cursor: null,
-    tables: EMPTY_TABLES,
+    tables: emptyTables(),
     whole: new Set(),
     gone: new Set(),
     applied: new Set(),

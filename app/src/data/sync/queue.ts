@@ -16,6 +16,8 @@ export interface QueuedWrite {
   /** The order that it belongs to, and the records that it makes: what later writes may depend on. */
   repairId: string | null;
   creates: string[];
+  touches?: string[];
+  currency?: string;
   /** Names the record for a person. */
   subject: string;
   /** Why the server refused it. */
@@ -108,4 +110,8 @@ export function heldWrites(writes: readonly QueuedWrite[]): Set<string> {
     if (waits || problems) for (const id of repairId ? [repairId, ...creates] : creates) blocked.add(id);
   }
   return held;
+}
+
+export function isAbout({ repairId, creates, touches = [], input }: QueuedWrite, id: string): boolean {
+  return repairId === id || creates.includes(id) || touches.includes(id) || idsIn(input).includes(id);
 }

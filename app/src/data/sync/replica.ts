@@ -61,6 +61,12 @@ export class Replica {
       ...this.cache,
       waiting: [],
       refused: [],
+      unsent: [],
+      lost: [],
+      loading: false,
+      complete: new Set(['shop', 'member', 'category', 'repair', 'item', 'debt', 'installment']),
+      download: null,
+      storageTooSmall: false,
       held: new Set(),
       sent: 0,
       connection: 'connecting',
@@ -156,6 +162,10 @@ export class Replica {
       return this.queue.replace({ ...write, input: input ?? write.input, problems: null });
     });
   }
+
+  async sendAgain(): Promise<void> {}
+
+  async dismissLost(): Promise<void> {}
 
   discard(key: string): Promise<void> {
     return this.changeWrite(key, () => this.queue.remove(new Set([key])));

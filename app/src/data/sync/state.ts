@@ -1,4 +1,4 @@
-import type { Role, Tables, Tallies } from '@repair-shop/core';
+import type { RecordType, Role, Tables, Tallies } from '@repair-shop/core';
 import type { QueuedWrite } from './queue';
 
 export interface ShopState {
@@ -12,6 +12,13 @@ export interface ShopState {
   figuresAt: string | null;
   /** Not yet answered by the server, in order. */
   waiting: QueuedWrite[];
+  /** Those of them that have waited for over 5 seconds. */
+  unsent: QueuedWrite[];
+  lost: QueuedWrite[];
+  loading: boolean;
+  complete: ReadonlySet<RecordType>;
+  download: { done: number; total: number } | null;
+  storageTooSmall: boolean;
   refused: QueuedWrite[];
   /** The keys of the waiting writes that depend on a refused one. */
   held: ReadonlySet<string>;
