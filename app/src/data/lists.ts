@@ -1,121 +1,156 @@
 import {
-  findIn,
+  bestFirst,
+  comparerOf,
+  EMPTY_TABLES,
+  listsOnlyOpen,
   matches,
-  newestFirst,
-  readQuery,
+  planList,
+  rankIn,
+  RANKS,
+  recordsWhere,
+  testOf,
+  wallClock,
+  type ListedType,
+  type ListFilters,
+  type ListPlan,
+  type ListRequest,
   type Match,
-  type Page,
+  type Rank,
   type Records,
   type RecordType,
+  type SearchedType,
+  type Table,
 } from '@repair-shop/core';
-import { useCallback, useEffect, useMemo, useState } from 'react';
-import { useSync } from '../../context/ShopContext';
-import { useShopState, useTable } from './records';
-import { useRemote, type Remote } from './remote';
-import { isFound } from './search';
+import { useCallback, useMemo, useState } from 'react';
+import { useNow, useShop, useShopState } from './records';
+import type { Remote } from './remote';
+import { useSearchWarmUp } from './search';
+import { useServerPages, type Fetched, type Listed } from './server-pages';
 
-const TYPING_PAUSE_MS = 200;
-const PATHS = {
-  repair: '/repairs',
-  item: '/items',
-  customer: '/customers',
-  sale: '/sales',
-  expense: '/expenses',
-  payment: '/payments',
-  debt: '/debts',
-  installment: '/installments',
-  stockMovement: '/stock-movements',
-  repairFinding: '/repair-findings',
-} satisfies Partial<Record<RecordType, string>>;
+export type { Listed };
 
-/** The server names the customer on the orders and sales that it lists. */
-export type Listed<T extends RecordType> = Records[T] & { customerName?: string | null };
+type Order<T extends RecordType> = (a: Records[T], b: Records[T]) => number;
 
-interface ListOptions<T extends RecordType> {
-  /** Fields to match, both in the cache and on the server. */
+interface ListOptions<T extends ListedType> extends ListRequest<T> {
+  /** A screen's own order, in place of the list's. Exact matches still come first. Keep its identity stable. */
+  order?: Order<T>;
+  /** How many rows to give at first, and to add with each `loadMore`. */
+  pageSize?: number;
+  enabled?: boolean;
+  /** @deprecated Use `filters`. */
   match?: Match<T>;
-  q?: string;
-  /** A further test of each record. The server applies it only as far as `params` says. Keep its identity stable. */
+  /** @deprecated Use `filters`. */
   keep?: (record: Records[T]) => boolean;
+  /** @deprecated Has no effect. */
   params?: Record<string, unknown>;
-  order?: (a: Records[T], b: Records[T]) => number;
-  /** The cache holds all of this list, or none of it is wanted. */
+  /** @deprecated Use `enabled`. */
   cachedOnly?: boolean;
 }
 
 export interface List<T extends RecordType> extends Omit<Remote<never>, 'data'> {
   rows: Listed<T>[];
+  /** Nothing is missing, so no rows means that there are none. */
+  whole: boolean;
   hasMore: boolean;
   loadMore: () => void;
 }
 
-function useSettled(text: string): string {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
+/** Whether a device that has the working shop has every record of this list. */
+function isOfWorkingShop(type: ListedType, request: ListRequest<'repair'> & ListRequest<'item'>): boolean {
+  if (type === 'repair') return listsOnlyOpen(request);
+  if (type === 'item') return !request.filters?.archived;
+  return type === 'customer' || type === 'wantedPart' || type === 'member' || type === 'category';
 }
 
-function useServerPages<T extends RecordType>(
-  path: string,
-  params: object | null,
-): Omit<List<T>, 'rows'> & { fetched: Listed<T>[] } {
-  const sync = useSync();
-  const asked = params && JSON.stringify(params);
-  const [earlier, setEarlier] = useState<{ asked: string | null; items: Listed<T>[]; cursor: string }>();
-  const { items: before, cursor } = (earlier?.asked === asked && earlier) || {};
-  const load = useCallback(
-    () => sync.call<Page<Listed<T>>>({ url: path, params: { ...JSON.parse(asked ?? '{}'), cursor }, expect: 'items' }),
-    [sync, path, asked, cursor],
-  );
-  const { data, status, retry } = useRemote(asked ? load : null);
-  const fetched = useMemo(() => [...(before ?? []), ...(data?.items ?? [])], [before, data]);
-  const loadMore = useCallback(() => {
-    if (data?.nextCursor) setEarlier({ asked, items: fetched, cursor: data.nextCursor });
-  }, [data, asked, fetched]);
-  return { fetched, status, retry, loadMore, hasMore: Boolean(data ? data.nextCursor : cursor) };
+function useIsHeld<T extends ListedType>(type: T, request: ListRequest<T>): boolean {
+  return useShopState((state) => state.cursor !== null) && isOfWorkingShop(type, request as never);
 }
 
-/** Shows what the cache has at once, and adds what only the server has as it arrives. */
-export function useList<T extends keyof typeof PATHS>(
+/** Keeps its identity for as long as it reads the same. */
+function useSame<Value>(value: Value): Value {
+  const text = JSON.stringify(value);
+  return useMemo(() => JSON.parse(text) as Value, [text]);
+}
+
+function usePlan<T extends ListedType>(type: T, request: ListRequest<T>): ListPlan {
+  const { where, sort, query } = planList(type, request, wallClock(useNow(), useShop().timeZone));
+  return { where: useSame(where), sort: useSame(sort), query: useSame(query) };
+}
+
+/** A table that is not needed is given empty, so that its changes redraw nothing. */
+function useTableIf<T extends RecordType>(type: T, needed: boolean): Table<T> {
+  return useShopState((state) => (needed ? state.tables : EMPTY_TABLES)[type]);
+}
+
+/** The device's records and the server's as one list. It is sorted before it is searched, so a key costs one pass. */
+function useRows<T extends ListedType>(
   type: T,
-  { match = {}, q = '', keep, params, order = newestFirst, cachedOnly }: ListOptions<T> = {},
-): List<T> {
-  const [table, customers] = [useTable(type), useTable('customer')];
+  { enabled = true, order }: ListOptions<T>,
+  { where, sort, query }: ListPlan,
+  fetched: Fetched<T>,
+): Listed<T>[] {
+  const table = useTableIf(type, enabled);
+  const customer = useTableIf('customer', query !== null && (type === 'repair' || type === 'sale'));
+  const saleLine = useTableIf('saleLine', query !== null && type === 'sale');
   const gone = useShopState((state) => state.gone);
-  const downloaded = useShopState((state) => state.cursor !== null);
-  const typed = q.trim();
-  const settled = useSettled(typed);
-  const asks = settled === typed && !(cachedOnly && downloaded);
-  const { fetched, ...pages } = useServerPages<T>(
-    PATHS[type],
-    asks ? { ...match, ...params, q: typed || undefined } : null,
-  );
-  const wanted = JSON.stringify(match);
-  const cutOff = pages.hasMore && pages.status !== 'unreachable' && !typed;
 
-  const rows = useMemo(() => {
-    const fields = JSON.parse(wanted) as Match<T>;
-    const query = typed ? readQuery(typed) : null;
-    const found = new Map<string, Records[T]>();
-    for (const record of findIn(table, fields))
-      if (!query || isFound(record, query, customers)) found.set(record.id, record);
-    for (const listed of fetched) {
-      const record = table.get(listed.id);
-      const named = record && 'customerId' in record && listed.customerName && !customers.has(record.customerId ?? '');
-      if (!gone.has(listed.id) && matches(record ?? listed, fields))
-        found.set(listed.id, named ? { ...record, customerName: listed.customerName } : (record ?? listed));
-    }
-    // Cached records older than the last page would leave gaps above them.
-    const last = cutOff ? fetched.at(-1) : undefined;
-    const isAsked = (record: Records[T]): number =>
-      Number('number' in record && record.number !== null && record.number === query?.orderNumber);
-    return [...found.values()]
-      .filter((record) => (keep?.(record) ?? true) && (!last || order(record, last) <= 0))
-      .sort((a, b) => isAsked(b) - isAsked(a) || order(a, b));
-  }, [table, customers, gone, fetched, wanted, typed, keep, order, cutOff]);
+  const sorted = useMemo(() => {
+    const passes = testOf({ all: where });
+    const onlyFetched = fetched.items.filter((row) => !table.has(row.id) && !gone.has(row.id) && passes(row));
+    const usual = comparerOf(sort);
+    return [...recordsWhere(table, where), ...onlyFetched].sort((a, b) => order?.(a, b) || usual(a, b));
+  }, [table, gone, fetched, where, sort, order]);
 
-  return { ...pages, rows: rows as Listed<T>[], status: settled !== typed && !cachedOnly ? 'loading' : pages.status };
+  return useMemo(() => {
+    if (!query) return sorted;
+    // The device may lack what the server found a record by.
+    const serverRanks = new Map<string, Rank>(
+      fetched.items.map(({ id }, index) => [id, index < fetched.exactCount ? RANKS.exact : RANKS.partial]),
+    );
+    const sources = { customer, saleLine };
+    return bestFirst(sorted, (record) => {
+      const rank = rankIn(sources, record as Records[SearchedType], query);
+      return rank === RANKS.numbered ? rank : (serverRanks.get(record.id) ?? rank);
+    });
+  }, [sorted, query, fetched, customer, saleLine]) as Listed<T>[];
+}
+
+/** Shows what the device has at once. If that may not be all, it adds what only the server has as it arrives. */
+export function useList<T extends ListedType>(type: T, options: ListOptions<T> = {}): List<T> {
+  const { q, sort, order, pageSize = Infinity, enabled = true, match, keep, cachedOnly } = options;
+  const filters = (options.filters ?? match) as ListFilters<T> | undefined;
+  const request = { q: q?.trim() || undefined, filters, sort };
+  const params = { ...filters, q: request.q, sort };
+  const held = useIsHeld(type, request);
+  const pages = useServerPages(type, enabled && !held && !cachedOnly ? params : null);
+  const found = useRows(type, options, usePlan(type, request), pages.fetched);
+  useSearchWarmUp(type, q !== undefined && (held || type === 'sale'));
+
+  const asked = JSON.stringify(params);
+  const [grown, setGrown] = useState({ asked, size: pageSize });
+  const size = grown.asked === asked ? grown.size : pageSize;
+  // What the device has beyond the server's last page would leave gaps above it.
+  const lastId = pages.hasMore && pages.status !== 'unreachable' && !order ? pages.fetched.items.at(-1)?.id : undefined;
+  const known = useMemo(() => {
+    const upToLast = lastId ? found.slice(0, found.findIndex(({ id }) => id === lastId) + 1 || undefined) : found;
+    return match || keep ? upToLast.filter((row) => matches(row, match ?? {}) && (keep?.(row) ?? true)) : upToLast;
+  }, [found, lastId, match, keep]);
+  const rows = useMemo(() => (known.length > size ? known.slice(0, size) : known), [known, size]);
+  const fetchMore = pages.loadMore;
+  const loadMore = useCallback(() => {
+    if (size !== Infinity) setGrown({ asked, size: size + pageSize });
+    if (known.length <= size + pageSize) fetchMore();
+  }, [asked, size, pageSize, known.length, fetchMore]);
+
+  const { status, retry } = pages;
+  const whole = enabled && status === 'ready' && !pages.hasMore;
+  return { rows, whole, status, retry, loadMore, hasMore: pages.hasMore || known.length > size };
+}
+
+/** How many records a list has, or null if the device does not hold them all. */
+export function useCount<T extends ListedType>(type: T, filters: ListFilters<T>): number | null {
+  const held = useIsHeld(type, { filters });
+  const table = useTableIf(type, held);
+  const { where } = usePlan(type, { filters });
+  return useMemo(() => (held ? recordsWhere(table, where).length : null), [held, table, where]);
 }

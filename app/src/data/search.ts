@@ -1,34 +1,26 @@
-import {
-  customerSearchText,
-  itemSearchText,
-  repairSearchText,
-  textMatches,
-  type AnyRecord,
-  type Customer,
-  type Query,
-  type Table,
-} from '@repair-shop/core';
+import { isSearched, searchTextIn, type ListedType } from '@repair-shop/core';
+import { useEffect } from 'react';
+import { useSync } from '../../context/ShopContext';
 
-const texts = new WeakMap<AnyRecord, string>();
+const AFTER_OPENING_MS = 250;
+/** A few milliseconds of work on a slow phone. */
+const RECORDS_A_TURN = 250;
 
-function remembered<T extends AnyRecord>(record: T, textOf: (record: T) => string): string {
-  let text = texts.get(record);
-  if (text === undefined) texts.set(record, (text = textOf(record)));
-  return text;
-}
-
-/** Searches a cached record by the same text that the server indexes. */
-export function isFound(record: AnyRecord, query: Query, customers: Table<'customer'>): boolean {
-  const ofCustomer = (customer?: Customer): string => (customer ? remembered(customer, customerSearchText) : '');
-  if ('owedCents' in record) return textMatches(ofCustomer(record), query);
-  if ('sku' in record) return textMatches(remembered(record, itemSearchText), query);
-  if (!('reference' in record)) return false;
-  if (record.number !== null && record.number === query.orderNumber) return true;
-  return (
-    textMatches(ofCustomer(customers.get(record.customerId)), query) ||
-    textMatches(
-      remembered(record, (repair) => repairSearchText(repair, '')),
-      query,
-    )
-  );
+/** Works out the records' search texts between frames, so that the first key typed does not wait for them. */
+export function useSearchWarmUp(type: ListedType, wanted: boolean): void {
+  const { store } = useSync().replica;
+  useEffect(() => {
+    if (!wanted || !isSearched(type)) return;
+    const { tables } = store.getState();
+    const records = tables[type].values();
+    let timer = setTimeout(function takeTurn() {
+      for (let count = 0; count < RECORDS_A_TURN; count++) {
+        const { done, value } = records.next();
+        if (done) return;
+        searchTextIn(tables, value);
+      }
+      timer = setTimeout(takeTurn);
+    }, AFTER_OPENING_MS);
+    return () => clearTimeout(timer);
+  }, [store, type, wanted]);
 }

@@ -36,7 +36,7 @@ export const detailRoutes: Route[] = [
     },
   }),
   route({
-    summary: 'Read an order with its events, findings, parts and totals',
+    summary: 'Read an order with its events, findings, parts, wanted parts, photos and totals',
     method: 'GET',
     path: `${SHOP}/repairs/:repairId`,
     access: 'member',
@@ -45,22 +45,28 @@ export const detailRoutes: Route[] = [
         events: z.array(schemas.repairEvent),
         findings: z.array(schemas.repairFinding),
         parts: z.array(schemas.repairPart),
+        wantedParts: z.array(schemas.wantedPart),
+        photos: z.array(schemas.repairPhoto),
         totals: z.object({ partsCostCents: cents, partsPriceCents: cents, totalCents: cents, balanceCents: cents }),
       }),
     handle: ({ database, caller, params: { repairId = '' } }) =>
       database.read(async (connection) => {
         const reader = new ShopReader(connection, caller.shopId);
-        const [repair = refuse('not_found'), events, findings, parts] = await Promise.all([
+        const [repair = refuse('not_found'), events, findings, parts, wantedParts, photos] = await Promise.all([
           reader.get('repair', repairId),
           reader.find('repairEvent', { repairId }),
           reader.find('repairFinding', { repairId }),
-          reader.find('repairPart', { repairId }),
+          reader.find('repairPart', { repairId, removedAt: null }),
+          reader.find('wantedPart', { repairId, endedAt: null }),
+          reader.find('repairPhoto', { repairId }),
         ]);
         return {
           ...repair,
-          events: events.sort(storedOrder),
+          events: events.sort(oldestFirst),
           findings: findings.sort(oldestFirst),
-          parts: parts.filter((part) => !part.removedAt).sort(oldestFirst),
+          parts: parts.sort(oldestFirst),
+          wantedParts: wantedParts.sort(oldestFirst),
+          photos: photos.sort(oldestFirst),
           totals: repairTotals(repair),
         };
       }),

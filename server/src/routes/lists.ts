@@ -1,19 +1,21 @@
 import {
   alertSchema,
-  cleanImei,
-  dayOf,
   fields,
+  isErased,
+  isSearched,
   LIMITS,
+  LISTED_TYPES,
+  LISTS,
   maySee,
   recordSchemas,
   refuse,
-  REPAIR_STATUSES,
-  type RecordType,
+  type ListDescription,
+  type ListedType,
 } from '@repair-shop/core';
 import * as z from 'zod';
 import { flag, route, SHOP, type Route } from '../http/route';
 import { pageOfAlerts, readAlerts } from '../store/alerts';
-import { readList, type ListRequest } from '../store/lists';
+import { readList, type PageRequest } from '../store/lists';
 import { ShopReader } from '../store/reader';
 import { asOf, pageJson } from './present';
 
@@ -24,75 +26,43 @@ export const limit = z.coerce
   .default(50)
   .transform((asked) => Math.min(asked, LIMITS.page));
 const paging = { limit, cursor: z.string().max(100, 'bad_cursor').optional() };
-const id = fields.id.optional();
-const q = fields.text(LIMITS.search).optional();
-const archived = flag.default(false);
-/** A switch that filters when true and is left out when false. */
-const only = flag.transform((on) => on || undefined).optional();
+/** A single one of these has a fuller route of its own, or is read with its order. */
+const READ_ELSEWHERE: ListedType[] = ['repair', 'sale', 'wantedPart'];
 
-interface Resource {
-  path: string;
-  type: RecordType;
-  filters?: z.ZodRawShape;
-  /** Its single records have a fuller route of their own. */
-  hasDetail?: boolean;
-}
-
-const RESOURCES: Resource[] = [
-  { path: 'members', type: 'member' },
-  { path: 'customers', type: 'customer', filters: { q, archived } },
-  { path: 'categories', type: 'category' },
-  { path: 'items', type: 'item', filters: { q, categoryId: id, lowStock: only, archived } },
-  { path: 'stock-movements', type: 'stockMovement', filters: { itemId: id } },
-  {
-    path: 'repairs',
-    type: 'repair',
-    hasDetail: true,
-    filters: {
-      q,
-      status: z.enum(REPAIR_STATUSES).optional(),
-      customerId: id,
-      technicianId: id,
-      open: only,
-      late: only,
-      imei: fields.text(LIMITS.name).transform(cleanImei).optional(),
-      sort: z.enum(['newest', 'waiting']).optional(),
-    },
-  },
-  { path: 'repair-events', type: 'repairEvent', filters: { repairId: id } },
-  { path: 'repair-findings', type: 'repairFinding', filters: { repairId: id } },
-  { path: 'repair-parts', type: 'repairPart', filters: { repairId: id } },
-  { path: 'sales', type: 'sale', hasDetail: true, filters: { customerId: id } },
-  { path: 'sale-lines', type: 'saleLine', filters: { saleId: id, customerId: id } },
-  { path: 'installment-plans', type: 'installmentPlan', filters: { saleId: id, customerId: id } },
-  { path: 'installments', type: 'installment', filters: { planId: id, saleId: id, customerId: id } },
-  { path: 'debts', type: 'debt', filters: { customerId: id } },
-  { path: 'payments', type: 'payment', filters: { customerId: id } },
-  { path: 'expenses', type: 'expense' },
-];
-
-const pageSchema = (item: z.ZodType): z.ZodType =>
+const pageSchema = (item: z.ZodType): z.ZodObject =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 
-function routesOf({ path, type, filters, hasDetail }: Resource): Route[] {
+function querySchema(type: ListedType): z.ZodObject {
+  const { filters = {}, sorts = {} } = LISTS[type] as ListDescription;
+  const sortNames = [...new Set(['newest', ...Object.keys(sorts)])];
+  return z.object({
+    ...paging,
+    ...(isSearched(type) && { q: fields.text(LIMITS.search).optional() }),
+    ...(sortNames.length > 1 && { sort: z.enum(sortNames).optional() }),
+    ...Object.fromEntries(
+      Object.entries(filters).map(([name, { schema }]) => [
+        name,
+        (schema.type === 'boolean' ? flag : schema).optional(),
+      ]),
+    ),
+  });
+}
+
+function routesOf(type: ListedType): Route[] {
+  const { path } = LISTS[type];
   const access = maySee('staff', type) ? 'member' : 'owner';
   const list = route({
     summary: `List ${path}, newest first`,
     method: 'GET',
     path: `${SHOP}/${path}`,
     access,
-    query: z.object({ ...paging, ...filters }),
-    answers: () => pageSchema(recordSchemas[type]),
-    async handle({ database, caller, query, now, reply }) {
-      const { limit, cursor, q, sort, late, ...rest } = query as Omit<ListRequest, 'filters'> & { late?: true };
-      const request = { limit, cursor, q, sort, filters: { ...rest, lateOn: late && dayOf(now, caller.timeZone) } };
-      const page = await readList(
-        new ShopReader(database.direct, caller.shopId),
-        database.search,
-        caller,
-        type,
-        request,
-      );
+    query: querySchema(type),
+    answers: () =>
+      pageSchema(recordSchemas[type]).extend(isSearched(type) ? { exactCount: z.number().optional() } : {}),
+    async handle({ database, caller, query: { limit, cursor, q, sort, ...filters }, now, reply }) {
+      const request = { limit, cursor, q, sort, filters } as PageRequest<ListedType>;
+      const reader = new ShopReader(database.direct, caller.shopId);
+      const page = await readList(reader, database.search, caller, type, request, now);
       reply.type('application/json; charset=utf-8');
       return pageJson(type, page, now, caller.timeZone);
     },
@@ -105,14 +75,15 @@ function routesOf({ path, type, filters, hasDetail }: Resource): Route[] {
     answers: () => recordSchemas[type],
     async handle({ database, caller, params: { id = '' }, now }) {
       const record = await new ShopReader(database.direct, caller.shopId).get(type, id);
-      return asOf(type, record ?? refuse('not_found'), now, caller.timeZone);
+      if (!record || ('mergedIntoId' in record && isErased(record))) return refuse('not_found');
+      return asOf(type, record, now, caller.timeZone);
     },
   });
-  return hasDetail ? [list] : [list, single];
+  return READ_ELSEWHERE.includes(type) ? [list] : [list, single];
 }
 
 export const listRoutes: Route[] = [
-  ...RESOURCES.flatMap(routesOf),
+  ...LISTED_TYPES.flatMap(routesOf),
   route({
     summary: 'List the alerts whose cause still holds',
     method: 'GET',

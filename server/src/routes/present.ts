@@ -1,4 +1,12 @@
-import { dayOf, installmentStatusOn, planStatusAt, type Page, type Records, type RecordType } from '@repair-shop/core';
+import {
+  dayOf,
+  installmentStatusOn,
+  planStatusAt,
+  RANKS,
+  type Page,
+  type Records,
+  type RecordType,
+} from '@repair-shop/core';
 import type { Listed } from '../store/lists';
 
 type Present<T extends RecordType> = (record: Records[T], now: string, timeZone: string) => Records[T];
@@ -25,5 +33,6 @@ export function pageJson(type: RecordType, { items, nextCursor }: Page<Listed>, 
     if (parts.length > 1) parts.push(COMMA);
     parts.push(typeof current === 'string' ? Buffer.from(current) : current);
   }
-  return Buffer.concat([...parts, Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`)]);
+  const exactCount = items.filter(({ rank }) => rank < RANKS.partial).length || undefined;
+  return Buffer.concat([...parts, Buffer.from(`],${JSON.stringify({ nextCursor, exactCount }).slice(1)}`)]);
 }

@@ -80,9 +80,12 @@ export function slots(columns: readonly string[], $: Bind): Row {
 }
 
 /** Values for an `in (…)`, padded to a power of two so that few statements serve all lengths. */
-export function valueList(list: readonly unknown[]): { size: number; values: Row; slots($: Bind): never[] } {
+export function valueList(
+  list: readonly unknown[],
+  prefix = 'in',
+): { size: number; values: Row; slots($: Bind): never[] } {
   const size = 2 ** Math.ceil(Math.log2(Math.max(1, list.length)));
-  const names = Array.from({ length: size }, (_, index) => `in${index}`);
+  const names = Array.from({ length: size }, (_, index) => prefix + index);
   return {
     size,
     values: Object.fromEntries(names.map((name, index) => [name, list[index] ?? list[0] ?? null])),

@@ -1,11 +1,19 @@
-import type { RawBuilder, SelectQueryBuilder } from 'kysely';
+import type { Query, SearchedType } from '@repair-shop/core';
+import type { SelectQueryBuilder } from 'kysely';
 import type { Bind, Connection, Row } from './connection';
 
-export const SEARCHED_TYPES = ['repair', 'customer', 'item'] as const;
-export type SearchedType = (typeof SEARCHED_TYPES)[number];
+export { SEARCHED_TYPES } from '@repair-shop/core';
 export type Select = SelectQueryBuilder<Record<string, Row>, string, Row>;
 export type Work<T> = (connection: Connection) => Promise<T>;
 export type Hold = <T>(work: Work<T>) => Promise<T>;
+
+/** A way to the records that may match a search. Its `name` differs wherever its SQL does. */
+export interface Lookup {
+  name: string;
+  values: Row;
+  /** Selects them from their table, as `r`, between the positions `after` and `before`, the last stored first. */
+  select($: Bind): Select;
+}
 
 /** Finds records by any part of their `search` column. */
 export interface SearchIndex {
@@ -13,15 +21,13 @@ export interface SearchIndex {
   added(connection: Connection, type: SearchedType, position: number): Promise<void>;
   /** Within a write: follows a record that was deleted, cancelled or given another text. */
   changed(connection: Connection, type: SearchedType, position: number): Promise<void>;
-  /**
-   * Selects from the type's table, as `r`, the matches between the positions `after` and `before`, newest first.
-   * With `cancelled`, it may leave out the orders that are not.
-   */
-  select(connection: Connection, type: SearchedType, $: Bind, cancelled: boolean): Select;
-  /** Whether `r` matches, without the index. */
-  matches($: Bind): RawBuilder<boolean>;
-  /** The values that `select` and `matches` need for this folded text. */
-  valuesFor(text: string): Row;
+  /** It may leave out the matches that are not `exact`, or the orders that are not `cancelled`, if told so. */
+  lookUp(
+    connection: Connection,
+    type: SearchedType,
+    query: Query,
+    only: { exact: boolean; cancelled: boolean },
+  ): Lookup;
 }
 
 export interface Database {

@@ -1,199 +1,175 @@
 import {
-  isOpenStage,
-  readQuery,
+  isSearched,
+  listsOnlyOpen,
+  planList,
+  RANKS,
   refuse,
-  WORKING_STAGES,
+  wallClock,
+  type ListedType,
+  type ListPlan,
+  type ListRequest,
   type Page,
-  type RecordType,
-  type RepairStatus,
+  type Query,
+  type Rank,
   type Shop,
+  type Sort,
 } from '@repair-shop/core';
 import { sql, type RawBuilder } from 'kysely';
-import type { DatabaseKind, Row } from './connection';
+import { clauseOf, type Clause } from './conditions';
 import { rangeAround } from './counter';
-import type { SearchedType, SearchIndex, Select } from './database';
-import { labelsOf } from './labels';
+import type { Lookup, SearchIndex, Select } from './database';
 import type { Narrow, ShopReader } from './reader';
-import { jsonOfRow, toColumn } from './rows';
-import { isSearched } from './search-text';
+import { jsonOfRow } from './rows';
+import { rankClause } from './search-match';
 
-export interface ListRequest {
+export interface PageRequest<T extends ListedType> extends ListRequest<T> {
   limit: number;
   cursor?: string;
-  q?: string;
-  sort?: 'newest' | 'waiting';
-  /** Columns to match, and the named filters below. */
-  filters: Row;
 }
 
-/** A record as JSON, with its place in the list. */
-export interface Listed {
-  json: Buffer | string;
-  position: number;
+/** Where a record stands in a list. Without a search, all have the last rank. */
+interface Place {
+  rank: Rank;
   sortValue?: string;
+  position: number;
 }
 
-const open: Narrow = (query) => query.where('r.closedDay', 'is', null);
-const NAMED_FILTERS: Record<string, Narrow> = {
-  open,
-  lateOn: (query, $) =>
-    open(query, $).where('r.promisedDate', '<', $('lateOn')).where('r.status', 'in', WORKING_STAGES),
-  lowStock: (query) => query.whereRef('r.qty', '<=', 'r.minQty'),
-};
+export interface Listed extends Place {
+  json: Buffer | string;
+}
 
-/** Lists of these follow the time they were made at; the rest, the order they were stored in. */
-const SORT_COLUMNS: Partial<Record<RecordType, string>> = {
-  repair: 'createdAt',
-  customer: 'createdAt',
-  item: 'createdAt',
-  sale: 'createdAt',
-  debt: 'createdAt',
-  payment: 'createdAt',
-  stockMovement: 'createdAt',
-  expense: 'date',
-};
+/** These are of little use without their customer's name. Their rows hold it, which saves a search most of its reads. */
+const LISTED_WITH_CUSTOMER: ListedType[] = ['repair', 'sale'];
+const CURSOR = /^([\dT:.Z-]{0,24})_(\d{1,15})(?:_([01]))?$/;
 
-/** These are of little use without their customer's name. An order's row holds it, which saves a search most of its reads. */
-const LISTED_WITH: Partial<Record<RecordType, [string, RawBuilder<unknown>][]>> = {
-  repair: [['customerName', sql.ref('r.customerName')]],
-  sale: labelsOf(['customerId']),
-};
-
-const CURSOR = /^([\dT:.Z-]{0,24})_(\d{1,15})$/;
-
-function readPageCursor(cursor: string): { sortValue: string; position: number } {
-  const [, sortValue = '', position] = CURSOR.exec(cursor) ?? refuse('bad_cursor', 'cursor');
-  return { sortValue, position: Number(position) };
+function readPlace(cursor: string): Place {
+  const [, sortValue, position, rank = RANKS.partial] = CURSOR.exec(cursor) ?? refuse('bad_cursor', 'cursor');
+  return { rank: Number(rank) as Rank, sortValue, position: Number(position) };
 }
 
 function pageOf(rows: Listed[], limit: number): Page<Listed> {
-  const items = rows.slice(0, limit);
-  const last = items.at(-1);
-  return { items, nextCursor: last && rows.length > limit ? `${last.sortValue ?? ''}_${last.position}` : null };
+  const last = rows.length > limit && rows[limit - 1];
+  const rank = last && last.rank < RANKS.partial ? `_${last.rank}` : '';
+  return { items: rows.slice(0, limit), nextCursor: last ? `${last.sortValue ?? ''}_${last.position}${rank}` : null };
 }
 
-/** One request's filters, ready to be put on a query. */
-interface Filtering {
-  name: string;
-  values: Row;
-  range: { after: number; before: number };
-  cursor?: { sortValue: string; position: number };
-  apply: Narrow;
+/** The records of one rank that follow a place. */
+interface Stretch {
+  rank: Rank;
+  clauses: Clause[];
+  sort: Sort;
+  after?: Place;
+  limit: number;
+  /** What leads to the records: the shop's range of positions, a filter's index or the search index. */
+  through: 'positions' | 'filter' | Lookup;
 }
 
-function filteringOf(
-  kind: DatabaseKind,
-  shop: Pick<Shop, 'position'>,
-  type: RecordType,
-  request: ListRequest,
-): Filtering {
-  const cursor = request.cursor === undefined ? undefined : readPageCursor(request.cursor);
-  const asked: Row = request.sort === 'waiting' ? { ...request.filters, open: true } : request.filters;
-  const filters = Object.keys(asked).filter((filter) => asked[filter] !== undefined);
-  const range = rangeAround(shop.position);
-  const values = Object.fromEntries(filters.map((filter) => [filter, toColumn(asked[filter])]));
-  return {
-    name: filters.join(),
-    values: {
-      ...values,
-      ...range,
-      ...cursor,
-      before: Math.min(cursor?.position ?? Infinity, range.before),
-      limit: request.limit + 1,
-    },
-    range,
-    cursor,
-    apply: (query, $) =>
-      filters
-        .reduce(
-          (narrowed, filter) => NAMED_FILTERS[filter]?.(narrowed, $) ?? narrowed.where(`r.${filter}`, '=', $(filter)),
-          query.select(['r.position', jsonOfRow(kind, type, LISTED_WITH[type] ?? []).as('json')]) as Select,
-        )
-        // SQLite plans a statement afresh on each run if its limit is a bare parameter.
-        .limit(sql<number>`${$('limit')} + 0`),
+function inOrder({ sort: { by, descending }, after, through }: Stretch): Narrow {
+  return (query, $) => {
+    if (by.length === 0) {
+      if (typeof through === 'object') return query;
+      // Adding 0 leaves the filter's index as the only one that can serve.
+      const position = through === 'filter' ? sql`r.position + 0` : sql`r.position`;
+      return query.where(position, '>', $('after')).where(position, '<', $('before')).orderBy(position, 'desc');
+    }
+    const value = sql.join(
+      by.map(({ field, ifNull }) =>
+        ifNull ? sql`coalesce(${sql.id('r', field)}, ${sql.lit(ifNull)})` : sql.id('r', field),
+      ),
+      sql` || `,
+    );
+    const [direction, past] = descending ? (['desc', '<'] as const) : (['asc', '>'] as const);
+    const sorted = query
+      .select(value.as('sortValue'))
+      .orderBy(value, direction)
+      .orderBy('r.position', direction) as Select;
+    return after ? sorted.where(sql`(${value}, r.position)`, past, sql`(${$('sortValue')}, ${$('position')})`) : sorted;
   };
+}
+
+async function readStretch(
+  reader: ShopReader,
+  shopPosition: number,
+  type: ListedType,
+  stretch: Stretch,
+): Promise<Listed[]> {
+  const { rank, clauses, sort, after, limit, through } = stretch;
+  const lookup = typeof through === 'object' ? through : undefined;
+  const range = rangeAround(shopPosition);
+  const values = Object.assign(
+    { ...after, limit, after: range.after, before: Math.min(after?.position ?? Infinity, range.before) },
+    lookup?.values,
+    ...clauses.map((clause) => clause.values),
+  );
+  const order = `${sort.by.map(({ field }) => field).join()} ${sort.descending} ${Boolean(after)}`;
+  const rows = await reader.rows<Listed>(
+    type,
+    `list ${clauses.map(({ name }) => name).join()} by ${order} through ${lookup?.name ?? through}`,
+    values,
+    (query, $) => {
+      const json = jsonOfRow(reader.connection.kind, type, LISTED_WITH_CUSTOMER.includes(type) ? ['customerName'] : []);
+      const narrowed = clauses.reduce((each, clause) => each.where(clause.sql($)), query);
+      // SQLite plans a statement afresh on each run if its limit is a bare parameter.
+      const most: RawBuilder<number> = sql`${$('limit')} + 0`;
+      return inOrder(stretch)(narrowed.select(['r.position', json.as('json')]).limit(most) as Select, $);
+    },
+    { from: lookup?.select, byPosition: through !== 'filter' },
+  );
+  for (const row of rows) row.rank = rank;
+  return rows;
 }
 
 /** These leave so few records that reading them all beats walking a common word's matches through the years. */
-function leavesFew({ sort, filters: { open, lateOn, customerId, imei, status } }: ListRequest): boolean {
-  return Boolean(
-    sort === 'waiting' || open || lateOn || customerId || imei || (status && isOpenStage(status as RepairStatus)),
-  );
+function leavesFew(type: ListedType, request: ListRequest<'repair'>): boolean {
+  const { customerId, imei, comebackOf } = request.filters ?? {};
+  return Boolean(customerId || imei || comebackOf) || (type === 'repair' && listsOnlyOpen(request));
 }
 
-async function searchPage(
-  reader: ShopReader,
+function ranksOf({ words, orderNumber }: Query): Rank[] {
+  return [...(orderNumber ? [RANKS.numbered] : []), ...(words.length > 0 ? [RANKS.exact, RANKS.partial] : [])];
+}
+
+/** How each rank of a list is read, best first. */
+function waysToRead(
+  { connection }: ShopReader,
   index: SearchIndex,
-  type: SearchedType,
-  request: ListRequest,
-  { name, values, range, cursor, apply }: Filtering,
-): Promise<Page<Listed>> {
-  const { text, orderNumber } = readQuery(request.q ?? '');
-  const numbered: Listed[] =
-    type === 'repair' && orderNumber
-      ? await reader.rows<Listed>(type, `numbered ${name}`, { ...values, orderNumber }, (query, $) =>
-          apply(query.where('r.number', '=', $('orderNumber')), $),
-        )
-      : [];
-  let found: Listed[] = [];
-  if (text) {
-    const asked = { ...values, ...index.valuesFor(text), limit: request.limit + 2 };
-    // Adding 0 leaves the filter's index as the only one that can serve.
-    const position = sql`r.position + 0`;
-    const cancelled = request.filters.status === 'cancelled';
-    found = leavesFew(request)
-      ? await reader.rows<Listed>(type, `search few ${name}`, asked, (query, $) =>
-          apply(query, $).where(index.matches($)).where(position, '<', $('before')).orderBy(position, 'desc'),
-        )
-      : await reader.rows<Listed>(type, `search ${name} ${cancelled}`, asked, apply, {
-          from: ($) => index.select(reader.connection, type, $, cancelled),
-          byPosition: true,
-        });
+  type: ListedType,
+  request: ListRequest<'repair'>,
+  { where, sort, query: typed }: ListPlan,
+): Pick<Stretch, 'rank' | 'clauses' | 'through'>[] {
+  const filter = clauseOf(where);
+  if (!typed || !isSearched(type)) {
+    const through = where.length === 0 && sort.by.length === 0 ? 'positions' : 'filter';
+    return [{ rank: RANKS.partial, clauses: [filter], through }];
   }
-  const others = found.filter(({ position }) => position !== numbered[0]?.position);
-  const page = pageOf(cursor ? others : [...numbered, ...others], request.limit);
-  // The numbered order is out of sequence, so a page that ends on it goes on from the top.
-  return page.nextCursor && page.items.at(-1) === numbered[0] ? { ...page, nextCursor: `_${range.before}` } : page;
+  const query = type === 'repair' ? typed : { ...typed, orderNumber: null };
+  const cancelled = request.filters?.status === 'cancelled';
+  return ranksOf(query).map((rank) => ({
+    rank,
+    clauses: [filter, rankClause(connection.kind, query, rank)],
+    through:
+      rank === RANKS.numbered || leavesFew(type, request)
+        ? 'filter'
+        : index.lookUp(connection, type, query, { exact: rank === RANKS.exact, cancelled }),
+  }));
 }
 
-async function sortedPage(
-  reader: ShopReader,
-  type: RecordType,
-  { sort, limit }: ListRequest,
-  { name, values, cursor, apply }: Filtering,
-): Promise<Page<Listed>> {
-  const waiting = sort === 'waiting';
-  const column = waiting ? 'stageSince' : SORT_COLUMNS[type];
-  const [direction, past] = waiting ? (['asc', '>'] as const) : (['desc', '<'] as const);
-  const byPosition = !column && !name;
-  const narrow: Narrow = (query, $) => {
-    const byColumn = column
-      ? (query.select(`r.${column} as sortValue`).orderBy(`r.${column}`, direction) as Select)
-      : query;
-    const sorted = apply(byColumn, $).orderBy('r.position', direction);
-    if (!column) {
-      const older = sorted.where('r.position', '<', $('before'));
-      return byPosition ? older.where('r.position', '>', $('after')) : older;
-    }
-    return cursor
-      ? sorted.where(sql`(${sql.ref(`r.${column}`)}, r.position)`, past, sql`(${$('sortValue')}, ${$('position')})`)
-      : sorted;
-  };
-  const rows = await reader.rows<Listed>(type, `list ${name} ${column} ${Boolean(cursor)}`, values, narrow, {
-    byPosition,
-  });
-  return pageOf(rows, limit);
-}
-
-export function readList(
+export async function readList<T extends ListedType>(
   reader: ShopReader,
   index: SearchIndex,
-  shop: Pick<Shop, 'position'>,
-  type: RecordType,
-  request: ListRequest,
+  shop: Pick<Shop, 'position' | 'timeZone'>,
+  type: T,
+  request: PageRequest<T>,
+  now: string,
 ): Promise<Page<Listed>> {
-  const filtering = filteringOf(reader.connection.kind, shop, type, request);
-  return request.q && isSearched(type)
-    ? searchPage(reader, index, type, request, filtering)
-    : sortedPage(reader, type, request, filtering);
+  const plan = planList(type, request, wallClock(now, shop.timeZone));
+  const start = request.cursor === undefined ? undefined : readPlace(request.cursor);
+  const rows: Listed[] = [];
+  for (const way of waysToRead(reader, index, type, request as ListRequest<'repair'>, plan)) {
+    const limit = request.limit + 1 - rows.length;
+    if (limit === 0 || (start && way.rank < start.rank)) continue;
+    const after = way.rank === start?.rank ? start : undefined;
+    rows.push(...(await readStretch(reader, shop.position, type, { ...way, sort: plan.sort, after, limit })));
+  }
+  return pageOf(rows, request.limit);
 }

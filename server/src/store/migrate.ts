@@ -5,6 +5,7 @@ import * as firstRelease from './migrations/001-first-release';
 import * as quickerSearch from './migrations/002-quicker-search';
 import * as offPlan from './migrations/003-off-plan';
 import * as photos from './migrations/004-photos';
+import * as wordSearch from './migrations/005-word-search';
 
 /** A database's version is how many of these it has had. Released ones never change. */
 export const MIGRATIONS: { up(connection: Connection): Promise<void> }[] = [
@@ -12,6 +13,7 @@ export const MIGRATIONS: { up(connection: Connection): Promise<void> }[] = [
   quickerSearch,
   offPlan,
   photos,
+  wordSearch,
 ];
 const SERVER_WIDE_LOCK = 7_261_001;
 

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { exactField } from '@repair-shop/core';
+import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import { Connection, type Execute } from './connection';
+import { Connection, valueList, type Execute } from './connection';
 import { transactions, type Database, type Hold, type SearchIndex, type Select } from './database';
 
 const CHANNEL = 'shop_news';
@@ -13,15 +14,24 @@ const MOST_PREPARED = 400;
 const postgresSearch: SearchIndex = {
   added: async () => undefined,
   changed: async () => undefined,
-  select: (connection, type, $) =>
-    connection.sql
-      .selectFrom(`${type} as r`)
-      .where('r.search', 'like', $('pattern'))
-      .where('r.position', '>', $('after'))
-      .where('r.position', '<', $('before'))
-      .orderBy('r.position', 'desc') as unknown as Select,
-  matches: ($) => sql`strpos(r.search, ${$('text')}) > 0`,
-  valuesFor: (text) => ({ text, pattern: `%${text.replace(/[\\%_]/g, '\\$&')}%` }),
+  lookUp(connection, type, query, { exact }) {
+    const texts = exact ? [exactField(query)] : query.words;
+    const patterns = valueList(
+      texts.map((text) => `%${text.replace(/[\\%_]/g, '\\$&')}%`),
+      'pattern',
+    );
+    return {
+      name: `patterns ${patterns.size}`,
+      values: patterns.values,
+      select: ($) =>
+        connection.sql
+          .selectFrom(`${type} as r`)
+          .where((eb) => eb.and(patterns.slots($).map((pattern) => eb('r.search', 'like', pattern))))
+          .where('r.position', '>', $('after'))
+          .where('r.position', '<', $('before'))
+          .orderBy('r.position', 'desc') as unknown as Select,
+    };
+  },
 };
 
 const statementNames = new Map<string, string>();

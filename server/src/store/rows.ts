@@ -36,11 +36,7 @@ export function toColumn(value: unknown): unknown {
 }
 
 /** The record that `fromRow` would give for `r`, as JSON. The database writes it in a third of the time, and SQLite's bytes go out as they are. */
-export function jsonOfRow(
-  kind: DatabaseKind,
-  type: RecordType,
-  extras: [string, RawBuilder<unknown>][],
-): RawBuilder<Buffer | string> {
+export function jsonOfRow(kind: DatabaseKind, type: RecordType, otherColumns: string[]): RawBuilder<Buffer | string> {
   const { columns, flags, nested } = LAYOUTS[type];
   const parsed = (text: RawBuilder<unknown>): RawBuilder<unknown> =>
     kind === 'sqlite' ? sql`json(${text})` : sql`(${text})::json`;
@@ -49,7 +45,7 @@ export function jsonOfRow(
     if (flags.includes(column)) return parsed(sql`case ${stored} when 1 then 'true' else 'false' end`);
     return nested.includes(column) ? parsed(stored) : stored;
   };
-  const fields = [...columns.map((column) => [column, valueOf(column)] as const), ...extras];
+  const fields = [...columns, ...otherColumns].map((column) => [column, valueOf(column)] as const);
   if (kind === 'sqlite')
     return sql`cast(json_object(${sql.join(fields.flatMap(([name, value]) => [sql.lit(name), value]))}) as blob)`;
   // PostgreSQL leaves a subquery until after the sort and the limit. It would call a function on every match.

@@ -2,51 +2,64 @@ import {
   customerSearchText,
   itemSearchText,
   repairSearchText,
+  saleSearchText,
+  storedOrder,
   type Customer,
   type Records,
-  type Repair,
+  type SearchedType,
 } from '@repair-shop/core';
-import { slots } from './connection';
-import { SEARCHED_TYPES, type SearchedType, type SearchIndex } from './database';
+import { slots, type Row } from './connection';
+import type { SearchIndex } from './database';
 import type { ShopReader } from './reader';
 
 /** What a row keeps beside its record, to be found and listed by. */
 interface SearchColumns {
   search: string;
-  customerName?: string;
+  customerName?: string | null;
 }
 
-export function isSearched(type: string): type is SearchedType {
-  return SEARCHED_TYPES.includes(type as SearchedType);
+const SEARCHED_FIELDS: { [T in SearchedType]: (keyof Records[T])[] } = {
+  customer: ['name', 'phone'],
+  item: ['name', 'sku'],
+  repair: ['customerId', 'brand', 'model', 'imei'],
+  sale: ['customerId'],
+};
+
+export function changesSearchText(type: SearchedType, changed: Row): boolean {
+  return SEARCHED_FIELDS[type].some((field) => field in changed);
 }
 
-function orderColumns(repair: Repair, customer = { name: '', search: '' }): SearchColumns {
-  return { search: repairSearchText(repair, customer.search), customerName: customer.name };
-}
-
+/** A sale's lines, and the customer of an order or a sale, must be stored already. */
 export async function searchColumnsOf(reader: ShopReader, record: Records[SearchedType]): Promise<SearchColumns> {
   if ('phone' in record) return { search: customerSearchText(record) };
   if ('sku' in record) return { search: itemSearchText(record) };
-  const [customer] = await reader.rows<{ name: string; search: string }>(
-    'customer',
-    'search columns',
-    { id: record.customerId },
-    (query, $) => query.select(['r.name', 'r.search']).where('r.id', '=', $('id')),
-  );
-  return orderColumns(record, customer);
+  const [customer] = record.customerId
+    ? await reader.rows<{ name: string; search: string }>(
+        'customer',
+        'search columns',
+        { id: record.customerId },
+        (query, $) => query.select(['r.name', 'r.search']).where('r.id', '=', $('id')),
+      )
+    : [];
+  const search =
+    'reference' in record
+      ? repairSearchText(record, customer?.search)
+      : saleSearchText((await reader.find('saleLine', { saleId: record.id })).sort(storedOrder), customer?.search);
+  return { search, customerName: customer?.name ?? null };
 }
 
-/** Orders are found and listed by their customer's name and phone, so they follow a change to either. */
-export async function refreshOrdersOf(reader: ShopReader, index: SearchIndex, customer: Customer): Promise<void> {
-  const search = customerSearchText(customer);
-  for (const repair of await reader.find('repair', { customerId: customer.id })) {
-    const columns = orderColumns(repair, { name: customer.name, search });
-    reader.connection.send('refresh order', { ...columns, position: repair.position }, (sql, $) =>
-      sql
-        .updateTable('repair')
-        .set(slots(Object.keys(columns), $))
-        .where('position', '=', $('position')),
-    );
-    await index.changed(reader.connection, 'repair', repair.position);
+/** Orders and sales are found and listed by their customer's name and phone, so they follow a change to either. */
+export async function refreshDealingsOf(reader: ShopReader, index: SearchIndex, customer: Customer): Promise<void> {
+  for (const type of ['repair', 'sale'] as const) {
+    for (const record of await reader.find(type, { customerId: customer.id })) {
+      const columns = await searchColumnsOf(reader, record);
+      reader.connection.send(`refresh ${type}`, { ...columns, position: record.position }, (sql, $) =>
+        sql
+          .updateTable(type)
+          .set(slots(Object.keys(columns), $))
+          .where('position', '=', $('position')),
+      );
+      await index.changed(reader.connection, type, record.position);
+    }
   }
 }

@@ -1,8 +1,9 @@
+import type { SearchedType } from '@repair-shop/core';
 import { sql, type RawBuilder } from 'kysely';
 import type { Bind, Connection } from './connection';
 import { rangeAround } from './counter';
-import type { SearchedType, SearchIndex, Select } from './database';
-import { windowQuery, windowsOf } from './search-windows';
+import type { SearchIndex, Select } from './database';
+import { wholeFieldQuery, windowsOf, wordsQuery } from './search-windows';
 
 /**
  * Indexing one record dirties about as many pages as indexing this many, so a shop's newest records wait to be
@@ -20,7 +21,6 @@ interface Searched {
 
 const indexOf = (type: SearchedType): string => `${type}Search`;
 const columnsOf = (type: SearchedType): string[] => ['position', 'search', ...(type === 'repair' ? ['status'] : [])];
-const matches: SearchIndex['matches'] = ($) => sql`instr(r.search, ${$('text')}) > 0`;
 
 /** The position up to which the shop's records are in the index. FTS5 lists its rows in that table. */
 function indexedUpTo(type: SearchedType, $: Bind): RawBuilder<number> {
@@ -35,9 +35,6 @@ function put(connection: Connection, type: SearchedType, { position, search, sta
 }
 
 export const sqliteSearch: SearchIndex = {
-  matches,
-  valuesFor: (text) => ({ text, match: windowQuery(text) }),
-
   async added(connection, type, position) {
     const waiting = (skipped: number, most: number): Promise<Searched[]> =>
       connection.all<Searched>(`unindexed ${type} ${skipped}`, rangeAround(position), (db, $) =>
@@ -68,21 +65,25 @@ export const sqliteSearch: SearchIndex = {
     if (record) put(connection, type, record);
   },
 
-  select(connection, type, $, cancelled) {
-    const index = sql.id(cancelled ? CANCELLED_INDEX : indexOf(type));
-    // FTS5 ignores bounds that arrive as floats, which is how JavaScript numbers are bound.
-    // Without a limit, SQLite drops the inner order and sorts every match.
-    const candidates = sql`(
-      select position from ${sql.id(type)} r
-      where position > ${indexedUpTo(type, $)} and position < ${$('before')} and ${matches($)}
-      union all
-      select rowid from ${index} where ${index} match ${$('match')}
-        and rowid > cast(${$('after')} as integer) and rowid < cast(${$('before')} as integer)
-      order by 1 desc limit -1)`;
-    return connection.sql
-      .selectFrom(candidates.as('s'))
-      .crossJoin(`${type} as r`)
-      .where(sql<boolean>`r.position = s.position and ${matches($)}`)
-      .orderBy('s.position', 'desc') as unknown as Select;
-  },
+  lookUp: (connection, type, { words, whole }, { exact, cancelled }) => ({
+    name: `index ${cancelled}`,
+    values: exact ? { sieve: whole, match: wholeFieldQuery(whole) } : { sieve: words[0], match: wordsQuery(words) },
+    select($) {
+      const index = sql.id(cancelled ? CANCELLED_INDEX : indexOf(type));
+      // FTS5 ignores bounds that arrive as floats, which is how JavaScript numbers are bound.
+      // Without a limit, SQLite drops the inner order and sorts every match.
+      const candidates = sql`(
+        select position from ${sql.id(type)}
+        where position > ${indexedUpTo(type, $)} and position < ${$('before')} and instr(search, ${$('sieve')}) > 0
+        union all
+        select rowid from ${index} where ${index} match ${$('match')}
+          and rowid > cast(${$('after')} as integer) and rowid < cast(${$('before')} as integer)
+        order by 1 desc limit -1)`;
+      return connection.sql
+        .selectFrom(candidates.as('s'))
+        .crossJoin(`${type} as r`)
+        .whereRef('r.position', '=', 's.position')
+        .orderBy('s.position', 'desc') as unknown as Select;
+    },
+  }),
 };

@@ -1,4 +1,5 @@
 import {
+  isSearched,
   refuse,
   tallied,
   type Attachments,
@@ -6,15 +7,16 @@ import {
   type Change,
   type Records,
   type RecordType,
+  type SearchedType,
   type WriteContext,
 } from '@repair-shop/core';
 import { storeAttachments } from './attachments';
 import { slots, type Connection, type Row } from './connection';
 import { cursorAt, lockShop, saveCounter, type Counter } from './counter';
-import type { Database, SearchedType } from './database';
+import type { Database } from './database';
 import { ShopReader } from './reader';
 import { columnsOf, toColumn } from './rows';
-import { isSearched, refreshOrdersOf, searchColumnsOf } from './search-text';
+import { changesSearchText, refreshDealingsOf, searchColumnsOf } from './search-text';
 import { addTallies } from './tallies';
 
 /** How a write's changes are kept for the feed. They take the positions up to the write's own. */
@@ -100,8 +102,7 @@ export class ShopWriter extends ShopReader implements Books {
       const value = (after as Row)[column];
       if (!before || value !== (before as Row)[column]) row[column] = toColumn(value);
     }
-    // Searched fields change only through an edit.
-    if (isSearched(type) && 'edits' in row)
+    if (isSearched(type) && changesSearchText(type, row))
       Object.assign(row, await searchColumnsOf(this, after as Records[SearchedType]));
     if (before) this.update(type, position, row);
     else this.insert(type, row);
@@ -109,7 +110,7 @@ export class ShopWriter extends ShopReader implements Books {
     if (!isSearched(type)) return;
     if (!before) return search.added(connection, type, position);
     if ('search' in row || row.status === 'cancelled') await search.changed(connection, type, position);
-    if (type === 'customer' && ('name' in row || 'phone' in row)) await refreshOrdersOf(this, search, after);
+    if (type === 'customer' && 'search' in row) await refreshDealingsOf(this, search, after);
   }
 
   /** A member who is let back in signs in afresh. */
