@@ -1,7 +1,7 @@
 import {
   bestFirst,
   comparerOf,
-  EMPTY_TABLES,
+  emptyTables,
   listsOnlyOpen,
   matches,
   planList,
@@ -55,15 +55,16 @@ export interface List<T extends RecordType> extends Omit<Remote<never>, 'data'> 
   loadMore: () => void;
 }
 
-/** Whether a device that has the working shop has every record of this list. */
-function isOfWorkingShop(type: ListedType, request: ListRequest<'repair'> & ListRequest<'item'>): boolean {
-  if (type === 'repair') return listsOnlyOpen(request);
-  if (type === 'item') return !request.filters?.archived;
-  return type === 'customer' || type === 'wantedPart' || type === 'member' || type === 'category';
+/** A device that has a whole kind still lacks old closed orders, archived items and settled dues. */
+function reachesIntoHistory(type: ListedType, request: ListRequest<'repair'> & ListRequest<'item'>): boolean {
+  if (type === 'repair') return !listsOnlyOpen(request);
+  return type === 'item' ? Boolean(request.filters?.archived) : type === 'debt' || type === 'installment';
 }
 
 function useIsHeld<T extends ListedType>(type: T, request: ListRequest<T>): boolean {
-  return useShopState((state) => state.cursor !== null) && isOfWorkingShop(type, request as never);
+  // Only open orders want parts.
+  const complete = useShopState((state) => state.complete.has(type === 'wantedPart' ? 'repair' : type));
+  return complete && !reachesIntoHistory(type, request as never);
 }
 
 /** Keeps its identity for as long as it reads the same. */
@@ -77,9 +78,11 @@ function usePlan<T extends ListedType>(type: T, request: ListRequest<T>): ListPl
   return { where: useSame(where), sort: useSame(sort), query: useSame(query) };
 }
 
+const NO_TABLES = emptyTables();
+
 /** A table that is not needed is given empty, so that its changes redraw nothing. */
 function useTableIf<T extends RecordType>(type: T, needed: boolean): Table<T> {
-  return useShopState((state) => (needed ? state.tables : EMPTY_TABLES)[type]);
+  return useShopState((state) => (needed ? state.tables : NO_TABLES)[type]);
 }
 
 /** The device's records and the server's as one list. It is sorted before it is searched, so a key costs one pass. */
@@ -122,9 +125,10 @@ export function useList<T extends ListedType>(type: T, options: ListOptions<T> =
   const request = { q: q?.trim() || undefined, filters, sort };
   const params = { ...filters, q: request.q, sort };
   const held = useIsHeld(type, request);
-  const pages = useServerPages(type, enabled && !held && !cachedOnly ? params : null);
+  const opening = useShopState((state) => state.loading) && enabled && !held;
+  const pages = useServerPages(type, enabled && !held && !opening && !cachedOnly ? params : null);
   const found = useRows(type, options, usePlan(type, request), pages.fetched);
-  useSearchWarmUp(type, q !== undefined && (held || type === 'sale'));
+  useSearchWarmUp(type, q !== undefined && !opening);
 
   const asked = JSON.stringify(params);
   const [grown, setGrown] = useState({ asked, size: pageSize });
@@ -142,9 +146,9 @@ export function useList<T extends ListedType>(type: T, options: ListOptions<T> =
     if (known.length <= size + pageSize) fetchMore();
   }, [asked, size, pageSize, known.length, fetchMore]);
 
-  const { status, retry } = pages;
+  const status = opening ? 'loading' : pages.status;
   const whole = enabled && status === 'ready' && !pages.hasMore;
-  return { rows, whole, status, retry, loadMore, hasMore: pages.hasMore || known.length > size };
+  return { rows, whole, status, retry: pages.retry, loadMore, hasMore: pages.hasMore || known.length > size };
 }
 
 /** How many records a list has, or null if the device does not hold them all. */

@@ -13,13 +13,10 @@ export function useSearchWarmUp(type: ListedType, wanted: boolean): void {
     if (!wanted || !isSearched(type)) return;
     const { tables } = store.getState();
     const records = tables[type].values();
+    let done = 0;
     let timer = setTimeout(function takeTurn() {
-      for (let count = 0; count < RECORDS_A_TURN; count++) {
-        const { done, value } = records.next();
-        if (done) return;
-        searchTextIn(tables, value);
-      }
-      timer = setTimeout(takeTurn);
+      for (const record of records.slice(done, (done += RECORDS_A_TURN))) searchTextIn(tables, record);
+      if (done < records.length) timer = setTimeout(takeTurn);
     }, AFTER_OPENING_MS);
     return () => clearTimeout(timer);
   }, [store, type, wanted]);
