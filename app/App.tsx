@@ -1,12 +1,15 @@
 import './global.css';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { Activity, useEffect, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ShopContext } from './context/ShopContext';
+import ErrorBoundary from './src/components/ErrorBoundary';
 import { closeAllSheets } from './src/components/sheets';
+import TapShield from './src/components/TapShield';
 import { resumeSession, SESSION_KEY, useSession } from './src/data/session';
 import { watchHost } from './src/device/host';
+import { startAfresh } from './src/navigation/go';
 import ShopRoutes from './src/navigation/ShopRoutes';
 import Themed from './src/navigation/Themed';
 import SignIn from './src/screens/access/SignIn';
@@ -18,6 +21,8 @@ useSession.subscribe(({ sync }, before) => sync !== before.sync && closeAllSheet
 export default function App(): ReactElement {
   const ready = useSession((state) => state.ready);
   const sync = useSession((state) => state.sync);
+  // When a sign-in expires the shop stays, hidden, so that its member comes back to a half-filled form.
+  const isSignedIn = useSession((state) => state.sync !== null && !state.ended);
   const locale = useSession((state) => state.device.locale);
   useEffect(() => {
     void resumeSession().finally(SplashScreen.hide);
@@ -32,16 +37,21 @@ export default function App(): ReactElement {
   return (
     <SafeAreaProvider>
       <StatusBar style="dark" />
-      {ready && sync && (
-        <ShopContext.Provider value={sync}>
-          <ShopRoutes />
-        </ShopContext.Provider>
-      )}
-      {ready && !sync && (
-        <Themed locale={locale} fontScale={1}>
-          <SignIn />
-        </Themed>
-      )}
+      <ErrorBoundary onRetry={startAfresh}>
+        {ready && sync && (
+          <Activity key={sync.replica.options.scope.memberId} mode={isSignedIn ? 'visible' : 'hidden'}>
+            <ShopContext.Provider value={sync}>
+              <ShopRoutes />
+            </ShopContext.Provider>
+          </Activity>
+        )}
+        {ready && !isSignedIn && (
+          <Themed locale={locale} fontScale={1}>
+            <SignIn />
+          </Themed>
+        )}
+      </ErrorBoundary>
+      <TapShield />
     </SafeAreaProvider>
   );
 }

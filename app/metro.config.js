@@ -2,6 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
+// The scanner's decoder, for browsers.
+config.resolver.assetExts.push('wasm');
 
 /** Large parts of libraries that nothing here calls. Metro would bundle whatever a library's index names. */
 const UNUSED = [

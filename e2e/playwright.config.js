@@ -11,6 +11,7 @@ export default {
     viewport: { width: 390, height: 844 },
     timezoneId: 'Asia/Riyadh',
     locale: 'en-US',
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: process.env.CHROMIUM },
   },

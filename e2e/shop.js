@@ -27,9 +27,20 @@ export const test = base.extend({
 const shown = (locator) => locator.filter({ visible: true });
 export const text = (page, words) => shown(page.getByText(words)).last();
 export const control = (page, name, role = 'button') => shown(page.getByRole(role, { name, exact: true })).last();
-export const tap = (page, name, role) => control(page, name, role).click();
 export const line = (page, name) => control(page, name, 'group');
 export const sheet = (page) => shown(page.getByRole('dialog'));
+
+/** Clicks as soon as the place of the last tap is free. A plain `click` waits too, but in steps of half a second. */
+export async function press(locator) {
+  await locator.evaluate(async (element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    while (document.elementFromPoint(x + width / 2, y + height / 2)?.id === 'tap-shield')
+      await new Promise(requestAnimationFrame);
+  });
+  await locator.click();
+}
+
+export const tap = (page, name, role) => press(control(page, name, role));
 
 export async function fill(page, values) {
   for (const [name, value] of Object.entries(values)) await control(page, name, 'textbox').fill(value);
@@ -37,7 +48,7 @@ export async function fill(page, values) {
 
 /** Taps a sheet's button, and waits for the sheet to go. */
 export async function confirm(page, name = 'Save') {
-  await sheet(page).getByRole('button', { name, exact: true }).click();
+  await press(sheet(page).getByRole('button', { name, exact: true }));
   await expect(sheet(page)).toHaveCount(0);
 }
 

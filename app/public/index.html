@@ -15,6 +15,7 @@
       }
       body {
         overflow: hidden;
+        padding: 0 env(safe-area-inset-right) 0 env(safe-area-inset-left);
       }
       #root {
         display: flex;

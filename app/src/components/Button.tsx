@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native-paper';
 import { colors, type Tone } from '../theme';
 import Icon, { type IconName } from './Icon';
 import memoByLook from './memoByLook';
+import Tappable from './Tappable';
 import Text from './Text';
 
 const LOOKS = {
-  primary: { fill: colors.primary, edge: colors.primary, tone: 'page' },
-  outlined: { fill: colors.page, edge: colors.edge, tone: 'ink' },
-  quiet: { fill: 'transparent', edge: 'transparent', tone: 'primary' },
-  danger: { fill: colors.danger, edge: colors.danger, tone: 'page' },
-  quietDanger: { fill: 'transparent', edge: 'transparent', tone: 'danger' },
-  disabled: { fill: colors.line, edge: colors.line, tone: 'ink' },
-} satisfies Record<string, { fill: string; edge: string; tone: Tone }>;
+  primary: { box: 'border-primary bg-primary', tone: 'page' },
+  outlined: { box: 'border-edge bg-page', tone: 'ink' },
+  quiet: { box: 'border-transparent active:bg-line', tone: 'primary' },
+  danger: { box: 'border-danger bg-danger', tone: 'page' },
+  quietDanger: { box: 'border-transparent active:bg-line', tone: 'danger' },
+  disabled: { box: 'border-line bg-line', tone: 'ink' },
+} satisfies Record<string, { box: string; tone: Tone }>;
 
 interface Props {
   label: string;
@@ -25,32 +25,27 @@ interface Props {
   disabled?: boolean;
 }
 
-/** Built on Paper's ripple rather than its Button, whose label cannot wrap at large font sizes. */
+/** Not Paper's Button, whose label cannot wrap at large font sizes. */
 function Button({ label, onPress, look = 'primary', icon, small, busy, disabled }: Props): ReactElement {
-  const { fill, edge, tone } = LOOKS[disabled ? 'disabled' : look];
+  const { box, tone } = LOOKS[disabled ? 'disabled' : look];
   return (
-    <TouchableRipple
+    <Tappable
       role="button"
       aria-label={label}
       aria-busy={busy}
       disabled={disabled}
-      borderless
-      onPress={() => onPress()}
-      style={{ backgroundColor: fill, borderColor: edge, borderWidth: 1, borderRadius: 999 }}
+      onPress={onPress}
+      className={`flex-row items-center justify-center gap-2 rounded-full border py-1 active:opacity-70 ${box} ${small ? 'min-h-11 px-3' : 'min-h-[52px] px-5'}`}
     >
-      <View
-        className={`flex-row items-center justify-center gap-2 py-1 ${small ? 'min-h-[42px] px-3' : 'min-h-[50px] px-5'}`}
-      >
-        {busy ? (
-          <ActivityIndicator aria-hidden size={18} color={colors[tone]} />
-        ) : (
-          icon && <Icon name={icon} size={small ? 18 : 20} tone={tone} />
-        )}
-        <Text size={small ? 'secondary' : 'body'} weight="bold" tone={tone} centered className="shrink">
-          {label}
-        </Text>
-      </View>
-    </TouchableRipple>
+      {busy ? (
+        <ActivityIndicator aria-hidden size={18} color={colors[tone]} />
+      ) : (
+        icon && <Icon name={icon} size={small ? 18 : 20} tone={tone} />
+      )}
+      <Text size={small ? 'secondary' : 'body'} weight="bold" tone={tone} centered className="shrink">
+        {label}
+      </Text>
+    </Tappable>
   );
 }
 

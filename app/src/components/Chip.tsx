@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import memoByLook from './memoByLook';
+import Tappable from './Tappable';
 import Text from './Text';
 
 interface Props {
@@ -14,7 +15,7 @@ interface Props {
 function Chip({ label, chosen, onPress, count, role = 'radio' }: Props): ReactElement {
   const text = count === undefined ? label : `${label} ${count}`;
   return (
-    <Pressable
+    <Tappable
       role={role}
       aria-checked={chosen}
       aria-label={text}
@@ -39,7 +40,7 @@ function Chip({ label, chosen, onPress, count, role = 'radio' }: Props): ReactEl
           </Text>
         )}
       </View>
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Icon, { type IconName } from './Icon';
 import memoByLook from './memoByLook';
+import Tappable from './Tappable';
 import Text from './Text';
 
 interface Props {
@@ -14,7 +15,7 @@ interface Props {
 
 function ChoiceCard({ icon, title, detail, chosen, onPress }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="radio"
       aria-checked={chosen}
       aria-label={title}
@@ -31,7 +32,7 @@ function ChoiceCard({ icon, title, detail, chosen, onPress }: Props): ReactEleme
         </Text>
       </View>
       <Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} tone={chosen ? 'primary' : 'muted'} />
-    </Pressable>
+    </Tappable>
   );
 }
 

@@ -10,10 +10,19 @@ interface Props {
   detail: string;
   confirm: string;
   keep?: string;
+  /** For a step that destroys nothing. */
+  harmless?: boolean;
   onConfirm: () => void;
 }
 
-export default function ConfirmSheet({ title, detail, confirm, keep = t('keep'), onConfirm }: Props): ReactElement {
+export default function ConfirmSheet({
+  title,
+  detail,
+  confirm,
+  keep = t('keep'),
+  harmless,
+  onConfirm,
+}: Props): ReactElement {
   const go = (): void => {
     closeSheet();
     onConfirm();
@@ -23,7 +32,7 @@ export default function ConfirmSheet({ title, detail, confirm, keep = t('keep'),
       title={title}
       footer={
         <>
-          <Button look="danger" label={confirm} onPress={go} />
+          <Button look={harmless ? 'primary' : 'danger'} label={confirm} onPress={go} />
           <Button look="outlined" label={keep} onPress={closeSheet} />
         </>
       }
@@ -39,6 +48,19 @@ export function askToDiscard(onConfirm: () => void): void {
       title={t('discardTitle')}
       detail={t('discardDetail')}
       confirm={t('discard')}
+      keep={t('keepEditing')}
+      onConfirm={onConfirm}
+    />,
+  );
+}
+
+export function askFirst(doubts: string[], onConfirm: () => void): void {
+  openSheet(
+    <ConfirmSheet
+      harmless
+      title={t('doubtTitle')}
+      detail={doubts.join('\n')}
+      confirm={t('saveAnyway')}
       keep={t('keepEditing')}
       onConfirm={onConfirm}
     />,

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Icon, { type IconName } from './Icon';
 import memoByLook from './memoByLook';
+import Tappable from './Tappable';
 
 const FILLS = { plain: 'active:bg-line', tinted: 'bg-tint active:bg-line', filled: 'bg-primary active:opacity-70' };
 const TONES = { plain: 'ink', tinted: 'primary', filled: 'page' } as const;
@@ -13,20 +14,23 @@ interface Props {
   look?: keyof typeof FILLS;
   dot?: boolean;
   disabled?: boolean;
+  /** Meant to be tapped several times running. */
+  repeats?: boolean;
 }
 
-function IconButton({ icon, label, onPress, look = 'plain', dot, disabled }: Props): ReactElement {
+function IconButton({ icon, label, onPress, look = 'plain', dot, disabled, repeats }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      repeats={repeats}
+      onPress={onPress}
       className={`h-11 w-11 items-center justify-center rounded-full ${FILLS[look]} ${disabled ? 'opacity-30' : ''}`}
     >
       <Icon name={icon} tone={TONES[look]} />
       {dot && <View className="absolute end-2.5 top-2 h-2.5 w-2.5 rounded-full border border-page bg-danger" />}
-    </Pressable>
+    </Tappable>
   );
 }
 

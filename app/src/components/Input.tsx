@@ -14,6 +14,7 @@ const KINDS = {
   text: {},
   name: { autoCapitalize: 'words', autoCorrect: false },
   notes: { multiline: true },
+  message: { multiline: true },
   code: { autoCapitalize: 'characters', autoCorrect: false },
   exact: EXACT,
   amount: { inputMode: 'decimal', selectTextOnFocus: true },
@@ -24,7 +25,8 @@ const KINDS = {
   password: { ...EXACT, autoComplete: 'current-password' },
   newPassword: { ...EXACT, autoComplete: 'new-password' },
 } satisfies Record<string, TextInputProps>;
-const WORDS = ['text', 'name', 'notes'];
+const WORDS = ['text', 'name', 'notes', 'message'];
+const TALL: Record<string, number> = { notes: 72, message: 184 };
 
 export interface InputProps extends Pick<TextInputProps, 'placeholder' | 'autoFocus' | 'onSubmitEditing' | 'editable'> {
   value: string;
@@ -78,11 +80,11 @@ function Input({
         secureTextEntry={secret && !revealed}
         style={{
           fontSize: Math.round(typeSizes.body * fontScale),
-          ...(kind === 'notes' ? { minHeight: 72 } : { height: 48 }),
+          ...(TALL[kind] ? { minHeight: TALL[kind] } : { height: 48 }),
         }}
         contentStyle={[
           inputAlignment(rtl, reversed, secret || unit ? 56 : 16),
-          kind === 'notes' && { paddingTop: 12, paddingBottom: 12 },
+          kind in TALL && { paddingTop: 12, paddingBottom: 12 },
         ]}
       />
       <View

@@ -3,8 +3,8 @@ import { createContext, useContext, type ReactElement, type ReactNode } from 're
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
+import BarTitle from './BarTitle';
 import IconButton from './IconButton';
-import Text from './Text';
 
 const BODIES = { cards: 'gap-3 p-4', form: 'gap-5 px-6 py-5' };
 
@@ -27,25 +27,15 @@ interface Props {
 export default function Page({ title, actions, body = 'cards', footer, onBack, children }: Props): ReactElement {
   const navigation = useNavigation();
   const strip = useContext(PageStrip);
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
-    <View
-      className="flex-1 bg-page"
-      style={{ paddingTop: top, paddingBottom: bottom, paddingHorizontal: Math.max(left, right) }}
-    >
+    <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className="min-h-14 flex-row items-center gap-1 border-b border-line px-2">
+        <View
+          className={`min-h-14 flex-row items-center gap-1 border-b border-line pe-2 ${onBack === null ? 'ps-6' : 'ps-2'}`}
+        >
           {onBack !== null && <IconButton icon="arrow-back" label={t('back')} onPress={onBack ?? navigation.goBack} />}
-          <Text
-            role="heading"
-            aria-level={1}
-            size="title"
-            weight="medium"
-            numberOfLines={1}
-            className={`flex-1 ${onBack === null ? 'px-4' : ''}`}
-          >
-            {title}
-          </Text>
+          <BarTitle title={title} room={26} />
           {actions}
         </View>
         {strip}

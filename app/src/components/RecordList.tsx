@@ -1,11 +1,13 @@
 import { useCallback, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, Platform, View } from 'react-native';
 import LoadState, { type Loading } from './LoadState';
 import { useRowPlaces } from './useRowPlaces';
 
 /** About a phone's screenful. */
 const FIRST_ROWS = 8;
 const SCREENFULS_KEPT = 7;
+/** A browser takes any scroll for a drag, even the jump of a list that a search has shortened. */
+const KEYBOARD_ON_SCROLL = Platform.OS === 'web' ? 'none' : 'on-drag';
 const keyOf = ({ id }: { id: string }): string => id;
 
 interface Props<T> extends Partial<Loading> {
@@ -13,16 +15,19 @@ interface Props<T> extends Partial<Loading> {
   renderRow: (row: T) => ReactElement;
   empty: ReactElement;
   header?: ReactElement;
+  /** False while more may match than is shown. */
+  whole?: boolean;
   loadMore?: () => void;
 }
 
-/** A virtualised list with its loading, empty and error states. */
+/** A virtualised list with its loading, empty and error states. It says that it is empty only when that is known. */
 export default function RecordList<T extends { id: string }>({
   rows,
   renderRow,
   empty,
   header,
   loadMore,
+  whole = true,
   status = 'ready',
   retry = () => undefined,
 }: Props<T>): ReactElement {
@@ -38,12 +43,12 @@ export default function RecordList<T extends { id: string }>({
       initialNumToRender={FIRST_ROWS}
       windowSize={SCREENFULS_KEPT}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      keyboardDismissMode={KEYBOARD_ON_SCROLL}
       ListHeaderComponent={header}
-      ListEmptyComponent={status === 'loading' ? null : empty}
+      ListEmptyComponent={status === 'ready' && whole ? empty : null}
       ListFooterComponent={
         <View className="px-4">
-          <LoadState status={status} retry={retry} partial />
+          <LoadState status={status} retry={retry} partial={rows.length > 0} />
         </View>
       }
     />

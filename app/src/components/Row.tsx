@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { Tone } from '../theme';
 import Icon, { type IconName } from './Icon';
 import memoByLook from './memoByLook';
+import Tappable from './Tappable';
 import Text from './Text';
 
 interface Props {
@@ -60,9 +61,9 @@ function Row({ title, detail, children, value, valueNote, tone, icon, onPress, t
   return (
     <View className={`flex-row items-center ${flush ? '' : 'border-b border-line'}`}>
       {onPress ? (
-        <Pressable role="button" onPress={() => onPress()} className={`${layout} active:bg-field`}>
+        <Tappable role="button" onPress={onPress} className={`${layout} active:bg-field`}>
           {content}
-        </Pressable>
+        </Tappable>
       ) : (
         <View className={layout}>{content}</View>
       )}

@@ -1,5 +1,5 @@
 import { LIMITS } from '@repair-shop/core';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { inputAlignment } from '../device/direction';
@@ -12,10 +12,14 @@ interface Props {
   label: string;
   value: string;
   onChange: (value: string) => void;
+  /** Enter was pressed, as a hand scanner does. The box keeps the focus, for the next code. */
+  onSubmit?: (value: string) => void;
   focusSignal?: number;
+  /** A button at the end of the box while it is empty. */
+  trailing?: ReactNode;
 }
 
-export default function SearchBox({ label, value, onChange, focusSignal }: Props): ReactElement {
+export default function SearchBox({ label, value, onChange, onSubmit, focusSignal, trailing }: Props): ReactElement {
   const { fontScale, rtl } = useAppearance();
   const ref = useRef<TextInput>(null);
   useEffect(() => {
@@ -32,6 +36,8 @@ export default function SearchBox({ label, value, onChange, focusSignal }: Props
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}
+        onSubmitEditing={({ nativeEvent }) => onSubmit?.(nativeEvent.text)}
+        blurOnSubmit={!onSubmit}
         maxLength={LIMITS.search}
         autoCorrect={false}
         autoCapitalize="none"
@@ -39,7 +45,7 @@ export default function SearchBox({ label, value, onChange, focusSignal }: Props
         className="h-full w-0 flex-1 web:outline-none"
         style={[{ fontSize: Math.round(typeSizes.body * fontScale), color: colors.ink }, inputAlignment(rtl, false, 8)]}
       />
-      {value ? <IconButton icon="close" label={t('clear')} onPress={() => onChange('')} /> : null}
+      {value ? <IconButton icon="close" label={t('clear')} onPress={() => onChange('')} /> : trailing}
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import IconButton from './IconButton';
 import SheetPanel from './SheetPanel';
 import { closeSheet } from './sheets';
+import Tappable from './Tappable';
 import Text from './Text';
 
 interface Props {
@@ -28,10 +29,10 @@ export default function Sheet({ title, footer, onDismiss = closeSheet, children 
   return (
     <View role="dialog" aria-modal aria-label={title} className="flex-1 bg-scrim">
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <Pressable
+        <Tappable
           accessible={false}
           tabIndex={-1}
-          onPress={() => onDismiss()}
+          onPress={onDismiss}
           className="grow"
           style={{ minHeight: top + 12 }}
         />

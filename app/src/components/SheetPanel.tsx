@@ -1,8 +1,9 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { SlideInDown, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { IsTopSheet } from './sheets';
 
 const DISMISS_DISTANCE = 80;
 const FIT = { flexShrink: 1 };
@@ -24,13 +25,16 @@ export default function SheetPanel({ onDismiss, header, children }: SheetPanelPr
       if (translationY > DISMISS_DISTANCE) scheduleOnRN(onDismiss);
     });
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: dragged.get() }] }));
+  const isTop = useContext(IsTopSheet);
   useEffect(() => {
+    // The last to subscribe hears first, and a hidden sheet subscribes again whenever it is redrawn.
+    if (!isTop) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onDismiss();
       return true;
     });
     return () => subscription.remove();
-  }, [onDismiss]);
+  }, [isTop, onDismiss]);
   return (
     <Animated.View entering={SlideInDown.duration(180)} style={FIT}>
       <Animated.View style={[FIT, position]}>

@@ -22,6 +22,7 @@ export default function Stepper({ label, value, onChange, least = 1 }: Props): R
       <IconButton
         icon="remove"
         look="tinted"
+        repeats
         label={t('fewer', { what: label })}
         disabled={count <= least}
         onPress={() => onChange(String(count - 1))}
@@ -38,6 +39,7 @@ export default function Stepper({ label, value, onChange, least = 1 }: Props): R
       <IconButton
         icon="add"
         look="tinted"
+        repeats
         label={t('more', { what: label })}
         onPress={() => onChange(String(count + 1))}
       />

@@ -32,7 +32,16 @@ function Text({
       maxFontSizeMultiplier={1.6}
       {...rest}
       className={`${centered ? 'text-center' : 'text-start native:text-left'} ${className}`}
-      style={[{ fontSize, lineHeight, color: colors[tone], fontWeight: WEIGHTS[weight] }, style]}
+      style={[
+        {
+          fontSize,
+          lineHeight,
+          color: colors[tone],
+          fontWeight: WEIGHTS[weight],
+          writingDirection: rtl ? 'rtl' : 'ltr',
+        },
+        style,
+      ]}
     >
       {typeof children === 'string' ? inOwnDirection(children, rtl) : children}
     </NativeText>

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Icon, { type IconName } from './Icon';
 import memoByLook from './memoByLook';
+import Tappable from './Tappable';
 import Text from './Text';
 
 interface Props {
@@ -14,10 +15,10 @@ interface Props {
 /** A quarter of a row. */
 function Tile({ icon, label, count, onPress }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={count ? `${count} ${label}` : label}
-      onPress={() => onPress()}
+      onPress={onPress}
       className="w-1/4 items-center gap-1.5 px-1 py-2 active:opacity-60"
     >
       <View className="h-14 w-14 items-center justify-center rounded-tile bg-tint">
@@ -33,7 +34,7 @@ function Tile({ icon, label, count, onPress }: Props): ReactElement {
       <Text size="caption" centered>
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }
 

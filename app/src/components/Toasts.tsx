@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import Icon from './Icon';
+import Tappable from './Tappable';
 import Text from './Text';
 
 const DONE_MS = 1800;
 const NOTICE_MS = 9000;
+/** Clear of the tabs, and of a page's main button. */
+const ABOVE_FOOTER = 88;
 
 function ToastCard({ type, text1, text2, hide, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
   if (!isVisible) return null;
   const done = type === 'done';
   return (
-    <Pressable
+    <Tappable
       role="alert"
+      style={{ pointerEvents: done ? 'none' : 'auto' }}
       disabled={done}
       onPress={() => hide()}
       className="mx-4 max-w-[92%] flex-row flex-wrap items-center gap-x-2 rounded-card bg-ink px-4 py-2.5"
@@ -27,14 +30,14 @@ function ToastCard({ type, text1, text2, hide, isVisible }: ToastConfigParams<un
           {text2}
         </Text>
       ) : null}
-    </Pressable>
+    </Tappable>
   );
 }
 
 const CARDS: ToastConfig = { done: (toast) => <ToastCard {...toast} />, notice: (toast) => <ToastCard {...toast} /> };
 
 export function showDone(text: string): void {
-  Toast.show({ type: 'done', text1: text, visibilityTime: DONE_MS });
+  Toast.show({ type: 'done', position: 'bottom', text1: text, visibilityTime: DONE_MS });
 }
 
 export function showNotice(title: string, detail?: string): void {
@@ -42,5 +45,6 @@ export function showNotice(title: string, detail?: string): void {
 }
 
 export default function Toasts(): ReactElement {
-  return <Toast config={CARDS} topOffset={useSafeAreaInsets().top + 8} />;
+  const { top, bottom } = useSafeAreaInsets();
+  return <Toast config={CARDS} topOffset={top + 8} bottomOffset={bottom + ABOVE_FOOTER} />;
 }

@@ -1,10 +1,13 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 /** The open sheets, the top one last. `SheetHost` draws them. */
 export const useSheets = create<{ open: { id: number; sheet: ReactElement }[] }>(() => ({ open: [] }));
 let lastId = 0;
+
+/** False inside a sheet that another has been opened over. */
+export const IsTopSheet = createContext(true);
 
 export function openSheet(sheet: ReactElement): void {
   Keyboard.dismiss();

@@ -2,12 +2,13 @@ import { useMemo, type ReactElement } from 'react';
 import { openSheet } from '../components/sheets';
 import { useIsExpired } from '../data/records';
 import { go } from '../navigation/go';
+import type { AppRoutes } from '../navigation/types';
 import UpgradeSheet from '../screens/settings/UpgradeSheet';
 
 interface Editing {
   /** Opens a sheet that would write, or the upgrade prompt once the trial is over. */
   edit: (sheet: ReactElement) => void;
-  start: (screen: 'NewRepair' | 'NewSale') => void;
+  start: <Name extends 'NewRepair' | 'NewSale'>(screen: Name, params?: AppRoutes[Name]) => void;
 }
 
 export function useEditing(): Editing {
@@ -15,7 +16,7 @@ export function useEditing(): Editing {
   return useMemo(
     () => ({
       edit: (sheet) => openSheet(expired ? <UpgradeSheet /> : sheet),
-      start: (screen) => (expired ? openSheet(<UpgradeSheet />) : go(screen)),
+      start: (screen, params) => (expired ? openSheet(<UpgradeSheet />) : go(screen, params)),
     }),
     [expired],
   );

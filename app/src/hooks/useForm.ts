@@ -1,9 +1,11 @@
 import { Refusal, type Problem } from '@repair-shop/core';
 import { useFormik, type FormikErrors } from 'formik';
 import { useRef, useState } from 'react';
+import { askFirst } from '../components/ConfirmSheet';
 import type { Submittable } from '../components/SubmitBar';
 import { newId } from '../device/ids';
 import { failureText, problemText } from '../i18n/problems';
+import { useCountedAsOpen } from './openForms';
 
 /** A save to the queue is done sooner, and drawing a spinner would only delay it. */
 const SPINNER_AFTER_MS = 150;
@@ -27,13 +29,16 @@ export interface FormOptions<V> {
   initial: V;
   /** `key` is made when the form opens and renewed after each save. */
   save: (values: V, key: string) => Promise<void>;
+  /** What looks like a slip. The form asks about these before it saves. */
+  doubts?: (values: V, key: string) => string[];
   onSaved?: (key: string) => void;
   /** The form's name for an input that the action names otherwise. */
   errorField?: Record<string, string>;
 }
 
 /** A Formik form whose refusals land beside their fields. What was typed is kept whatever goes wrong. */
-export function useForm<V extends object>({ initial, save, onSaved, errorField }: FormOptions<V>): Form<V> {
+export function useForm<V extends object>({ initial, save, doubts, onSaved, errorField }: FormOptions<V>): Form<V> {
+  useCountedAsOpen();
   const [opened] = useState(initial);
   const [key, setKey] = useState(newId);
   const [failure, setFailure] = useState<{ general?: string; first?: string; count: number }>({ count: 0 });
@@ -63,12 +68,17 @@ export function useForm<V extends object>({ initial, save, onSaved, errorField }
     }));
   };
 
-  const submit = async (): Promise<void> => {
+  const submit = async (isSure = false): Promise<void> => {
     // A second tap comes before the first has been drawn, so state would be too late.
     if (phase.current !== 'editing') return;
     phase.current = 'saving';
     const spinner = setTimeout(() => formik.setSubmitting(true), SPINNER_AFTER_MS);
     try {
+      const questions = isSure ? [] : (doubts?.(formik.values, key) ?? []);
+      if (questions.length > 0) {
+        phase.current = 'editing';
+        return askFirst(questions, () => void submit(true));
+      }
       await save(formik.values, key);
     } catch (error) {
       phase.current = 'editing';

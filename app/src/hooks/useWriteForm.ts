@@ -2,6 +2,7 @@ import {
   actions,
   checked,
   derivedId,
+  doubtsAbout,
   readAmount,
   readPercent,
   readSignedWhole,
@@ -13,8 +14,10 @@ import { useSync } from '../../context/ShopContext';
 import { closeSheet } from '../components/sheets';
 import { showDone } from '../components/Toasts';
 import { useShop } from '../data/records';
+import type { QueuedWrite } from '../data/sync/queue';
 import type { NewWrite } from '../data/sync/replica';
 import { t } from '../i18n';
+import { doubtText } from '../i18n/problems';
 import { useForm, type Form, type FormOptions } from './useForm';
 
 type Keyless<W> = W extends unknown ? Omit<W, 'key'> : never;
@@ -70,29 +73,50 @@ export function changedFields<T extends object>(record: NoInfer<{ [K in keyof T]
   ) as Partial<T>;
 }
 
-interface Options<V> extends Omit<FormOptions<V>, 'save'> {
+interface Options<V> extends Omit<FormOptions<V>, 'save' | 'doubts'> {
   /** The writes that the form stands for. They are saved together or not at all. */
   writes: (values: V, typed: TypedAmounts, id: (label?: string) => string) => (Write | false)[];
+  /** A refused write that this form puts right. Its write of the same action takes that one's key and place. */
+  correcting?: QueuedWrite;
 }
 
 /** A form that saves through the queue. Unless told otherwise, it is in a sheet that closes on saving. */
-export function useWriteForm<V extends object>({ writes, onSaved = closeSheet, ...options }: Options<V>): Form<V> {
+export function useWriteForm<V extends object>({
+  writes,
+  correcting,
+  onSaved = closeSheet,
+  ...options
+}: Options<V>): Form<V> {
   const { replica } = useSync();
-  const { currency } = useShop();
+  const shop = useShop();
+  const writesOf = (values: V, key: string): NewWrite[] => {
+    const typed = new TypedAmounts(shop.currency);
+    const wanted = writes(values, typed, (label) => madeId(key, label)).filter((write) => write !== false);
+    for (const { action, input } of wanted) typed.attempt(() => checked(actions[action].input, input));
+    if (typed.problems[0]) throw new Refusal(typed.problems as [Problem]);
+    return wanted.map((write, index) => ({ ...write, key: derivedId(key, `write:${index}`) }) as NewWrite);
+  };
   return useForm<V>({
     ...options,
     onSaved(key) {
       showDone(t('saved'));
       onSaved(key);
     },
+    doubts(values, key) {
+      const view = { shop, tables: replica.store.getState().tables, now: replica.clock.now() };
+      const doubts = writesOf(values, key).flatMap((write) => doubtsAbout(write, view));
+      return [...new Set(doubts.map((doubt) => doubtText(doubt, shop.currency)))];
+    },
     async save(values, key) {
-      const typed = new TypedAmounts(currency);
-      const wanted = writes(values, typed, (label) => madeId(key, label)).filter((write) => write !== false);
-      for (const { action, input } of wanted) typed.attempt(() => checked(actions[action].input, input));
-      if (typed.problems[0]) throw new Refusal(typed.problems as [Problem]);
-      await replica.submit(
-        ...wanted.map((write, index) => ({ ...write, key: derivedId(key, `write:${index}`) }) as NewWrite),
-      );
+      const wanted = writesOf(values, key);
+      const correction = wanted.find(({ action }) => action === correcting?.action);
+      // It keeps the id of the record that it makes, which the writes that wait for it name.
+      if (correcting && correction)
+        await replica.retry(correcting.key, {
+          ...correction.input,
+          ...('id' in correcting.input && { id: correcting.input.id }),
+        });
+      await replica.submit(...wanted.filter((write) => write !== correction));
     },
   });
 }

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import BarTitle from '../components/BarTitle';
 import IconButton from '../components/IconButton';
 import Sheet from '../components/Sheet';
 import { openSheet } from '../components/sheets';
-import Text from '../components/Text';
 import { useAlerts } from '../data/figures';
 import { useLogo } from '../data/logo';
 import { useIsOwner, useMe, useShop } from '../data/records';
 import { t } from '../i18n';
-import { isolated } from '../i18n/format';
 import { go, goToTab } from './go';
 import AccountButtons from '../screens/settings/AccountButtons';
 import SyncStrip from '../screens/sync/SyncStrip';
@@ -30,16 +29,13 @@ export default function ShopBar(): ReactElement {
   const [shop, logo, me, isOwner] = [useShop(), useLogo(), useMe(), useIsOwner()];
   return (
     <View className="border-b border-line bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
-      <View className="h-14 flex-row items-center pe-2 ps-4">
+      <View className="min-h-14 flex-row items-center pe-2 ps-4">
         {logo && (
           <View className="me-2">
             <Image source={{ uri: logo }} alt={t('logo')} resizeMode="contain" style={{ width: 32, height: 32 }} />
           </View>
         )}
-        <Text role="heading" aria-level={1} size="title" weight="bold" numberOfLines={1} className="shrink">
-          {isolated(shop.name)}
-        </Text>
-        <View className="grow" />
+        <BarTitle title={shop.name} room={16} />
         <IconButton icon="search" label={t('search')} onPress={() => goToTab('Repairs', { search: Date.now() })} />
         <AlertsBell />
         {isOwner ? (

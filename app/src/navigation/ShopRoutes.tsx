@@ -4,7 +4,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState, type ReactElement } from 'react';
 import deferred from '../components/deferred';
 import { PageStrip } from '../components/Page';
+import SheetHost from '../components/SheetHost';
 import { useIsOwner, useShop } from '../data/records';
+import { useOpenForms } from '../hooks/openForms';
 import ShopSetup from '../screens/access/ShopSetup';
 import Alerts from '../screens/alerts/Alerts';
 import CustomerDetail from '../screens/customers/CustomerDetail';
@@ -13,6 +15,7 @@ import Categories from '../screens/inventory/Categories';
 import ItemDetail from '../screens/inventory/ItemDetail';
 import RepairDetail from '../screens/repairs/detail/RepairDetail';
 import NewRepair from '../screens/repairs/intake/NewRepair';
+import ToOrder from '../screens/repairs/ToOrder';
 import NewSale from '../screens/sales/NewSale';
 import SaleDetail from '../screens/sales/SaleDetail';
 import Settings from '../screens/settings/Settings';
@@ -43,6 +46,7 @@ const LINKING: LinkingOptions<AppRoutes> = {
       },
       NewRepair: 'new-repair',
       RepairDetail: 'repairs/:id',
+      ToOrder: 'to-order',
       ItemDetail: 'inventory/:id',
       Categories: 'categories',
       NewSale: 'new-sale',
@@ -68,26 +72,33 @@ export default function ShopRoutes(): ReactElement {
   const isOwner = useIsOwner();
   const settingUp = isOwner && !isSetUp(shop);
   const [celebrates, setCelebrates] = useState(settingUp);
+  // A change of language draws everything afresh, so it waits for open forms. Setup's own form is where it is chosen.
+  const [locale, setLocale] = useState(shop.locale);
+  const mayChange = useOpenForms(({ count }) => locale !== shop.locale && (settingUp || count === 0));
+  if (mayChange) setLocale(shop.locale);
   return (
-    <Themed locale={shop.locale} fontScale={shop.fontScale} linking={LINKING}>
-      {settingUp ? (
-        <ShopSetup />
-      ) : (
-        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={withSyncStrip}>
-          <Stack.Screen name="Tabs" component={Tabs} />
-          <Stack.Screen name="NewRepair" component={NewRepair} />
-          <Stack.Screen name="RepairDetail" component={RepairDetail} />
-          <Stack.Screen name="ItemDetail" component={ItemDetail} />
-          <Stack.Screen name="Categories" component={Categories} />
-          <Stack.Screen name="NewSale" component={NewSale} />
-          <Stack.Screen name="SaleDetail" component={SaleDetail} />
-          <Stack.Screen name="CustomerDetail" component={CustomerDetail} />
-          <Stack.Screen name="Alerts" component={Alerts} />
-          <Stack.Screen name="Unsent" component={Unsent} />
-          {isOwner && <Stack.Screen name="Expenses" component={Expenses} />}
-          {isOwner && <Stack.Screen name="Settings" component={Settings} />}
-        </Stack.Navigator>
-      )}
+    <Themed locale={locale} fontScale={shop.fontScale} linking={LINKING}>
+      <SheetHost>
+        {settingUp ? (
+          <ShopSetup />
+        ) : (
+          <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={withSyncStrip}>
+            <Stack.Screen name="Tabs" component={Tabs} />
+            <Stack.Screen name="NewRepair" component={NewRepair} />
+            <Stack.Screen name="RepairDetail" component={RepairDetail} />
+            <Stack.Screen name="ToOrder" component={ToOrder} />
+            <Stack.Screen name="ItemDetail" component={ItemDetail} />
+            <Stack.Screen name="Categories" component={Categories} />
+            <Stack.Screen name="NewSale" component={NewSale} />
+            <Stack.Screen name="SaleDetail" component={SaleDetail} />
+            <Stack.Screen name="CustomerDetail" component={CustomerDetail} />
+            <Stack.Screen name="Alerts" component={Alerts} />
+            <Stack.Screen name="Unsent" component={Unsent} />
+            {isOwner && <Stack.Screen name="Expenses" component={Expenses} />}
+            {isOwner && <Stack.Screen name="Settings" component={Settings} />}
+          </Stack.Navigator>
+        )}
+      </SheetHost>
       {celebrates && !settingUp && <Confetti onEnd={() => setCelebrates(false)} />}
       <BackgroundWork />
     </Themed>

@@ -1,8 +1,9 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import Icon from '../components/Icon';
+import Tappable from '../components/Tappable';
 import Text from '../components/Text';
 import { useIsOwner } from '../data/records';
 import { t } from '../i18n';
@@ -40,7 +41,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
         const chosen = index === state.index;
         const tone = chosen ? 'primary' : 'muted';
         return (
-          <Pressable
+          <Tappable
             key={name}
             role="tab"
             aria-selected={chosen}
@@ -60,7 +61,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             >
               {t(`tab.${name}`)}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
     </View>

@@ -1,17 +1,16 @@
 import type { Locale } from '@repair-shop/core';
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
-import { useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { AppearanceContext } from '../../context/AppearanceContext';
 import AppFrame from '../components/AppFrame';
 import Icon, { type IconName } from '../components/Icon';
-import SheetHost from '../components/SheetHost';
 import Toasts from '../components/Toasts';
-import { applyDirection } from '../device/direction';
 import { setLanguage, t } from '../i18n';
 import { navigationTheme, paperTheme } from '../theme';
 import { navigator } from './go';
 import type { AppRoutes } from './types';
+import { useDirection } from './useDirection';
 
 const PAPER_SETTINGS = {
   icon: ({ name, color, size }: { name: string; color?: string; size: number }) => (
@@ -30,7 +29,7 @@ interface Props {
 export default function Themed({ locale, fontScale, linking, children }: Props): ReactElement {
   setLanguage(locale);
   const appearance = useMemo(() => ({ rtl: locale === 'ar', fontScale }), [locale, fontScale]);
-  useLayoutEffect(() => void applyDirection(locale), [locale]);
+  useDirection(locale);
   return (
     <AppearanceContext.Provider value={appearance}>
       <AppFrame>
@@ -43,7 +42,7 @@ export default function Themed({ locale, fontScale, linking, children }: Props):
             direction={appearance.rtl ? 'rtl' : 'ltr'}
             documentTitle={{ formatter: () => t('appName') }}
           >
-            <SheetHost>{children}</SheetHost>
+            {children}
           </NavigationContainer>
           <Toasts />
         </PaperProvider>

@@ -1,4 +1,5 @@
 import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
+import { Platform } from 'react-native';
 import { closeAllSheets } from '../components/sheets';
 import type { AppRoutes, TabRoutes } from './types';
 
@@ -12,6 +13,12 @@ export function go<Name extends keyof AppRoutes>(name: Name, params?: AppRoutes[
 
 export function goToTab<Name extends keyof TabRoutes>(screen: Name, params?: TabRoutes[Name]): void {
   navigator.dispatch(StackActions.popTo('Tabs', { screen, params }));
+}
+
+/** Makes the screens start from the Dashboard when they are next drawn. A browser would go by its address. */
+export function startAfresh(): void {
+  closeAllSheets();
+  if (Platform.OS === 'web') history.replaceState(null, '', '/');
 }
 
 export function goBack(): void {

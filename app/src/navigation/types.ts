@@ -2,7 +2,7 @@ import type { RepairStatus } from '@repair-shop/core';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type RepairFilter = RepairStatus | 'open' | 'late' | 'mine' | 'all';
+export type RepairFilter = RepairStatus | 'open' | 'late' | 'held' | 'mine' | 'all';
 
 export type TabRoutes = {
   Dashboard: undefined;
@@ -17,13 +17,16 @@ type OfRecord = { id: string };
 
 export type AppRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  NewRepair: undefined;
+  NewRepair: { customerId?: string; comebackOf?: string } | undefined;
   RepairDetail: OfRecord;
+  ToOrder: undefined;
   ItemDetail: OfRecord;
   Categories: undefined;
-  NewSale: undefined;
+  /** `correcting` is the key of a refused sale. */
+  NewSale: { correcting?: string } | undefined;
   SaleDetail: OfRecord;
-  CustomerDetail: OfRecord;
+  /** With `list`, only that one of the customer's lists, whole. */
+  CustomerDetail: OfRecord & { list?: string };
   Expenses: undefined;
   Alerts: undefined;
   Unsent: undefined;
