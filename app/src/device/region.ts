@@ -1,4 +1,4 @@
-import { isCountry, type Locale } from '@repair-shop/core';
+import { isCountry, isTimeZone, type Locale } from '@repair-shop/core';
 import { getCalendars, getLocales } from 'expo-localization';
 
 export interface Region {
@@ -7,41 +7,44 @@ export interface Region {
   timeZone: string;
 }
 
-export const REGIONS = {
-  SA: ['SAR', 'Asia/Riyadh'],
-  AE: ['AED', 'Asia/Dubai'],
-  EG: ['EGP', 'Africa/Cairo'],
-  IQ: ['IQD', 'Asia/Baghdad'],
-  JO: ['JOD', 'Asia/Amman'],
-  KW: ['KWD', 'Asia/Kuwait'],
-  QA: ['QAR', 'Asia/Qatar'],
-  BH: ['BHD', 'Asia/Bahrain'],
-  OM: ['OMR', 'Asia/Muscat'],
-  YE: ['YER', 'Asia/Aden'],
-  SY: ['SYP', 'Asia/Damascus'],
-  LB: ['LBP', 'Asia/Beirut'],
-  LY: ['LYD', 'Africa/Tripoli'],
-  TN: ['TND', 'Africa/Tunis'],
-  DZ: ['DZD', 'Africa/Algiers'],
-  MA: ['MAD', 'Africa/Casablanca'],
-} as const;
-export type ListedCountry = keyof typeof REGIONS;
-export const LISTED_COUNTRIES = Object.keys(REGIONS) as ListedCountry[];
+/** Where most shops are. They are known without the world's tables, and head the lists. */
+export const HOME_REGIONS: Region[] = (
+  [
+    ['SA', 'SAR', 'Asia/Riyadh'],
+    ['AE', 'AED', 'Asia/Dubai'],
+    ['EG', 'EGP', 'Africa/Cairo'],
+    ['IQ', 'IQD', 'Asia/Baghdad'],
+    ['JO', 'JOD', 'Asia/Amman'],
+    ['KW', 'KWD', 'Asia/Kuwait'],
+    ['QA', 'QAR', 'Asia/Qatar'],
+    ['BH', 'BHD', 'Asia/Bahrain'],
+    ['OM', 'OMR', 'Asia/Muscat'],
+    ['YE', 'YER', 'Asia/Aden'],
+    ['SY', 'SYP', 'Asia/Damascus'],
+    ['LB', 'LBP', 'Asia/Beirut'],
+    ['LY', 'LYD', 'Africa/Tripoli'],
+    ['TN', 'TND', 'Africa/Tunis'],
+    ['DZ', 'DZD', 'Africa/Algiers'],
+    ['MA', 'MAD', 'Africa/Casablanca'],
+  ] as const
+).map(([country, currency, timeZone]) => ({ country, currency, timeZone }));
 
-export function regionOf(country: ListedCountry): Region {
-  const [currency, timeZone] = REGIONS[country];
-  return { country, currency, timeZone };
-}
+/** Some devices give an offset such as `GMT+03:00`, which other phones cannot read and which knows no summer time. */
+const PLACE_NAME = /^(?!Etc\/)[A-Za-z]+\//;
 
 export function deviceLocale(): Locale {
   return getLocales()[0]?.languageCode === 'ar' ? 'ar' : 'en';
 }
 
-/** The time zone is asked first, since many phones in the region are set to US English. */
+/**
+ * What the device says of where it is, with whatever it cannot say left empty.
+ * The time zone is asked first, since many phones in the region are set to US English.
+ */
 export function deviceRegion(): Region {
-  const timeZone = getCalendars()[0]?.timeZone ?? 'UTC';
-  const listed = LISTED_COUNTRIES.find((country) => REGIONS[country][1] === timeZone);
-  if (listed) return regionOf(listed);
+  const reported = getCalendars()[0]?.timeZone ?? '';
+  const timeZone = PLACE_NAME.test(reported) && isTimeZone(reported) ? reported : '';
   const { regionCode, currencyCode } = getLocales()[0] ?? {};
-  return { timeZone, country: regionCode && isCountry(regionCode) ? regionCode : '', currency: currencyCode ?? '' };
+  const country = regionCode && isCountry(regionCode) ? regionCode : '';
+  const home = HOME_REGIONS.find((region) => (timeZone ? region.timeZone === timeZone : region.country === country));
+  return home ?? { timeZone, country, currency: currencyCode ?? '' };
 }

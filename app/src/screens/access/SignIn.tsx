@@ -5,12 +5,22 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Field from '../../components/Field';
 import Page from '../../components/Page';
+import Sheet from '../../components/Sheet';
+import { openSheet } from '../../components/sheets';
 import SubmitBar from '../../components/SubmitBar';
 import Text from '../../components/Text';
 import { remember, signIn, signUp, useSession } from '../../data/session';
 import { asksForServer } from '../../device/host';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
+
+function explainReset(): void {
+  openSheet(
+    <Sheet title={t('forgotPassword')}>
+      <Text>{t('whoResetsPassword')}</Text>
+    </Sheet>,
+  );
+}
 
 export default function SignIn(): ReactElement {
   const { device, ended } = useSession();
@@ -58,6 +68,7 @@ export default function SignIn(): ReactElement {
       {isNew && <Field label={t('inviteCode')} kind="code" hint={t('inviteCodeHint')} {...form.field('inviteCode')} />}
       <SubmitBar form={form} submitLabel={t(isNew ? 'signUp' : 'signIn')} />
       <Button look="quiet" label={t(isNew ? 'haveAccount' : 'needAccount')} onPress={() => setIsNew(!isNew)} />
+      {!isNew && <Button small look="quiet" label={t('forgotPassword')} onPress={explainReset} />}
     </Page>
   );
 }

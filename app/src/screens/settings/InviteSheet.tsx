@@ -13,22 +13,17 @@ import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import { latin } from '../../i18n/format';
 
-export default function InviteSheet(): ReactElement {
+export default function InviteSheet({ onInvited }: { onInvited: () => void }): ReactElement {
   const { api } = useSync();
   const [code, setCode] = useState<string>();
   const form = useForm({
     initial: { name: '', role: 'staff' as Role },
-    save: async (values) =>
-      setCode(
-        (
-          await api.call<{ code: string }>({
-            method: 'POST',
-            url: '/members/invite',
-            data: checked(accountInputs.invite, values),
-            expect: 'code',
-          })
-        ).code,
-      ),
+    async save(values) {
+      const data = checked(accountInputs.invite, values);
+      const invite = await api.call<{ code: string }>({ method: 'POST', url: '/members/invite', data, expect: 'code' });
+      setCode(invite.code);
+    },
+    onSaved: onInvited,
   });
   if (code) {
     return (

@@ -1,7 +1,8 @@
-import { derivedId, ROLES, type Member } from '@repair-shop/core';
+import { actions, checked, derivedId, ROLES, type Member } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import { useSync } from '../../../context/ShopContext';
 import Choices from '../../components/Choices';
+import Field from '../../components/Field';
 import FormSheet from '../../components/FormSheet';
 import { closeSheet } from '../../components/sheets';
 import { useForm } from '../../hooks/useForm';
@@ -14,9 +15,15 @@ const ACCESS = ['on', 'off'] as const;
 export default function MemberSheet({ member }: { member: Member }): ReactElement {
   const sync = useSync();
   const form = useForm({
-    initial: { role: member.role, active: (member.active ? 'on' : 'off') as (typeof ACCESS)[number] },
-    async save({ role, active }, key) {
-      const data = { ...changedFields(member, { role, active: active === 'on' }), updatedAt: sync.replica.clock.now() };
+    initial: {
+      name: member.name,
+      role: member.role,
+      active: (member.active ? 'on' : 'off') as (typeof ACCESS)[number],
+    },
+    async save({ name, role, active }, key) {
+      const changed = changedFields(member, { name, role, active: active === 'on' });
+      checked(actions.editMember.input, { id: member.id, ...changed });
+      const data = { ...changed, updatedAt: sync.replica.clock.now() };
       await sync.api.call({
         method: 'PATCH',
         url: `/shops/${member.shopId}/members/${member.id}`,
@@ -29,6 +36,7 @@ export default function MemberSheet({ member }: { member: Member }): ReactElemen
   });
   return (
     <FormSheet title={member.name} form={form} submitLabel={t('save')}>
+      <Field label={t('field.name')} required kind="name" {...form.field('name')} />
       <Choices label={t('field.role')} options={ROLES} labelOf={(role) => t(`role.${role}`)} {...form.field('role')} />
       <Choices
         label={t('field.active')}
