@@ -1,32 +1,37 @@
-import { plainText } from '@repair-shop/core';
-import type { ReactElement } from 'react';
+import { plainText, type Customer } from '@repair-shop/core';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Field from '../../components/Field';
 import Row from '../../components/Row';
-import { useList } from '../../data/lists';
 import { useRecord } from '../../data/records';
 import { useBundle } from '../../data/remote';
 import type { Form } from '../../hooks/useForm';
 import { t } from '../../i18n';
-import { phoneText } from '../../i18n/format';
 import type { CustomerChoice } from './choice';
-
-const NOBODY = { cachedOnly: true, keep: () => false };
-const SHOWN = 4;
+import CustomerMatches from './CustomerMatches';
+import CustomerRow from './CustomerRow';
+import PhoneField from './PhoneField';
 
 interface Props {
   form: Form<CustomerChoice>;
   required?: boolean;
   autoFocus?: boolean;
+  /** For a corrected write, which keeps its place in the queue and so would go ahead of a new customer. */
+  existingOnly?: boolean;
 }
 
-export default function CustomerPicker({ form, required, autoFocus }: Props): ReactElement {
+export default function CustomerPicker({ form, required, autoFocus, existingOnly }: Props): ReactElement {
   const { customerId, lookup, adding } = form.values;
-  const { rows } = useList('customer', lookup.trim() ? { q: lookup, match: { archived: false } } : NOBODY);
+  // One whom only the server had is shown while their record is fetched.
+  const [picked, setPicked] = useState<Customer>();
   useBundle('customer', customerId || null);
-  const chosen = useRecord('customer', customerId) ?? rows.find(({ id }) => id === customerId);
+  const chosen = useRecord('customer', customerId) ?? (picked?.id === customerId ? picked : undefined);
+  const pick = (customer: Customer): void => {
+    setPicked(customer);
+    form.set({ customerId: customer.id, adding: false });
+  };
   const change = (
     <Button
       small
@@ -35,21 +40,12 @@ export default function CustomerPicker({ form, required, autoFocus }: Props): Re
       onPress={() => form.set({ customerId: '', adding: false })}
     />
   );
-  if (chosen)
-    return (
-      <Row
-        flush
-        icon="person-outline"
-        title={chosen.name}
-        detail={chosen.phone ? phoneText(chosen.phone) : undefined}
-        trailing={change}
-      />
-    );
+  if (chosen) return <CustomerRow customer={chosen} trailing={change} />;
   if (adding) {
     return (
       <Card title={t('newCustomer')} action={change}>
         <Field label={t('field.name')} required kind="name" autoFocus={!form.values.name} {...form.field('name')} />
-        <Field label={t('field.phone')} kind="phone" autoFocus={Boolean(form.values.name)} {...form.field('phone')} />
+        <PhoneField autoFocus={Boolean(form.values.name)} onPickKnown={pick} {...form.field('phone')} />
       </Card>
     );
   }
@@ -71,21 +67,8 @@ export default function CustomerPicker({ form, required, autoFocus }: Props): Re
         value={lookup}
         onChange={(text) => form.set({ lookup: text, customerId: '' })}
       />
-      {lookup.trim()
-        ? rows
-            .slice(0, SHOWN)
-            .map(({ id, name, phone }) => (
-              <Row
-                key={id}
-                flush
-                icon="person-outline"
-                title={name}
-                detail={phone ? phoneText(phone) : undefined}
-                onPress={() => form.set({ customerId: id })}
-              />
-            ))
-        : null}
-      <Row flush icon="person-add-outline" title={t('newCustomer')} onPress={add} />
+      {lookup.trim() ? <CustomerMatches q={lookup} onPick={pick} /> : null}
+      {!existingOnly && <Row flush icon="person-add-outline" title={t('newCustomer')} onPress={add} />}
     </View>
   );
 }

@@ -4,6 +4,8 @@ import Field from '../../components/Field';
 import FormSheet from '../../components/FormSheet';
 import { changedFields, useWriteForm } from '../../hooks/useWriteForm';
 import { t } from '../../i18n';
+import { go } from '../../navigation/go';
+import PhoneField from './PhoneField';
 
 export default function CustomerSheet({ customer }: { customer?: Customer }): ReactElement {
   const form = useWriteForm({
@@ -20,7 +22,11 @@ export default function CustomerSheet({ customer }: { customer?: Customer }): Re
   return (
     <FormSheet title={t(customer ? 'action.editCustomer' : 'newCustomer')} form={form} submitLabel={t('save')}>
       <Field label={t('field.name')} required autoFocus={!customer} kind="name" {...form.field('name')} />
-      <Field label={t('field.phone')} kind="phone" {...form.field('phone')} />
+      <PhoneField
+        exceptId={customer?.id}
+        onPickKnown={customer ? undefined : ({ id }) => go('CustomerDetail', { id })}
+        {...form.field('phone')}
+      />
       <Field label={t('field.notes')} kind="notes" {...form.field('notes')} />
     </FormSheet>
   );

@@ -1,23 +1,31 @@
 import type { Customer } from '@repair-shop/core';
 import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import EmptyState from '../../components/EmptyState';
+import Chip from '../../components/Chip';
+import ChipRow from '../../components/ChipRow';
+import EmptyList from '../../components/EmptyList';
 import ListBar from '../../components/ListBar';
 import RecordList from '../../components/RecordList';
 import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
-import { useList } from '../../data/lists';
+import { useCount, useList } from '../../data/lists';
+import { useEditing } from '../../hooks/useEditing';
 import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
 import { phoneText } from '../../i18n/format';
 import { go } from '../../navigation/go';
-import { useEditing } from '../../hooks/useEditing';
 import CustomerSheet from './CustomerSheet';
+
+type Filter = 'owing' | 'archived';
 
 export default function Customers(): ReactElement {
   const [q, setQ] = useState('');
-  const [{ edit }, { money }] = [useEditing(), useFormat()];
-  const list = useList('customer', { q, match: { archived: false } });
+  const [filter, setFilter] = useState<Filter>();
+  const { edit } = useEditing();
+  const { money } = useFormat();
+  const list = useList('customer', { q, filters: filter && { [filter]: true } });
+  const owingCount = useCount('customer', { owing: true });
+  const toggle = (name: Filter): void => setFilter(filter === name ? undefined : name);
   const renderRow = useCallback(
     ({ id, name, phone, owedCents }: Customer) => (
       <Row
@@ -35,12 +43,25 @@ export default function Customers(): ReactElement {
       <ListBar addLabel={t('newCustomer')} onAdd={() => edit(<CustomerSheet />)}>
         <SearchBox label={t('nameOrPhone')} value={q} onChange={setQ} />
       </ListBar>
+      <ChipRow inset>
+        <Chip
+          role="checkbox"
+          label={t('owes')}
+          count={owingCount ?? undefined}
+          chosen={filter === 'owing'}
+          onPress={() => toggle('owing')}
+        />
+        <Chip
+          role="checkbox"
+          label={t('filter.archived')}
+          chosen={filter === 'archived'}
+          onPress={() => toggle('archived')}
+        />
+      </ChipRow>
       <RecordList
         {...list}
         renderRow={renderRow}
-        empty={
-          <EmptyState icon="people-outline" title={t(q ? 'nothingFound' : 'noCustomers')} detail={t('addWithPlus')} />
-        }
+        empty={<EmptyList icon="people-outline" narrowed={Boolean(q || filter)} noneYet={t('noCustomers')} />}
       />
     </View>
   );

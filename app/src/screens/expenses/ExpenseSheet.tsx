@@ -13,9 +13,13 @@ import { changedFields, useWriteForm } from '../../hooks/useWriteForm';
 import { t } from '../../i18n';
 import AmountField from '../../fields/AmountField';
 import { useDelete } from '../../hooks/useDelete';
+import RecordNotices from '../sync/RecordNotices';
 
 export default function ExpenseSheet({ expense }: { expense?: Expense }): ReactElement {
-  const [today, format, remove, history] = [useToday(), useFormat(), useDelete(), useRecords('expense')];
+  const today = useToday();
+  const format = useFormat();
+  const remove = useDelete();
+  const history = useRecords('expense');
   const form = useWriteForm({
     initial: {
       category: expense?.category ?? '',
@@ -52,6 +56,7 @@ export default function ExpenseSheet({ expense }: { expense?: Expense }): ReactE
         )
       }
     >
+      {expense && <RecordNotices type="expense" id={expense.id} />}
       <Banner tone="primary" text={t('stockIsNoExpense')} />
       <Field label={t('field.category')} required {...form.field('category')}>
         <Choices

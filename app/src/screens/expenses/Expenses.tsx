@@ -1,4 +1,4 @@
-import { compareText, newestFirst, type Expense } from '@repair-shop/core';
+import type { Expense } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -12,10 +12,10 @@ import { formatDay, joined } from '../../i18n/format';
 import { useEditing } from '../../hooks/useEditing';
 import ExpenseSheet from './ExpenseSheet';
 
-const latestFirst = (a: Expense, b: Expense): number => compareText(b.date, a.date) || newestFirst(a, b);
-
 export default function Expenses(): ReactElement {
-  const [list, { edit }, { money }] = [useList('expense', { order: latestFirst }), useEditing(), useFormat()];
+  const list = useList('expense');
+  const { edit } = useEditing();
+  const { money } = useFormat();
   const renderRow = (expense: Expense): ReactElement => (
     <Row
       title={expense.category}

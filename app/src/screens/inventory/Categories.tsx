@@ -14,6 +14,7 @@ import { useWriteForm } from '../../hooks/useWriteForm';
 import { t } from '../../i18n';
 import { useEditing } from '../../hooks/useEditing';
 import { useDelete } from '../../hooks/useDelete';
+import RecordNotices from '../sync/RecordNotices';
 
 function CategorySheet({ category }: { category?: Category }): ReactElement {
   const form = useWriteForm({
@@ -30,6 +31,7 @@ function CategorySheet({ category }: { category?: Category }): ReactElement {
       form={form}
       submitLabel={t('save')}
     >
+      {category && <RecordNotices type="category" id={category.id} />}
       <Field label={t('field.name')} required {...form.field('name')} />
       {!category && (
         <Choices
@@ -44,7 +46,9 @@ function CategorySheet({ category }: { category?: Category }): ReactElement {
 }
 
 export default function Categories(): ReactElement {
-  const [categories, { edit }, remove] = [useRecords('category'), useEditing(), useDelete()];
+  const categories = useRecords('category');
+  const { edit } = useEditing();
+  const remove = useDelete();
   const renderRow = (category: Category): ReactElement => (
     <Row
       title={category.name}

@@ -4,46 +4,55 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
-import EmptyState from '../../components/EmptyState';
+import EmptyList from '../../components/EmptyList';
 import ListBar from '../../components/ListBar';
 import RecordList from '../../components/RecordList';
 import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
 import Text from '../../components/Text';
-import { useDashboard } from '../../data/figures';
-import { useList } from '../../data/lists';
+import { useCount, useList } from '../../data/lists';
 import { useRecords } from '../../data/records';
+import { useEditing } from '../../hooks/useEditing';
 import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
 import { joined } from '../../i18n/format';
 import { go } from '../../navigation/go';
 import type { TabRoutes } from '../../navigation/types';
-import { useEditing } from '../../hooks/useEditing';
 import ItemSheet from './ItemSheet';
+
+const byName = (a: Item, b: Item): number => compareText(a.name, b.name);
+
+/** Each category followed by its items. An archived item may have outlived its category, and then goes first. */
+function underCategories(items: Item[], categories: Category[]): (Category | Item)[] {
+  const loose: Item[] = [];
+  const groups = new Map(categories.map((category): [string, (Category | Item)[]] => [category.id, [category]]));
+  for (const item of items) (groups.get(item.categoryId) ?? loose).push(item);
+  return [loose, ...[...groups.values()].filter((group) => group.length > 1)].flat();
+}
 
 export default function Inventory({
   route: { params },
   navigation,
 }: BottomTabScreenProps<TabRoutes, 'Inventory'>): ReactElement {
   const [q, setQ] = useState('');
+  const [archivedChosen, setArchivedChosen] = useState(false);
   const lowOnly = Boolean(params?.low);
-  const [categories, { edit }, { money }, { lowStockCount }] = [
-    useRecords('category'),
-    useEditing(),
-    useFormat(),
-    useDashboard(),
-  ];
-  const list = useList('item', { q, match: { archived: false }, keep: lowOnly ? isLow : undefined, cachedOnly: true });
+  const archived = archivedChosen && !lowOnly;
+  const categories = useRecords('category');
+  const { edit } = useEditing();
+  const { money } = useFormat();
+  const list = useList('item', { q, filters: { lowStock: lowOnly || undefined, archived }, order: byName });
+  const lowCount = useCount('item', { lowStock: true });
+  const searching = q.trim() !== '';
+  // Grouping a search would bury its exact match.
   const rows = useMemo(
-    () =>
-      categories.flatMap((category): (Category | Item)[] => {
-        const items = list.rows
-          .filter(({ categoryId }) => categoryId === category.id)
-          .sort((a, b) => compareText(a.name, b.name));
-        return items.length > 0 ? [category, ...items] : [];
-      }),
-    [categories, list.rows],
+    () => (searching ? list.rows : underCategories(list.rows, categories)),
+    [searching, list.rows, categories],
   );
+  const show = (filter?: 'low' | 'archived'): void => {
+    setArchivedChosen(filter === 'archived');
+    navigation.setParams({ low: filter === 'low' ? 1 : undefined });
+  };
   const renderRow = useCallback(
     (row: Category | Item) =>
       'qty' in row ? (
@@ -66,27 +75,29 @@ export default function Inventory({
       <ListBar addLabel={t('addItem')} onAdd={() => edit(<ItemSheet />)}>
         <SearchBox label={t('searchItems')} value={q} onChange={setQ} />
       </ListBar>
-      <View className="flex-row items-center justify-between pe-1 ps-4">
-        <Chip
-          role="checkbox"
-          label={t('lowStock')}
-          count={lowStockCount}
-          chosen={lowOnly}
-          onPress={() => navigation.setParams({ low: lowOnly ? undefined : 1 })}
-        />
+      <View className="flex-row flex-wrap items-center justify-between pe-1 ps-4">
+        <View className="flex-row gap-2">
+          <Chip
+            role="checkbox"
+            label={t('lowStock')}
+            count={lowCount ?? undefined}
+            chosen={lowOnly}
+            onPress={() => show(lowOnly ? undefined : 'low')}
+          />
+          <Chip
+            role="checkbox"
+            label={t('filter.archived')}
+            chosen={archived}
+            onPress={() => show(archived ? undefined : 'archived')}
+          />
+        </View>
         <Button small look="quiet" label={t('categories')} onPress={() => go('Categories')} />
       </View>
-      <RecordList
+      <RecordList<Category | Item>
         {...list}
         rows={rows}
         renderRow={renderRow}
-        empty={
-          <EmptyState
-            icon="cube-outline"
-            title={t(q || lowOnly ? 'nothingFound' : 'noItems')}
-            detail={t('addWithPlus')}
-          />
-        }
+        empty={<EmptyList icon="cube-outline" narrowed={searching || lowOnly || archived} noneYet={t('noItems')} />}
       />
     </View>
   );

@@ -1,6 +1,7 @@
 import { isLow, type StockMovement } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import ArchivedBanner from '../../components/ArchivedBanner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
@@ -19,6 +20,8 @@ import type { ScreenProps } from '../../navigation/types';
 import { useEditing } from '../../hooks/useEditing';
 import LoadingPage from '../../components/LoadingPage';
 import { useDelete } from '../../hooks/useDelete';
+import { useWrite } from '../../hooks/useWrite';
+import RecordNotices from '../sync/RecordNotices';
 import AdjustSheet from './AdjustSheet';
 import ItemSheet from './ItemSheet';
 
@@ -27,11 +30,19 @@ export default function ItemDetail({
     params: { id },
   },
 }: ScreenProps<'ItemDetail'>): ReactElement {
-  const [item, { edit }, { money, moment }, remove] = [useRecord('item', id), useEditing(), useFormat(), useDelete()];
-  const movements = useList('stockMovement', { match: { itemId: id } });
+  const item = useRecord('item', id);
+  const { edit } = useEditing();
+  const { money, moment } = useFormat();
+  const remove = useDelete();
+  const write = useWrite();
+  const movements = useList('stockMovement', { filters: { itemId: id } });
   if (!item) return <LoadingPage title={t('tab.Inventory')} {...movements} />;
   const header = (
     <View className="gap-3 p-4 pb-1">
+      <RecordNotices type="item" id={id} />
+      {item.archived && (
+        <ArchivedBanner onRestore={() => void write({ action: 'restoreItem', input: { itemId: id } })} />
+      )}
       <Card>
         <Line strong label={t('field.qty')} value={String(item.qty)} tone={isLow(item) ? 'danger' : undefined} />
         <Line label={t('field.minQty')} value={String(item.minQty)} />
@@ -65,8 +76,10 @@ export default function ItemDetail({
     <Page
       title={item.name}
       body="list"
-      actions={buttons}
-      footer={<Button label={t('action.adjustStock')} onPress={() => edit(<AdjustSheet item={item} />)} />}
+      actions={!item.archived && buttons}
+      footer={
+        !item.archived && <Button label={t('action.adjustStock')} onPress={() => edit(<AdjustSheet item={item} />)} />
+      }
     >
       <RecordList
         {...movements}

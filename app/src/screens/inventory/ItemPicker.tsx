@@ -1,73 +1,105 @@
-import { compareText, FITS_MODEL, type Item } from '@repair-shop/core';
+import { compareText, findIn, FITS_MODEL, skuKeyOf, type Item } from '@repair-shop/core';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSync } from '../../../context/ShopContext';
 import EmptyState from '../../components/EmptyState';
-import Later from '../../components/Later';
+import LoadState from '../../components/LoadState';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
 import Sheet from '../../components/Sheet';
+import ShortList from '../../components/ShortList';
 import { useList } from '../../data/lists';
 import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
 
-const SHOWN = 30;
-const IN_VIEW = 8;
+/** About a phone's screenful. */
+const AT_FIRST = 8;
+
+type Fit = (item: Item) => number;
 
 interface Props {
   title: string;
   onPick: (item: Item) => void;
-  /** Puts the items that fit a device first. */
-  fit?: (item: Item) => number;
+  /** In place of `onPick`, for an item chosen by its SKU. */
+  onScanned?: (item: Item) => void;
+  /** Puts the parts that fit a device first. Keep its identity stable. */
+  fit?: Fit;
   /** A pill on each item that is out of stock, saying what picking it will do. */
   outOfStockLabel?: string;
   /** Offers to make an item that the shop does not have yet, named as typed. */
   onNew?: (name: string) => void;
   onDismiss?: () => void;
-  footer?: ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode | ((typed: string) => ReactNode);
+}
+
+function bestFitFirst(fit: Fit | undefined): { scoreOf: Fit; order: (a: Item, b: Item) => number } {
+  // A sort asks about each item many times.
+  const scores = new WeakMap<Item, number>();
+  const scoreOf: Fit = (item) => {
+    if (!fit || item.kind !== 'part') return -1;
+    let score = scores.get(item);
+    if (score === undefined) scores.set(item, (score = fit(item)));
+    return score;
+  };
+  return { scoreOf, order: (a, b) => scoreOf(b) - scoreOf(a) || compareText(a.name, b.name) };
 }
 
 export default function ItemPicker({
-  title,
   onPick,
+  onScanned,
   fit,
   outOfStockLabel,
   onNew,
-  onDismiss,
+  header,
   footer,
+  ...sheet
 }: Props): ReactElement {
+  const { store } = useSync().replica;
   const [q, setQ] = useState('');
   const { money } = useFormat();
-  const { rows } = useList('item', { q, match: { archived: false }, cachedOnly: true });
-  const ranked = useMemo(
-    () =>
-      rows
-        .map((item) => ({ item, score: fit && item.kind === 'part' ? fit(item) : -1 }))
-        .sort((a, b) => b.score - a.score || compareText(a.item.name, b.item.name))
-        .slice(0, SHOWN),
-    [rows, fit],
-  );
-  const rowOf = ({ item, score }: (typeof ranked)[number]): ReactElement => (
+  const { scoreOf, order } = useMemo(() => bestFitFirst(fit), [fit]);
+  const list = useList('item', { q, order });
+  const typed = q.trim();
+  // A scanner is done before the list has caught up, so the cache is asked directly.
+  const chooseBySku = (code: string): void => {
+    const skuKey = skuKeyOf(code);
+    if (!skuKey) return;
+    const cached = findIn(store.getState().tables.item, { skuKey, archived: false });
+    const [item, twin] = cached.length > 0 ? cached : list.rows.filter((row) => row.skuKey === skuKey);
+    if (!item || twin) return setQ(code);
+    setQ('');
+    (onScanned ?? onPick)(item);
+  };
+  const renderRow = (item: Item): ReactElement => (
     <Row
-      key={item.id}
       flush
       title={item.name}
       value={money(item.priceCents)}
       valueNote={t('inStock', { qty: item.qty })}
       onPress={() => onPick(item)}
     >
-      {score >= FITS_MODEL && <Pill label={t('fitsDevice')} tone="success" />}
+      {scoreOf(item) >= FITS_MODEL && <Pill label={t('fitsDevice')} tone="success" />}
       {outOfStockLabel && item.qty === 0 && <Pill label={outOfStockLabel} tone="warn" />}
     </Row>
   );
   return (
-    <Sheet title={title} footer={footer} onDismiss={onDismiss}>
-      <SearchBox label={t('searchItems')} value={q} onChange={setQ} />
+    <Sheet {...sheet} footer={typeof footer === 'function' ? footer(typed) : footer}>
+      {header}
+      <SearchBox
+        label={t('searchItems')}
+        value={q}
+        onChange={setQ}
+        onSubmit={chooseBySku}
+      />
       <View className="min-h-64">
-        {onNew && <Row flush icon="add" title={t('newItem')} detail={q.trim()} onPress={() => onNew(q.trim())} />}
-        {ranked.slice(0, IN_VIEW).map(rowOf)}
-        <Later>{ranked.slice(IN_VIEW).map(rowOf)}</Later>
-        {ranked.length === 0 && <EmptyState icon="cube-outline" title={t(q ? 'nothingFound' : 'noItems')} />}
+        {onNew && <Row flush icon="add" title={t('newItem')} detail={typed} onPress={() => onNew(typed)} />}
+        <ShortList {...list} atFirst={AT_FIRST} renderRow={renderRow} />
+        <LoadState {...list} partial />
+        {list.whole && list.rows.length === 0 && (
+          <EmptyState icon="cube-outline" title={t(typed ? 'nothingFound' : 'noItems')} />
+        )}
       </View>
     </Sheet>
   );

@@ -10,7 +10,8 @@ import { t } from '../../i18n';
 import AmountField from '../../fields/AmountField';
 
 export default function ItemSheet({ item }: { item?: Item }): ReactElement {
-  const [categories, format] = [useRecords('category'), useFormat()];
+  const categories = useRecords('category');
+  const format = useFormat();
   const firstOf = (kind: ItemKind): string => categories.find((category) => category.kind === kind)?.id ?? '';
   const form = useWriteForm({
     initial: {

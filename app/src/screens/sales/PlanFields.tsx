@@ -14,7 +14,8 @@ import AmountField from '../../fields/AmountField';
 import { readPlan, type PlanValues } from './plan-values';
 
 export default function PlanFields({ form, totalCents }: { form: Form<PlanValues>; totalCents: number }): ReactElement {
-  const [today, { money }] = [useToday(), useFormat()];
+  const today = useToday();
+  const { money } = useFormat();
   const { currency } = useShop();
   const typed = new TypedAmounts(currency);
   const schedule = typed.attempt(() =>

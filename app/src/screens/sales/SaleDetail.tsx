@@ -1,4 +1,4 @@
-import { linesTotal, outstanding, returnable, sum } from '@repair-shop/core';
+import { linesTotal, outstanding, returnable, sum, type SaleReturn } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -13,31 +13,36 @@ import { t } from '../../i18n';
 import { joined, latin } from '../../i18n/format';
 import { go } from '../../navigation/go';
 import type { ScreenProps } from '../../navigation/types';
+import CustomerRow from '../customers/CustomerRow';
 import DueRow from '../customers/DueRow';
 import { useEditing } from '../../hooks/useEditing';
 import LoadingPage from '../../components/LoadingPage';
+import RecordNotices from '../sync/RecordNotices';
+import { paidBy } from './paid-by';
 import ReturnSheet from './ReturnSheet';
+import { useSaleCredit } from './useSaleCredit';
 
 export default function SaleDetail({
   route: {
     params: { id },
   },
 }: ScreenProps<'SaleDetail'>): ReactElement {
-  const [whole, sale, { edit }, { money, moment }] = [
-    useBundle('sale', id),
-    useRecord('sale', id),
-    useEditing(),
-    useFormat(),
-  ];
+  const whole = useBundle('sale', id);
+  const sale = useRecord('sale', id);
   const customer = useRecord('customer', sale?.customerId);
-  const [lines, returns, [plan]] = [
-    useRecords('saleLine', { saleId: id }),
-    useRecords('saleReturn', { saleId: id }),
-    useRecords('installmentPlan', { saleId: id }),
-  ];
-  const dues = [...useRecords('debt', { sourceId: id }), ...useRecords('installment', { saleId: id })];
+  const lines = useRecords('saleLine', { saleId: id });
+  const returns = useRecords('saleReturn', { saleId: id });
+  const payments = useRecords('payment', { targetId: id });
+  const { plan, dues } = useSaleCredit(id);
+  const { edit } = useEditing();
+  const { money, moment } = useFormat();
   if (!sale || whole.status !== 'ready') return <LoadingPage title={t('sale')} {...whole} />;
   const kept = lines.filter((line) => returnable(line) > 0);
+  const refundText = ({ at, refundCents }: SaleReturn): string => {
+    if (refundCents === 0) return t('return.offDebt');
+    const refund = payments.find((payment) => payment.at === at && payment.amountCents === -refundCents);
+    return joined(`${t('refunded')} ${money(refundCents)}`, refund && t(`method.${refund.method}`));
+  };
   return (
     <Page
       title={t('sale')}
@@ -46,22 +51,16 @@ export default function SaleDetail({
           <Button
             look="outlined"
             label={t('action.returnSale')}
-            onPress={() => edit(<ReturnSheet saleId={id} lines={kept} />)}
+            onPress={() => edit(<ReturnSheet sale={sale} lines={kept} />)}
           />
         )
       }
     >
+      <RecordNotices type="sale" id={id} />
       <Card>
-        {customer && (
-          <Row
-            flush
-            icon="person-outline"
-            title={customer.name}
-            onPress={() => go('CustomerDetail', { id: customer.id })}
-          />
-        )}
+        {customer && <CustomerRow customer={customer} onPress={() => go('CustomerDetail', { id: customer.id })} />}
         <Text size="secondary" tone="muted">
-          {joined(t(`payType.${sale.payType}`), moment(sale.at))}
+          {joined(paidBy(sale), moment(sale.at))}
         </Text>
         {lines.map((line) => (
           <Row
@@ -74,7 +73,12 @@ export default function SaleDetail({
           />
         ))}
         <Line strong label={t('total')} value={money(sale.totalCents)} />
-        {plan && <Line label={t('field.downCents')} value={money(plan.downCents)} />}
+        {plan && (
+          <Line
+            label={t('field.downCents')}
+            value={joined(sale.method && t(`method.${sale.method}`), money(plan.downCents))}
+          />
+        )}
         {plan && (
           <Line
             label={t('interestCents')}
@@ -91,7 +95,7 @@ export default function SaleDetail({
               flush
               title={moment(entry.at)}
               value={money(entry.valueCents)}
-              valueNote={`${t('refunded')} ${money(entry.refundCents)}`}
+              detail={refundText(entry)}
             />
           ))}
         </Card>

@@ -6,16 +6,18 @@ import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
 import { joined } from '../../i18n/format';
 import { go } from '../../navigation/go';
+import { paidBy } from './paid-by';
 
 function SaleRow({ sale, flush }: { sale: Listed<'sale'>; flush?: boolean }): ReactElement {
-  const [customer, { money, moment }] = [useRecord('customer', sale.customerId), useFormat()];
+  const customer = useRecord('customer', sale.customerId);
+  const { money, moment } = useFormat();
   return (
     <Row
       flush={flush}
       title={sale.summary}
       detail={joined(customer?.name ?? sale.customerName, moment(sale.at))}
       value={money(sale.totalCents)}
-      valueNote={joined(t(`payType.${sale.payType}`), sale.returnedCents > 0 && t('returned'))}
+      valueNote={joined(paidBy(sale), sale.returnedCents > 0 && t('returned'))}
       onPress={() => go('SaleDetail', { id: sale.id })}
     />
   );

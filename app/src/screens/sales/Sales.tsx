@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import EmptyState from '../../components/EmptyState';
+import EmptyList from '../../components/EmptyList';
 import ListBar from '../../components/ListBar';
 import RecordList from '../../components/RecordList';
-import Text from '../../components/Text';
+import SearchBox from '../../components/SearchBox';
 import { useList, type Listed } from '../../data/lists';
 import { t } from '../../i18n';
 import { useEditing } from '../../hooks/useEditing';
@@ -12,18 +12,18 @@ import SaleRow from './SaleRow';
 const renderRow = (sale: Listed<'sale'>): ReactElement => <SaleRow sale={sale} />;
 
 export default function Sales(): ReactElement {
-  const [{ start }, list] = [useEditing(), useList('sale')];
+  const [q, setQ] = useState('');
+  const { start } = useEditing();
+  const list = useList('sale', { q });
   return (
     <View className="flex-1">
       <ListBar addLabel={t('newSale')} onAdd={() => start('NewSale')}>
-        <Text size="title" weight="medium">
-          {t('tab.Sales')}
-        </Text>
+        <SearchBox label={t('searchSales')} value={q} onChange={setQ} />
       </ListBar>
       <RecordList
         {...list}
         renderRow={renderRow}
-        empty={<EmptyState icon="cart-outline" title={t('noSales')} detail={t('addWithPlus')} />}
+        empty={<EmptyList icon="cart-outline" narrowed={q !== ''} noneYet={t('noSales')} />}
       />
     </View>
   );

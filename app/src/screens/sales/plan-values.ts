@@ -8,7 +8,7 @@ export interface PlanValues {
   period: Period;
 }
 
-export const PLAN_BLAME = { 'plan.downCents': 'downCents', 'plan.ratePct': 'ratePct', 'plan.count': 'count' };
+export const PLAN_ERROR_FIELDS = { 'plan.downCents': 'downCents', 'plan.ratePct': 'ratePct', 'plan.count': 'count' };
 
 export function readPlan({ downCents, ratePct, count, period }: PlanValues, typed: TypedAmounts): PlanTerms {
   return {
