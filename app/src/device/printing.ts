@@ -1,5 +1,6 @@
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
+import { Platform } from 'react-native';
 
 export interface Printable {
   html: string;
@@ -10,7 +11,10 @@ export interface Printable {
 }
 
 export async function print({ html, width, height }: Printable): Promise<void> {
-  await Print.printAsync({ html, width, height }).catch((error: { code?: string }) => {
+  const page = { html, width, height };
+  // Android's dialog lays HTML out afresh on its own default paper, so it is given a finished PDF.
+  const job = Platform.OS === 'android' ? { uri: (await Print.printToFileAsync(page)).uri } : page;
+  await Print.printAsync(job).catch((error: { code?: string }) => {
     // iOS reports closing the dialog as a failure.
     if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
   });

@@ -1,109 +1,66 @@
-import {
-  partCharge,
-  repairTotals,
-  stillOwed,
-  type Customer,
-  type Debt,
-  type Repair,
-  type RepairFinding,
-  type RepairPart,
-  type Shop,
-} from '@repair-shop/core';
+import { isOpen, type Repair } from '@repair-shop/core';
 import { deviceName, orderCode } from '../data/sync/subject';
 import { t } from '../i18n';
-import { formatDay, formatMoment, formatPrice, isolated, joined, latin, phoneText } from '../i18n/format';
-import { customerAmounts } from './amounts';
+import { formatDay, formatMoment, joined, latin, phoneText } from '../i18n/format';
+import { warrantyText } from '../i18n/warranty';
+import { billLines } from './bill';
+import type { SlipFacts, SlipLine, SlipSection } from './facts';
 
 export type SlipKind = 'intake' | 'delivery';
 
-export interface SlipFacts {
-  shop: Shop;
+/** All that a slip says. Cost and the passcode note are never among it. */
+export interface SlipContent {
   logo: string | null;
-  repair: Repair;
-  customer: Customer | undefined;
-  findings: readonly RepairFinding[];
-  parts: readonly RepairPart[];
-  debt: Debt | undefined;
+  shopName: string;
+  contacts: string[];
+  title: string;
+  code: string;
+  /** Set in a frame, for an order that did not end in a repair. */
+  stamp: string | null;
+  sections: SlipSection[];
+  warranty: string | null;
+  terms: string | null;
+  closing: string[];
 }
 
-export interface SlipSection {
-  title?: string;
-  lines: { label: string; value: string; strong?: boolean }[];
+const line = (label: string, value: string | null | undefined | false): SlipLine[] => (value ? [{ label, value }] : []);
+
+/** What the QR code holds. The scanner and search find the order by either. */
+export function qrText({ number, reference }: Repair): string {
+  return String(number ?? reference);
 }
 
-type Lines = SlipSection['lines'];
-const line = (label: string, value: string | null | undefined, strong?: boolean): Lines =>
-  value ? [{ label, value, strong }] : [];
-
-/** What the QR code holds. Search finds the order by either. */
-export function qrText(repair: Repair): string {
-  return orderCode(repair).replace('#', '');
+function identity({ repair, customer, shop }: SlipFacts): SlipSection {
+  const { promisedDate, promisedTime, deliveredAt } = repair;
+  const promised =
+    isOpen(repair) && promisedDate && [formatDay(promisedDate), promisedTime].filter(Boolean).join(t('comma'));
+  return {
+    lines: [
+      ...line(t('customer'), customer?.name),
+      ...line(t('field.phone'), customer?.phone && phoneText(customer.phone)),
+      ...line(t('device'), deviceName(repair)),
+      ...line(t('field.imei'), repair.imei && latin(repair.imei)),
+      ...line(t('field.leftWith'), repair.leftWith),
+      ...line(t('reference'), latin(repair.reference)),
+      ...line(t('slip.received'), formatMoment(repair.createdAt, shop.timeZone)),
+      ...line(t('field.promisedDate'), promised),
+      ...line(t('slip.delivered'), deliveredAt && formatMoment(deliveredAt, shop.timeZone)),
+    ],
+  };
 }
 
-function identity({ repair, customer, shop }: SlipFacts): Lines {
+function complaint({ repair }: SlipFacts): SlipSection[] {
   return [
-    ...line(t('customer'), customer?.name),
-    ...line(t('field.phone'), customer?.phone && phoneText(customer.phone)),
-    ...line(t('device'), deviceName(repair)),
-    ...line(t('field.imei'), repair.imei && latin(repair.imei)),
-    ...line(t('reference'), latin(repair.reference)),
-    ...line(t('slip.received'), formatMoment(repair.createdAt, shop.timeZone)),
-  ];
-}
-
-function intakeSections(facts: SlipFacts): SlipSection[] {
-  const { repair, debt, shop } = facts;
-  const money = (cents: number): string => formatPrice(cents, shop.currency);
-  const amounts = customerAmounts(repair, debt);
-  const price =
-    amounts.stage === 'working'
-      ? line(
-          t(amounts.priceKind === 'agreed' ? 'agreedPrice' : 'field.estimateCents'),
-          amounts.priceCents ? money(amounts.priceCents) : t('slip.afterDiagnosis'),
-        )
-      : [];
-  return [
-    {
-      lines: [
-        ...identity(facts),
-        ...line(t('field.promisedDate'), repair.promisedDate && formatDay(repair.promisedDate)),
-      ],
-    },
     {
       lines: [...line(t('field.reportedFault'), repair.reportedFault), ...line(t('field.condition'), repair.condition)],
     },
-    {
-      lines: [
-        ...price,
-        ...line(t('total'), amounts.stage === 'final' ? money(amounts.totalCents) : null),
-        ...line(
-          t(amounts.stage === 'cancelled' ? 'depositRefunded' : 'deposit'),
-          money(amounts.depositCents),
-          amounts.stage !== 'final',
-        ),
-        ...(amounts.stage === 'final'
-          ? line(t(amounts.owedCents < 0 ? 'toRefund' : 'stillOwed'), money(Math.abs(amounts.owedCents)), true)
-          : []),
-      ],
-    },
   ];
 }
 
-function deliverySections(facts: SlipFacts): SlipSection[] {
-  const { repair, findings, parts, debt, shop } = facts;
-  const money = (cents: number): string => formatPrice(cents, shop.currency);
-  const { totalCents, balanceCents } = repairTotals(repair);
-  const owed = stillOwed(repair, debt);
+function outcomes({ findings }: SlipFacts): SlipSection[] {
   const fixed = findings.filter(({ outcome }) => outcome === 'fixed');
   const notFixed = findings.filter(({ outcome }) => outcome !== 'fixed' && outcome !== 'withdrawn');
-  const charged = parts.filter((part) => !part.removedAt && !part.damaged);
   return [
-    {
-      lines: [
-        ...identity(facts),
-        ...line(t('slip.delivered'), repair.deliveredAt && formatMoment(repair.deliveredAt, shop.timeZone)),
-      ],
-    },
     { title: t('slip.fixed'), lines: fixed.map(({ area, note }) => ({ label: t(`area.${area}`), value: note })) },
     {
       title: t('slip.notFixed'),
@@ -112,20 +69,32 @@ function deliverySections(facts: SlipFacts): SlipSection[] {
         value: joined(note, outcome !== 'open' && t(`outcome.${outcome}`)),
       })),
     },
-    {
-      lines: [
-        ...charged.flatMap((part) => line(`${isolated(part.name)} × ${part.qty}`, money(partCharge(part)))),
-        ...line(t('field.laborCents'), money(repair.laborCents)),
-        ...line(t('total'), money(totalCents), true),
-        ...line(t('deposit'), repair.depositCents ? money(repair.depositCents) : null),
-        ...line(t(balanceCents < 0 ? 'refunded' : 'paid'), money(Math.abs(balanceCents - owed))),
-        ...line(t('stillOwed'), money(owed), true),
-      ],
-    },
   ];
 }
 
-/** A slip's words. Cost and the passcode note are never among them. */
-export function slipSections(kind: SlipKind, facts: SlipFacts): SlipSection[] {
-  return (kind === 'intake' ? intakeSections(facts) : deliverySections(facts)).filter(({ lines }) => lines.length > 0);
+function stampOf({ status, abandoned, unrepaired }: Repair): string | null {
+  if (status === 'cancelled') return joined(t('status.cancelled'), abandoned && t('abandoned'));
+  return unrepaired && joined(t('notRepaired'), t(`unrepaired.${unrepaired}`));
+}
+
+export function slipContent(kind: SlipKind, facts: SlipFacts): SlipContent {
+  const { shop, logo, repair } = facts;
+  const isIntake = kind === 'intake';
+  const sections = [
+    identity(facts),
+    ...(isIntake ? complaint : outcomes)(facts),
+    { lines: billLines(facts), isBill: true },
+  ];
+  return {
+    logo,
+    shopName: shop.name,
+    contacts: [shop.address, shop.phone && latin(shop.phone)].flatMap((contact) => contact || []),
+    title: t(`slip.${kind}`),
+    code: orderCode(repair),
+    stamp: stampOf(repair),
+    sections: sections.filter(({ lines }) => lines.length > 0),
+    warranty: warrantyText(repair),
+    terms: isIntake ? shop.terms : null,
+    closing: [t(isOpen(repair) ? 'slip.bringThis' : 'slip.thanks'), t('slip.notTaxInvoice')],
+  };
 }

@@ -22,43 +22,9 @@ export const slips = {
   'slip.bringThis': ['Please bring this receipt when you collect.', 'يرجى إحضار الإيصال عند الاستلام.'],
   'slip.thanks': ['Thank you.', 'شكرًا لكم.'],
   'slip.notTaxInvoice': ['This is not a tax invoice.', 'هذه ليست فاتورة ضريبية.'],
-  sendWhatsApp: ['Send WhatsApp update', 'إرسال تحديث عبر واتساب'],
-  openWhatsApp: ['Open WhatsApp', 'فتح واتساب'],
-  whatsAppFailed: ['WhatsApp did not open. Copy the text instead.', 'تعذّر فتح واتساب. انسخ النص بدلًا من ذلك.'],
-  noPhone: [
-    'This customer has no phone number, so WhatsApp cannot be opened.',
-    'لا يوجد رقم جوال لهذا العميل، فلا يمكن فتح واتساب.',
-  ],
-  'message.received': [
-    'We have received your {{device}} (order {{order}}).',
-    'استلمنا جهازك {{device}} (طلب {{order}}).',
-  ],
-  'message.diagnosing': [
-    'We are checking your {{device}} (order {{order}}).',
-    'جهازك {{device}} (طلب {{order}}) قيد الفحص.',
-  ],
-  'message.waiting_parts': [
-    'Your {{device}} (order {{order}}) is waiting for parts.',
-    'جهازك {{device}} (طلب {{order}}) بانتظار قطع الغيار.',
-  ],
-  'message.repairing': [
-    'We are repairing your {{device}} (order {{order}}).',
-    'جهازك {{device}} (طلب {{order}}) قيد الإصلاح.',
-  ],
-  'message.ready': ['Your {{device}} (order {{order}}) is ready.', 'جهازك {{device}} (طلب {{order}}) جاهز للاستلام.'],
-  'message.delivered': [
-    'Your {{device}} (order {{order}}) was delivered. Thank you.',
-    'تم تسليم جهازك {{device}} (طلب {{order}}). شكرًا لك.',
-  ],
-  'message.cancelled': [
-    'The repair of your {{device}} (order {{order}}) was cancelled.',
-    'أُلغيت صيانة جهازك {{device}} (طلب {{order}}).',
-  ],
-  'message.estimate': ['Estimate: {{amount}}.', 'السعر التقديري: {{amount}}.'],
-  'message.agreed': ['Agreed price: {{amount}}.', 'السعر المتفق عليه: {{amount}}.'],
-  'message.deposit': ['Deposit paid: {{amount}}.', 'العربون المدفوع: {{amount}}.'],
-  'message.balance': ['Balance due: {{amount}}.', 'المبلغ المتبقي: {{amount}}.'],
-  'message.change': ['We will refund {{amount}}.', 'سنردّ لك {{amount}}.'],
-  'message.refunded': ['Deposit refunded: {{amount}}.', 'العربون المردود: {{amount}}.'],
-  'message.paidUp': ['Nothing is left to pay.', 'لا يوجد مبلغ متبقٍ.'],
+  'slip.signature': ['Customer’s signature', 'توقيع العميل'],
+  'slip.paidLater': ['Paid later', 'المدفوع لاحقًا'],
+  'slip.label': ['Label', 'ملصق'],
+  'print.label': ['Print label', 'طباعة الملصق'],
+  'paper.label': ['A sticker of 50 × 30 mm, for the phone or its bag.', 'ملصق مقاسه 50 × 30 مم، للجهاز أو كيسه.'],
 } satisfies Wordings;

@@ -1,57 +1,60 @@
-import { isOpen, type Repair } from '@repair-shop/core';
+import { isCovered, isOpen, type Repair } from '@repair-shop/core';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Banner from '../../components/Banner';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Text from '../../components/Text';
-import { useList, type Listed } from '../../data/lists';
-import { useNow } from '../../data/records';
+import LoadState from '../../components/LoadState';
+import { useList } from '../../data/lists';
+import { useNow, useToday } from '../../data/records';
 import { orderCode } from '../../data/sync/subject';
 import { t } from '../../i18n';
-import { joined, latin } from '../../i18n/format';
+import { latin } from '../../i18n/format';
+import CoverBanner from './CoverBanner';
 import RepairRow from './RepairRow';
+import WorkDone from './WorkDone';
 
 const SHORTEST_SERIAL = 6;
-
-function EarlierOrder({ repair, now }: { repair: Listed<'repair'>; now: string }): ReactElement {
-  const found = useList('repairFinding', { match: { repairId: repair.id } }).rows.filter(
-    ({ outcome }) => outcome !== 'withdrawn',
-  );
-  return (
-    <View>
-      <RepairRow flush repair={repair} now={now} />
-      {found.map(({ id, area, note, outcome }) => (
-        <Text key={id} size="secondary" tone="muted">
-          {joined(t(`area.${area}`), note, t(`outcome.${outcome}`))}
-        </Text>
-      ))}
-    </View>
-  );
-}
+const ORDERS_AT_A_TIME = 5;
 
 interface Props {
   imei: string;
   /** The order that is being looked at. */
   except?: string;
-  onKnown?: (latest: Repair) => void;
+  /** Told the device's latest order whenever that changes, also to none. */
+  onKnown?: (latest: Repair | undefined) => void;
+  /** With it, the card says whether the device is still covered and offers a comeback. */
+  onComeback?: (first: Repair) => void;
 }
 
-export default function DeviceHistory({ imei, except, onKnown }: Props): ReactElement | null {
+export default function DeviceHistory({ imei, except, onKnown, onComeback }: Props): ReactElement | null {
   const now = useNow();
-  const orders = useList('repair', { match: { imei }, cachedOnly: imei.length < SHORTEST_SERIAL }).rows.filter(
-    ({ id }) => id !== except,
-  );
+  const today = useToday();
+  const list = useList('repair', {
+    filters: { imei },
+    pageSize: ORDERS_AT_A_TIME,
+    enabled: imei.length >= SHORTEST_SERIAL,
+  });
+  const orders = list.rows.filter(({ id }) => id !== except);
   const [latest] = orders;
-  const report = useEffectEvent(() => latest && onKnown?.(latest));
+  const report = useEffectEvent(() => onKnown?.(latest));
   useEffect(() => void report(), [latest?.id]);
   if (!latest) return null;
   const open = orders.find(isOpen);
+  const delivered =
+    orders.find((order) => isCovered(order, today)) ?? orders.find(({ status }) => status === 'delivered');
   return (
     <Card title={t('deviceHistory')}>
       {open && <Banner tone="warn" text={t('deviceStillOpen', { order: latin(orderCode(open)) })} />}
-      {orders.slice(0, 5).map((repair) => (
-        <EarlierOrder key={repair.id} repair={repair} now={now} />
+      {delivered && onComeback && <CoverBanner repair={delivered} onComeback={() => onComeback(delivered)} />}
+      {orders.map((repair) => (
+        <View key={repair.id}>
+          <RepairRow flush repair={repair} now={now} />
+          <WorkDone repairId={repair.id} />
+        </View>
       ))}
+      <LoadState partial status={list.status} retry={list.retry} />
+      {list.hasMore && <Button small look="quiet" label={t('showMore')} onPress={list.loadMore} />}
     </Card>
   );
 }

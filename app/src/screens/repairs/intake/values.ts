@@ -1,52 +1,60 @@
-import type { Repair } from '@repair-shop/core';
-import { TypedAmounts } from '../../../hooks/useWriteForm';
+import type { PaymentMethod, Repair } from '@repair-shop/core';
+import type { TypedAmounts } from '../../../hooks/useWriteForm';
+import { NO_CUSTOMER } from '../../customers/choice';
 
-export interface RepairValues {
-  imei: string;
-  brand: string;
-  model: string;
-  reportedFault: string;
-  condition: string;
-  estimateCents: string;
-  passcodeNote: string;
-  erasesPasscode: boolean;
-  promisedDate: string;
-  technicianId: string;
-}
-
-export const BLANK_REPAIR: RepairValues = {
+/** What the intake and the edit sheet share, in the order of their fields. */
+export const BLANK_REPAIR = {
+  ...NO_CUSTOMER,
   imei: '',
+  underWarranty: true,
   brand: '',
   model: '',
   reportedFault: '',
   condition: '',
+  leftWith: '',
   estimateCents: '',
   passcodeNote: '',
   erasesPasscode: false,
   promisedDate: '',
+  promisedTime: '',
+  shelf: '',
   technicianId: '',
 };
+export type RepairValues = typeof BLANK_REPAIR;
 
-type Details = Pick<
-  Repair,
-  'imei' | 'brand' | 'model' | 'reportedFault' | 'condition' | 'estimateCents' | 'promisedDate' | 'technicianId'
->;
+export const BLANK_INTAKE = {
+  ...BLANK_REPAIR,
+  comebackOf: '',
+  photoIds: [] as string[],
+  depositCents: '',
+  method: 'cash' as PaymentMethod,
+};
+export type IntakeValues = typeof BLANK_INTAKE;
+
+type Details = Pick<Repair, Exclude<keyof RepairValues & keyof Repair, 'customerId' | 'underWarranty'>>;
 
 export function repairDetails(
-  { imei, brand, model, reportedFault, condition, ...rest }: RepairValues,
+  { imei, brand, model, reportedFault, condition, leftWith, shelf, ...rest }: RepairValues,
   typed: TypedAmounts,
 ): Details {
-  const estimateCents = typed.amountOrZero(rest.estimateCents, 'estimateCents');
   return {
     imei,
     brand,
     model,
     reportedFault,
     condition,
-    estimateCents,
+    leftWith,
+    shelf,
+    estimateCents: typed.amountOrZero(rest.estimateCents, 'estimateCents'),
     promisedDate: rest.promisedDate || null,
+    promisedTime: rest.promisedTime || null,
     technicianId: rest.technicianId || null,
   };
+}
+
+/** What a comeback takes over from the first order. */
+export function comebackValues({ id, customerId, imei, brand, model }: Repair): Partial<IntakeValues> {
+  return { comebackOf: id, underWarranty: true, customerId, imei: imei ?? '', brand, model };
 }
 
 /** Offered until the shop has a history of its own. */

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Button from '../../../components/Button';
 import Choices from '../../../components/Choices';
 import Sheet from '../../../components/Sheet';
@@ -7,51 +8,89 @@ import { showNotice } from '../../../components/Toasts';
 import { useLogo } from '../../../data/logo';
 import { useRecord, useRecords, useShop } from '../../../data/records';
 import { remember, useSession } from '../../../data/session';
-import { sharePdf, print } from '../../../device/printing';
+import { print, sharePdf } from '../../../device/printing';
+import { useEditing } from '../../../hooks/useEditing';
 import { t } from '../../../i18n';
 import { orderTitle } from '../../../i18n/format';
 import type { SlipKind } from '../../../slips/content';
+import type { SlipFacts } from '../../../slips/facts';
+import { labelPage } from '../../../slips/label';
 import { slipPage } from '../../../slips/page';
 
 const PAPERS = ['roll', 'a4'] as const;
 
-export default function PrintSheet({ id, kind }: { id: string; kind: SlipKind }): ReactElement {
-  const [shop, logo, repair] = [useShop(), useLogo(), useRecord('repair', id)];
+function useSlipFacts(repairId: string): SlipFacts | undefined {
+  const shop = useShop();
+  const logo = useLogo();
+  const repair = useRecord('repair', repairId);
   const customer = useRecord('customer', repair?.customerId);
-  const [findings, parts, [debt]] = [
-    useRecords('repairFinding', { repairId: id }),
-    useRecords('repairPart', { repairId: id }),
-    useRecords('debt', { sourceId: id }),
-  ];
+  const findings = useRecords('repairFinding', { repairId });
+  const parts = useRecords('repairPart', { repairId });
+  const payments = useRecords('payment', { targetId: repairId });
+  const [debt] = useRecords('debt', { sourceId: repairId });
+  return repair && { shop, logo, repair, customer, findings, parts, payments, debt };
+}
+
+interface Props {
+  id: string;
+  kind: SlipKind | 'label';
+  /** Straight after an intake, when the customer may have brought more than one phone. */
+  offersAnother?: boolean;
+}
+
+export default function PrintSheet({ id, kind, offersAnother }: Props): ReactElement {
+  const facts = useSlipFacts(id);
   const paper = useSession((state) => state.device.paper);
-  const output = (send: typeof print): void => {
-    if (repair)
-      slipPage(kind, { shop, logo, repair, customer, findings, parts, debt }, paper)
-        .then(send)
-        .catch(() => showNotice(t('printFailed')));
+  const { start } = useEditing();
+  const output = (send: typeof print, what = kind): void => {
+    if (!facts) return;
+    const page = what === 'label' ? labelPage(facts) : slipPage(what, facts, paper);
+    page.then(send).catch(() => showNotice(t('printFailed')));
   };
-  const footer = (
+  const footer = facts && (
     <>
-      <Button icon="print-outline" label={t('print')} disabled={!repair} onPress={() => output(print)} />
-      <Button
-        look="outlined"
-        icon="share-outline"
-        label={t('sharePdf')}
-        disabled={!repair}
-        onPress={() => output(sharePdf)}
-      />
+      <Button icon="print-outline" label={t('print')} onPress={() => output(print)} />
+      <View className="flex-row gap-2">
+        {kind === 'intake' && (
+          <View className="flex-1">
+            <Button
+              small
+              look="outlined"
+              icon="pricetag-outline"
+              label={t('print.label')}
+              onPress={() => output(print, 'label')}
+            />
+          </View>
+        )}
+        <View className="flex-1">
+          <Button small look="outlined" icon="share-outline" label={t('sharePdf')} onPress={() => output(sharePdf)} />
+        </View>
+      </View>
+      {offersAnother && (
+        <Button
+          small
+          look="quiet"
+          icon="add"
+          label={t('intake.another')}
+          onPress={() => start('NewRepair', { customerId: facts.repair.customerId })}
+        />
+      )}
     </>
   );
   return (
     <Sheet title={t(`slip.${kind}`)} footer={footer}>
-      {repair && <Text tone="muted">{orderTitle(repair)}</Text>}
-      <Choices
-        label={t('paper')}
-        options={PAPERS}
-        value={paper}
-        labelOf={(name) => t(`paper.${name}`)}
-        onChange={(chosen) => void remember({ paper: chosen })}
-      />
+      {facts && <Text tone="muted">{orderTitle(facts.repair)}</Text>}
+      {kind === 'label' ? (
+        <Text tone="muted">{t('paper.label')}</Text>
+      ) : (
+        <Choices
+          label={t('paper')}
+          options={PAPERS}
+          value={paper}
+          labelOf={(name) => t(`paper.${name}`)}
+          onChange={(chosen) => void remember({ paper: chosen })}
+        />
+      )}
     </Sheet>
   );
 }

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import Labelled from '../../../components/Labelled';
+import { openSheet } from '../../../components/sheets';
+import type { Form } from '../../../hooks/useForm';
+import { t } from '../../../i18n';
+import PhotoSources from '../photos/PhotoSources';
+import Thumbnail from '../photos/Thumbnail';
+import type { IntakeValues } from './values';
+
+const REMOVABLE = { name: 'close', tone: 'ink' } as const;
+
+/** Photos of an order that is not saved yet. They join the queue when it is. */
+export default function IntakePhotos({ form }: { form: Form<IntakeValues> }): ReactElement {
+  const { value: ids, onChange } = form.field('photoIds');
+  const verb = t('action.removePhoto');
+  const askToRemove = (id: string): void => {
+    const remove = (): void => onChange(ids.filter((other) => other !== id));
+    openSheet(<ConfirmSheet title={verb} detail={t('photo.onlyCopy')} confirm={verb} onConfirm={remove} />);
+  };
+  return (
+    <Labelled label={t('photo.all')}>
+      {ids.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {ids.map((id, index) => (
+            <Thumbnail
+              key={id}
+              photo={{ id, repairId: '' }}
+              label={t('photo.removeNumbered', { place: index + 1 })}
+              badge={REMOVABLE}
+              onPress={() => askToRemove(id)}
+            />
+          ))}
+        </View>
+      )}
+      <PhotoSources
+        count={ids.length}
+        errand={{ intake: form.values }}
+        onPicked={(added) => onChange([...ids, ...added])}
+      />
+    </Labelled>
+  );
+}
