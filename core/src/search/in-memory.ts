@@ -44,7 +44,11 @@ export function rankIn(sources: SearchSources, record: Searched, query: Query): 
 }
 
 export function recordsWhere<T extends ListedType>(table: Table<T>, where: readonly Condition[]): Records[T][] {
-  return [...table.values()].filter(testOf({ all: where }));
+  // One of these may be indexed.
+  const equalTexts = where.flatMap((each) =>
+    'length' in each && each[1] === '=' && typeof each[2] === 'string' ? [[each[0], each[2]]] : [],
+  );
+  return findIn(table, Object.fromEntries(equalTexts)).filter(testOf({ all: where }));
 }
 
 /** The records that have a rank, best first, and otherwise in the order given. */

@@ -29,7 +29,7 @@ export interface ListDescription<Field extends string = string> {
   /** What every record of the list passes. */
   where?: readonly Condition<Field>[];
   filters?: Record<string, Filter<Field, unknown>>;
-  /** Without one named `newest`, the list starts with the record that was made last. */
+  /** Those beside `newest`, which every list has. */
   sorts?: Record<string, Sort<Field>>;
   /** Left unfiltered, it follows the order of storing, which spares each write an index. */
   unindexed?: boolean;
@@ -133,7 +133,7 @@ export const LISTS = {
   installment: { path: 'installments', filters: ids('planId', 'saleId', 'customerId'), unindexed: true },
   debt: { path: 'debts', filters: ids('customerId') },
   payment: { path: 'payments', filters: ids('customerId') },
-  expense: { path: 'expenses', sorts: { newest: { by: [{ field: 'date' }], descending: true } } },
+  expense: { path: 'expenses' },
 } satisfies { [T in RecordType]?: ListDescription<keyof Records[T] & string> };
 
 export type ListedType = keyof typeof LISTS;

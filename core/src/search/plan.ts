@@ -1,3 +1,4 @@
+import { DESCRIPTIONS } from '../records/descriptions';
 import type { CommonFields } from '../records/schemas';
 import { compareText, storedOrder } from '../records/sorting';
 import { isOpenStage } from '../repairs/stages';
@@ -29,9 +30,6 @@ export interface ListPlan {
   query: Query | null;
 }
 
-const LAST_MADE: Sort = { by: [{ field: 'createdAt' }], descending: true };
-const LAST_STORED: Sort = { by: [], descending: true };
-
 /** `clock` is the shop's, as `wallClock` gives it. */
 export function planList<T extends ListedType>(type: T, request: ListRequest<T>, clock: string): ListPlan {
   const { where = [], filters = {}, sorts = {}, unindexed } = LISTS[type] as ListDescription;
@@ -42,7 +40,9 @@ export function planList<T extends ListedType>(type: T, request: ListRequest<T>,
   );
   const query = isSearched(type) && request.q?.trim() ? readQuery(request.q) : null;
   // A search index gives its matches in the order they were stored.
-  const sort = sorts[request.sort ?? 'newest'] ?? (query || (unindexed && !filtered.length) ? LAST_STORED : LAST_MADE);
+  const byStoring = query || (unindexed && filtered.length === 0);
+  const newest = { by: byStoring ? [] : [{ field: DESCRIPTIONS[type].orderedBy ?? 'createdAt' }], descending: true };
+  const sort: Sort = sorts[request.sort ?? 'newest'] ?? newest;
   return { where: [...new Set([...where, ...filtered, ...(sort.where ?? [])])], sort, query };
 }
 

@@ -26,19 +26,18 @@ export const limit = z.coerce
   .default(50)
   .transform((asked) => Math.min(asked, LIMITS.page));
 const paging = { limit, cursor: z.string().max(100, 'bad_cursor').optional() };
-/** A single one of these has a fuller route of its own, or is read with its order. */
-const READ_ELSEWHERE: ListedType[] = ['repair', 'sale', 'wantedPart'];
+/** A single one of these has a fuller route of its own. */
+const READ_ELSEWHERE: ListedType[] = ['repair', 'sale'];
 
 const pageSchema = (item: z.ZodType): z.ZodObject =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 
 function querySchema(type: ListedType): z.ZodObject {
-  const { filters = {}, sorts = {} } = LISTS[type] as ListDescription;
-  const sortNames = [...new Set(['newest', ...Object.keys(sorts)])];
+  const { filters = {}, sorts } = LISTS[type] as ListDescription;
   return z.object({
     ...paging,
     ...(isSearched(type) && { q: fields.text(LIMITS.search).optional() }),
-    ...(sortNames.length > 1 && { sort: z.enum(sortNames).optional() }),
+    ...(sorts && { sort: z.enum(['newest', ...Object.keys(sorts)]).optional() }),
     ...Object.fromEntries(
       Object.entries(filters).map(([name, { schema }]) => [
         name,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { INDEXED_TOGETHER } from '../../src/store/sqlite-search';
 import { openShop } from '../support/client';
@@ -51,11 +52,11 @@ test('old and new orders follow a change of name or model', async () => {
   const changed = orders.filter((_, index) => index % 7 === 0);
   for (const { id, customerId } of changed) {
     await owner.write('editCustomer', { id: customerId, name: 'Mona Haddad' });
-    await owner.write('editRepair', { repairId: id, model: 'X30' });
+    await owner.write('editRepair', { repairId: id, model: 'Lumia' });
   }
   const renamed = changed.map(({ id }) => ({ id, customerName: 'Mona Haddad' }));
   expect(await everyPage('/repairs?q=haddad')).toMatchObject(renamed);
-  expect(await everyPage('/repairs?q=x30')).toMatchObject(renamed);
+  expect(await everyPage('/repairs?q=lumia')).toMatchObject(renamed);
   expect(idsOf(await everyPage('/repairs?q=saleh'))).toEqual(idsOf(orders.filter((it) => !changed.includes(it))));
 });
 
@@ -83,4 +84,70 @@ test('deleting customers, the last of a batch among them, hides no other', async
   expect(idsOf(await everyPage('/customers?q=huda'))).toEqual(newestFirst);
   await add(INDEXED_TOGETHER);
   expect(idsOf(await everyPage('/customers?q=huda'))).toEqual(newestFirst);
+});
+
+const namesFound = async (path, typed) =>
+  (await everyPage(`${path}?q=${encodeURIComponent(typed)}`)).map((record) => record.name ?? record.customerName);
+
+async function addItems(...names) {
+  const [{ id: categoryId }] = await owner.list('/categories');
+  const items = [];
+  for (const name of names) items.push(await owner.write('createItem', { categoryId, name, qty: 5, priceCents: 1_00 }));
+  return items;
+}
+
+function sell(items, customerId) {
+  const lines = items.map(({ id }) => ({ id: randomUUID(), itemId: id, qty: 1 }));
+  return owner.write('createSale', { payType: 'cash', customerId, lines });
+}
+
+test('words are found in any order, and a plus counts', async () => {
+  await addItems('Screen iPhone 13', 'S8+ battery', 'S8 Plus screen', 'S8 battery');
+  const order = await takeIn(owner, 'Khalid Saad Al-Harbi');
+  await owner.write('editRepair', { repairId: order.id, brand: 'Samsung', model: 'Galaxy A52' });
+  expect(await namesFound('/items', 'iphone 13 screen')).toEqual(['Screen iPhone 13']);
+  expect(await namesFound('/items', 'S8+')).toEqual(['S8 Plus screen', 'S8+ battery']);
+  expect(await namesFound('/customers', 'Khalid Alharbi')).toEqual(['Khalid Saad Al-Harbi']);
+  expect(await namesFound('/repairs', 'Samsung A52')).toEqual(['Khalid Saad Al-Harbi']);
+  for (const mark of ['%', '_', '"', '*', '%%', '" *', 's8 %', 'NOT OR'])
+    expect(await namesFound('/items', mark)).toEqual([]);
+});
+
+test('the customer named just Mohammed comes before sixty newer ones, and all can be reached', async () => {
+  const newer = Array.from({ length: 60 }, (_, index) => `Mohammed Saleh ${index}`);
+  for (const name of ['Mohammed', ...newer]) await owner.write('createCustomer', { name });
+  expect(await namesFound('/customers', 'Mohammed')).toEqual(['Mohammed', ...newer.reverse()]);
+  expect(await owner.get('/customers?q=mohammed')).toMatchObject({ exactCount: 1 });
+});
+
+test('a sale is found by any of its items and by its customer', async () => {
+  const items = await addItems('Cable', 'Case', 'Glass', 'Charger');
+  const { id } = await owner.write('createCustomer', { name: 'Huda Saleh', phone: '0501234567' });
+  await sell(items, id);
+  await sell(items.slice(-1));
+  expect(await namesFound('/sales', 'charger')).toEqual([null, 'Huda Saleh']);
+  for (const typed of ['charger huda', '0501234567']) expect(await namesFound('/sales', typed)).toEqual(['Huda Saleh']);
+});
+
+test('orders and sales follow a merge or a change of customer', async () => {
+  const [first, second] = [await takeIn(owner, 'Huda Saleh'), await takeIn(owner, 'Mona Haddad')];
+  await sell(await addItems('Cable'), first.customerId);
+  const kept = await owner.write('createCustomer', { name: 'Noor Aziz' });
+  await owner.write('editCustomer', { id: first.customerId, phone: '0501234567' });
+  await owner.write('mergeCustomer', { customerId: first.customerId, intoId: kept.id });
+  await owner.write('editRepair', { repairId: second.id, customerId: kept.id });
+  for (const [path, count] of Object.entries({ '/repairs': 2, '/sales': 1, '/customers': 1 })) {
+    expect(await namesFound(path, 'aziz 4567')).toEqual(Array(count).fill('Noor Aziz'));
+    expect(await namesFound(path, 'huda')).toEqual([]);
+  }
+  expect(await namesFound('/repairs', 'mona')).toEqual([]);
+  expect(await owner.list('/customers?archived=true')).toEqual([]);
+});
+
+test('a customer who was deleted with no history is nowhere', async () => {
+  const { id } = await owner.write('createCustomer', { name: 'Huda' });
+  await owner.write('deleteCustomer', { id });
+  expect((await owner.tryGet(`/customers/${id}`)).status).toBe(404);
+  for (const query of ['', 'archived=true', 'archived=true&q=huda'])
+    expect(await owner.list(`/customers?${query}`)).toEqual([]);
 });

@@ -21,9 +21,8 @@ test.each(paths)('%s lists each record just as it reads alone', async (path) => 
   const { items } = await shop.client.get(path);
   expect(items).not.toEqual([]);
   for (const { customerName, ...listed } of items) {
-    const { events, findings, parts, totals, lines, plan, installments, ...alone } = await shop.client.get(
-      `${path}/${listed.id}`,
-    );
+    const { events, findings, parts, wantedParts, photos, totals, lines, plan, installments, ...alone } =
+      await shop.client.get(`${path}/${listed.id}`);
     expect(listed).toEqual(alone);
   }
 });
