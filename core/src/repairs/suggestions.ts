@@ -1,8 +1,14 @@
 import type { Item, Repair } from '../records/schemas';
-import { fold } from '../search/fold';
+import { fold, searchSpelling } from '../search/fold';
 
-/** The fit of an item whose name holds the whole model. */
-export const FITS_MODEL = 10;
+/** The fit of an item whose name names this very model. */
+export const FITS_MODEL = 100;
+/** After a model's name, each of these makes it another model. */
+const VARIANTS = new Set(
+  'pro promax max plus mini ultra lite fe xl edge prime neo power play s e c t i برو ماكس بلس ميني الترا لايت'.split(
+    ' ',
+  ),
+);
 
 /** The values used most, each in the spelling that came first, topped up with the starters. */
 export function commonest(used: readonly string[], starters: readonly string[], most: number): string[] {
@@ -21,18 +27,37 @@ export function commonest(used: readonly string[], starters: readonly string[], 
     .map(({ value }) => value);
 }
 
+/** Runs of letters and of digits, so that "iphone13" reads as "iPhone 13". A slash or comma gives an empty word. */
+function wordsOf(text: string): string[] {
+  return text
+    .split(/[/,\u060C]/)
+    .flatMap((phrase) => [
+      ...phrase.split(/[\s()-]+/).flatMap((word) => searchSpelling(word).match(/\d+|\D+/g) ?? []),
+      '',
+    ]);
+}
+
+function namesModel(words: readonly string[], model: string): boolean {
+  return words.some((_, start) => {
+    let end = start;
+    let run = '';
+    while (run.length < model.length && end < words.length) run += words[end++];
+    return run === model && !VARIANTS.has(words[end] ?? '');
+  });
+}
+
 /** How well an item's name fits the device, 0 for not at all. The model counts most, then its words, then the brand. */
 export function deviceFit({ brand, model }: Pick<Repair, 'brand' | 'model'>): (item: Item) => number {
-  const whole = fold(model);
+  const whole = wordsOf(model).join('');
   const words = model
     .split(/\s+/)
-    .map(fold)
+    .map(searchSpelling)
     .filter((word) => word.length > 1);
-  const maker = fold(brand);
+  const maker = searchSpelling(brand);
   return (item) => {
-    const name = fold(item.name);
+    const name = searchSpelling(item.name);
     return (
-      (name.includes(whole) ? FITS_MODEL : 0) +
+      (name.includes(whole) && namesModel(wordsOf(item.name), whole) ? FITS_MODEL : 0) +
       words.filter((word) => name.includes(word)).length * 2 +
       Number(name.includes(maker))
     );
