@@ -111,7 +111,7 @@ test('on a short screen, intake marks bad input, knows an IMEI and asks before l
 test('the list fits six rows, filters, searches and advances an order in two taps', async ({ page, server, owner }) => {
   const customerId = (await addCustomer(owner)).id;
   await addRepair(owner, { customerId, model: 'S9', promisedDate: '2020-01-01', imei: '490154203237518' });
-  await addRepair(owner, { customerId, technicianId: owner.member.id });
+  await addRepair(owner, { customerId, technicianId: owner.member.id, shelf: 'B2', laborCents: 12000 });
   for (let more = 0; more < 5; more++) await addRepair(owner, { customerId });
   await signIn(page, server, owner, '/repairs');
   const rows = page.getByRole('button', { name: /^#\d/ });
@@ -126,7 +126,23 @@ test('the list fits six rows, filters, searches and advances an order in two tap
     paidCents: 0,
   });
   await expect(text(page, 'Month’s median: under an hour')).toBeVisible();
-  await tap(page, 'Longest waiting first');
+  await expect(control(page, 'Ready 0', 'radio')).toBeInViewport({ ratio: 1 });
+  await tap(page, 'Sort and filter');
+  await tap(page, 'Noura', 'radio');
+  await confirm(page, 'Done');
+  await expect(rows).toHaveText([/#2.*120\.00 SAR.*Ahmed Ali · Broken screen.*Shelf B2 · Noura/]);
+  await tap(page, 'Sort and filter');
+  await tap(page, 'Unassigned', 'radio');
+  await tap(page, 'Soonest promise first', 'radio');
+  await confirm(page, 'Done');
+  await expect(control(page, 'Open 6', 'radio')).toBeVisible();
+  await expect
+    .poll(async () => (await text(page, '#1 ').boundingBox()).y < (await text(page, '#7 ').boundingBox()).y)
+    .toBe(true);
+  await tap(page, 'Reset');
+  await tap(page, 'Sort and filter');
+  await tap(page, 'Longest waiting first', 'radio');
+  await confirm(page, 'Done');
   await expect
     .poll(async () => (await text(page, '#1 ').boundingBox()).y < (await text(page, '#2 ').boundingBox()).y)
     .toBe(true);
@@ -141,6 +157,9 @@ test('the list fits six rows, filters, searches and advances an order in two tap
   await tap(page, 'Open 7', 'radio');
   await page.getByRole('searchbox').fill('٧٥١٨');
   await expect(rows).toHaveText([/#1 Samsung S9/]);
+  await page.getByRole('searchbox').fill('5');
+  await page.keyboard.press('Enter');
+  await expect(control(page, '#5 Samsung A52', 'heading')).toBeVisible();
 });
 
 test('quotes warn, damaged parts cost without being charged, and cancelling refunds', async ({

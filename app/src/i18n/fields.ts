@@ -13,8 +13,10 @@ export function valueText(field: string, value: FieldValue, tables: Tables, shop
   if (typeof value === 'boolean') return t(value ? 'yes' : 'no');
   if (typeof value === 'number') return field.endsWith('Cents') ? formatPrice(value, shop.currency) : String(value);
   if (field === 'phone') return phoneText(value);
-  if (field === 'date' || field === 'promisedDate') return formatDay(value);
+  if (field === 'date' || field.endsWith('Date')) return formatDay(value);
   const word = `${field}.${value}`;
   if (hasString(word)) return t(word);
-  return isolated((tables.member.get(value) ?? tables.category.get(value))?.name ?? value);
+  return isolated(
+    (tables.member.get(value) ?? tables.customer.get(value) ?? tables.category.get(value))?.name ?? value,
+  );
 }

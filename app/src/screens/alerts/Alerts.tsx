@@ -1,4 +1,4 @@
-import { msInStage, outstanding, type Alert } from '@repair-shop/core';
+import { alertSourceId, outstanding, type Alert, type Tables } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
@@ -6,13 +6,15 @@ import Page from '../../components/Page';
 import RecordList from '../../components/RecordList';
 import Row from '../../components/Row';
 import { useAlerts } from '../../data/figures';
-import { useNow, useShopState } from '../../data/records';
-import { useFormat } from '../../hooks/useFormat';
+import { useNow, useRecord, useShop, useShopState } from '../../data/records';
 import { useWrite } from '../../hooks/useWrite';
-import { t } from '../../i18n';
-import { formatDay, formatSpan, joined, orderTitle } from '../../i18n/format';
+import { formatDay, formatPrice, formatSpan, joined, orderTitle } from '../../i18n/format';
+import { t } from '../../i18n/index';
 import { go } from '../../navigation/go';
+import { contactText, msWaiting } from '../repairs/standing';
+import { countedName } from '../repairs/wanted/wants';
 
+const ALERTING_KINDS = ['item', 'installment', 'repair'] as const;
 const ICONS = {
   low_stock: 'cube-outline',
   installment_due: 'calendar-outline',
@@ -21,59 +23,62 @@ const ICONS = {
   part_arrived: 'cube-outline',
 } as const;
 
-export default function Alerts(): ReactElement {
-  const [alerts, tables, now, write, { money }] = [
-    useAlerts(),
-    useShopState((state) => state.tables),
-    useNow(),
-    useWrite(),
-    useFormat(),
-  ];
-  const about = ({ refId }: Alert): { detail: string; open: () => void } => {
-    const [item, repair, due] = [tables.item.get(refId), tables.repair.get(refId), tables.installment.get(refId)];
-    if (due)
-      return {
-        detail: joined(tables.customer.get(due.customerId)?.name, money(outstanding(due)), formatDay(due.dueDate)),
-        open: () => go('SaleDetail', { id: due.saleId }),
-      };
-    if (repair)
-      return {
-        detail: joined(orderTitle(repair), formatSpan(msInStage(repair, now))),
-        open: () => go('RepairDetail', { id: refId }),
-      };
-    return {
-      detail: joined(item?.name, t('inStock', { qty: item?.qty ?? 0 })),
-      open: () => go('ItemDetail', { id: refId }),
-    };
-  };
-  const renderRow = (alert: Alert): ReactElement => {
-    const { detail, open } = about(alert);
-    return (
-      <Row
-        icon={ICONS[alert.type]}
-        tone={alert.readAt ? 'muted' : alert.type === 'installment_overdue' ? 'danger' : 'primary'}
-        title={t(`alert.${alert.type}`)}
-        detail={detail}
-        onPress={open}
-        valueNote={alert.readAt ? t('read') : undefined}
-        trailing={
-          !alert.readAt && (
-            <IconButton
-              look="tinted"
-              icon="checkmark"
-              label={t('action.markAlert')}
-              onPress={() => void write({ action: 'markAlert', input: { id: alert.id, readAt: now } })}
-            />
-          )
-        }
-      />
+function subjectOfAlert(alert: Alert, tables: Tables, now: string, currency: string): string {
+  const { refId } = alert;
+  const due = tables.installment.get(refId);
+  if (due)
+    return joined(
+      tables.customer.get(due.customerId)?.name,
+      formatPrice(outstanding(due), currency),
+      formatDay(due.dueDate),
     );
-  };
+  const repair = tables.repair.get(refId);
+  const want = tables.wantedPart.get(alertSourceId(alert));
+  if (repair && want) return joined(orderTitle(repair), countedName(want));
+  if (repair) return joined(orderTitle(repair), formatSpan(msWaiting(repair, now)), contactText(repair, now, 'short'));
+  const item = tables.item.get(refId);
+  return joined(item?.name, t('inStock', { qty: item?.qty ?? 0 }));
+}
+
+function AlertRow({ alert, now }: { alert: Alert; now: string }): ReactElement {
+  const { id, type, refId, readAt } = alert;
+  const { currency } = useShop();
+  const detail = useShopState(({ tables }) => subjectOfAlert(alert, tables, now, currency));
+  const due = useRecord('installment', refId);
+  const write = useWrite();
+  const open = (): void =>
+    due
+      ? go('SaleDetail', { id: due.saleId })
+      : go(type === 'low_stock' ? 'ItemDetail' : 'RepairDetail', { id: refId });
+  const markRead = (): void => void write({ action: 'markAlert', input: { id, readAt: now } });
+  return (
+    <Row
+      icon={ICONS[type]}
+      tone={readAt ? 'muted' : type === 'installment_overdue' ? 'danger' : 'primary'}
+      title={t(`alert.${type}`)}
+      detail={detail}
+      onPress={open}
+      valueNote={readAt ? t('read') : undefined}
+      trailing={
+        !readAt && <IconButton look="tinted" icon="checkmark" label={t('action.markAlert')} onPress={markRead} />
+      }
+    />
+  );
+}
+
+export default function Alerts(): ReactElement {
+  const alerts = useAlerts();
+  const now = useNow();
+  const status = useShopState(({ complete, loading, connection, storageTooSmall }) => {
+    if (ALERTING_KINDS.every((kind) => complete.has(kind))) return 'ready';
+    return loading || (connection !== 'offline' && !storageTooSmall) ? 'loading' : 'unreachable';
+  });
   return (
     <Page title={t('alerts')} body="list">
       <RecordList
+        status={status}
         rows={alerts}
-        renderRow={renderRow}
+        renderRow={(alert) => <AlertRow alert={alert} now={now} />}
         empty={<EmptyState icon="notifications-outline" title={t('noAlerts')} />}
       />
     </Page>

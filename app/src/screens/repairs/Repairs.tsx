@@ -1,99 +1,54 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import {
-  compareText,
-  HOUR_MS,
-  isLate,
-  isOpen,
-  isOpenStage,
-  OPEN_STAGES,
-  REPAIR_STATUSES,
-  sum,
-  type Repair,
-  type RepairStatus,
-} from '@repair-shop/core';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { REPAIR_STATUSES } from '@repair-shop/core';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
-import Chip from '../../components/Chip';
-import ChipRow from '../../components/ChipRow';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import ListBar from '../../components/ListBar';
 import RecordList from '../../components/RecordList';
 import SearchBox from '../../components/SearchBox';
-import Text from '../../components/Text';
+import { openSheet } from '../../components/sheets';
 import { useDashboard } from '../../data/figures';
-import { useList, type Listed } from '../../data/lists';
-import { useMe, useNow, useTable, useToday } from '../../data/records';
-import { t } from '../../i18n';
-import { formatSpan, joined } from '../../i18n/format';
-import type { RepairFilter, TabRoutes } from '../../navigation/types';
+import { useList } from '../../data/lists';
+import { useMe, useNow } from '../../data/records';
+import type { Listed } from '../../data/server-pages';
 import { useEditing } from '../../hooks/useEditing';
+import { t } from '../../i18n/index';
+import type { TabRoutes } from '../../navigation/types';
+import ScanOrderButton from '../scan/ScanOrderButton';
+import { useOpenOrder } from '../scan/useOpenOrder';
+import FilterChips, { FILTERS } from './list/FilterChips';
+import ListCaption from './list/ListCaption';
+import ListViewSheet from './list/ListViewSheet';
+import { listsOnlyOpen, PLAIN_VIEW, repairFilters, type ListView } from './list/view';
 import RepairRow from './RepairRow';
-
-const FILTERS: RepairFilter[] = ['open', 'late', 'mine', ...REPAIR_STATUSES, 'all'];
-const isStatus = (filter: string): filter is RepairStatus => REPAIR_STATUSES.some((status) => status === filter);
-const longestWaitingFirst = (a: Repair, b: Repair): number => compareText(a.stageSince, b.stageSince);
-
-function PaceLine(): ReactElement | null {
-  const { medianTurnaroundMs, slowestStage } = useDashboard().repairPace;
-  if (!slowestStage) return null;
-  // Turnarounds are counted in whole hours.
-  const median =
-    medianTurnaroundMs !== null &&
-    t('medianTurnaround', { time: medianTurnaroundMs < HOUR_MS ? t('underAnHour') : formatSpan(medianTurnaroundMs) });
-  return (
-    <Text size="caption" tone="muted" className="border-b border-line px-4 pb-2">
-      {joined(median, t('slowestStage', { stage: t(`status.${slowestStage.stage}`) }))}
-    </Text>
-  );
-}
 
 export default function Repairs({
   route: { params },
   navigation,
 }: BottomTabScreenProps<TabRoutes, 'Repairs'>): ReactElement {
   const [q, setQ] = useState('');
-  const [byWait, setByWait] = useState(false);
-  const [now, today, me, { edit, start }, { repairsByStatus }, cached] = [
-    useNow(),
-    useToday(),
-    useMe(),
-    useEditing(),
-    useDashboard(),
-    useTable('repair'),
-  ];
+  const [chosenView, setView] = useState(PLAIN_VIEW);
+  const now = useNow();
+  const me = useMe();
+  const { edit, start } = useEditing();
+  const { repairsByStatus } = useDashboard();
+  const openOrder = useOpenOrder();
   const chosen = FILTERS.find((name) => name === params?.filter) ?? 'open';
   // A search covers all history unless a filter was chosen for it.
   const filter = q.trim() && chosen === 'open' ? 'all' : chosen;
-  const tests = useMemo(
-    () => ({
-      open: isOpen,
-      late: (repair: Repair) => isLate(repair, today),
-      mine: (repair: Repair) => isOpen(repair) && repair.technicianId === me.id,
-    }),
-    [today, me.id],
-  );
-  const onlyOpen = filter !== 'all' && (!isStatus(filter) || isOpenStage(filter));
-  const list = useList('repair', {
-    q,
-    match: isStatus(filter) ? { status: filter } : {},
-    keep: filter === 'all' || isStatus(filter) ? undefined : tests[filter],
-    cachedOnly: onlyOpen,
-    order: byWait && onlyOpen ? longestWaitingFirst : undefined,
-  });
-  const total = sum(REPAIR_STATUSES, (status) => repairsByStatus[status]);
-  const countOf = (name: RepairFilter): number => {
-    if (isStatus(name)) return repairsByStatus[name];
-    if (name === 'open') return sum(OPEN_STAGES, (stage) => repairsByStatus[stage]);
-    return name === 'all' ? total : [...cached.values()].filter(tests[name]).length;
+  const view: ListView = {
+    sort: listsOnlyOpen(filter) ? chosenView.sort : 'newest',
+    technicianId: filter === 'mine' ? '' : chosenView.technicianId,
   };
-  const renderRow = useCallback(
-    (repair: Listed<'repair'>) => <RepairRow repair={repair} now={now} edit={edit} />,
-    [now, edit],
+  const list = useList('repair', { q, filters: repairFilters(filter, view, me), sort: view.sort });
+  const showsPromise = view.sort === 'promised' || filter === 'late';
+  const renderRow = (repair: Listed<'repair'>): ReactElement => (
+    <RepairRow repair={repair} now={now} edit={edit} showsPromise={showsPromise} />
   );
   const empty =
-    total === 0 && !q ? (
+    !q && REPAIR_STATUSES.every((status) => repairsByStatus[status] === 0) ? (
       <EmptyState icon="construct-outline" title={t('noRepairs')} detail={t('noRepairsDetail')}>
         <Button label={t('newRepair')} onPress={() => start('NewRepair')} />
       </EmptyState>
@@ -103,27 +58,27 @@ export default function Repairs({
   return (
     <View className="flex-1">
       <ListBar addLabel={t('newRepair')} onAdd={() => start('NewRepair')}>
-        <SearchBox label={t('searchRepairs')} value={q} onChange={setQ} focusSignal={params?.search} />
+        <SearchBox
+          label={t('searchRepairs')}
+          value={q}
+          onChange={setQ}
+          onSubmit={(typed) => void openOrder(typed).then((opened) => opened && setQ(''))}
+          focusSignal={params?.search}
+          trailing={<ScanOrderButton />}
+        />
         <IconButton
-          icon={byWait ? 'hourglass' : 'hourglass-outline'}
-          look={byWait ? 'tinted' : 'plain'}
-          disabled={!onlyOpen}
-          label={t(byWait ? 'newestFirst' : 'longestFirst')}
-          onPress={() => setByWait(!byWait)}
+          icon="options-outline"
+          label={t('sortAndFilter')}
+          onPress={() => openSheet(<ListViewSheet initial={chosenView} onChange={setView} />)}
         />
       </ListBar>
-      <ChipRow scrolls inset>
-        {FILTERS.map((name) => (
-          <Chip
-            key={name}
-            label={isStatus(name) ? t(`status.${name}`) : t(`filter.${name}`)}
-            count={countOf(name)}
-            chosen={name === filter}
-            onPress={() => navigation.setParams({ filter: name })}
-          />
-        ))}
-      </ChipRow>
-      <RecordList {...list} renderRow={renderRow} empty={empty} header={<PaceLine />} />
+      <FilterChips chosen={filter} view={chosenView} onChoose={(name) => navigation.setParams({ filter: name })} />
+      <RecordList
+        {...list}
+        renderRow={renderRow}
+        empty={empty}
+        header={<ListCaption view={view} onClear={() => setView(PLAIN_VIEW)} />}
+      />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { oldestFirst } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import { Share } from 'react-native';
 import Button from '../../components/Button';
@@ -6,9 +7,10 @@ import Page from '../../components/Page';
 import RecordList from '../../components/RecordList';
 import { closeSheet, openSheet } from '../../components/sheets';
 import { showNotice } from '../../components/Toasts';
-import { useRecords, useShop, useTable } from '../../data/records';
-import { t } from '../../i18n';
+import { useList } from '../../data/lists';
+import { useShop, useTable } from '../../data/records';
 import { isolated, joined } from '../../i18n/format';
+import { t } from '../../i18n/index';
 import MessageSheet from './sheets/MessageSheet';
 import WantedItemCard from './wanted/WantedItemCard';
 import { byItem, type WantedItem } from './wanted/wants';
@@ -22,7 +24,8 @@ function share(message: string): void {
 export default function ToOrder(): ReactElement {
   const shop = useShop();
   const items = useTable('item');
-  const rows = byItem(useRecords('wantedPart', { endedAt: null }), items);
+  const list = useList('wantedPart', { order: oldestFirst });
+  const rows = byItem(list.rows, items);
   const lines = rows
     .filter(({ unorderedQty }) => unorderedQty > 0)
     .map(({ id, name, unorderedQty }) => `${unorderedQty} × ${joined(name, items.get(id)?.sku)}`);
@@ -44,6 +47,7 @@ export default function ToOrder(): ReactElement {
       footer={lines.length > 0 && <Button icon="share-outline" label={t('shareList')} onPress={openList} />}
     >
       <RecordList
+        {...list}
         rows={rows}
         renderRow={renderCard}
         empty={<EmptyState icon="cart-outline" title={t('nothingToOrder')} detail={t('nothingToOrderDetail')} />}

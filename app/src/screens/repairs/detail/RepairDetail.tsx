@@ -1,70 +1,83 @@
-import { allowedMoves, likelyNext, type Repair } from '@repair-shop/core';
+import type { Repair } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Button from '../../../components/Button';
 import deferred from '../../../components/deferred';
 import IconButton from '../../../components/IconButton';
 import Later from '../../../components/Later';
+import LoadingPage from '../../../components/LoadingPage';
 import Page from '../../../components/Page';
-import Sheet from '../../../components/Sheet';
-import { openSheet, replaceSheet } from '../../../components/sheets';
+import { openSheet } from '../../../components/sheets';
 import Text from '../../../components/Text';
 import { useRecord, useRecords } from '../../../data/records';
 import { useBundle } from '../../../data/remote';
-import { t } from '../../../i18n';
-import { joined, latin, orderTitle } from '../../../i18n/format';
-import type { ScreenProps } from '../../../navigation/types';
-import { qrText, type SlipKind } from '../../../slips/content';
 import { useEditing } from '../../../hooks/useEditing';
-import LoadingPage from '../../../components/LoadingPage';
+import { joined, latin, orderTitle } from '../../../i18n/format';
+import { t } from '../../../i18n/index';
+import type { ScreenProps } from '../../../navigation/types';
+import { qrText } from '../../../slips/content';
+import RecordNotices from '../../sync/RecordNotices';
 import DeviceHistory from '../DeviceHistory';
+import MoveSheet from '../moves/MoveSheet';
+import OtherMoves from '../moves/OtherMoves';
+import { useStuckDelivery } from '../order-records';
+import AddPhotoSheet from '../photos/AddPhotoSheet';
 import EditRepairSheet from '../sheets/EditRepairSheet';
-import MoveSheet from '../sheets/MoveSheet';
 import PrintSheet from '../sheets/PrintSheet';
 import WhatsAppSheet from '../sheets/WhatsAppSheet';
-import IntakeCard from './IntakeCard';
-import StageTracker from './StageTracker';
+import { nextMove } from '../standing';
+import WarrantyCard from '../WarrantyCard';
+import DeviceCard from './DeviceCard';
+import FindingsCard from './FindingsCard';
+import PartsCard from './PartsCard';
+import StageCard from './StageCard';
+import SummaryCard from './SummaryCard';
 import Timeline from './Timeline';
 import TotalsCard from './TotalsCard';
-import WorkCards from './WorkCards';
 
 const QrPicture = deferred(() => import('../../../components/QrPicture'));
 const QR_SIZE = 96;
 
-function OtherMoves({ repair }: { repair: Repair }): ReactElement {
-  const buttons = allowedMoves(repair.status)
-    .filter((to) => to !== likelyNext(repair.status))
-    .map((to) => (
-      <Button
-        key={to}
-        look={to === 'cancelled' ? 'quietDanger' : 'outlined'}
-        label={t(`move.${to}`)}
-        onPress={() => replaceSheet(<MoveSheet id={repair.id} to={to} />)}
-      />
-    ));
-  return <Sheet title={t('otherMoves')} footer={buttons} />;
+export default function RepairDetail({ route }: ScreenProps<'RepairDetail'>): ReactElement {
+  const { id } = route.params;
+  const bundle = useBundle('repair', id);
+  const repair = useRecord('repair', id);
+  return repair && bundle.status === 'ready' ? (
+    <Order repair={repair} />
+  ) : (
+    <LoadingPage title={t('tab.Repairs')} {...bundle} />
+  );
 }
 
-export default function RepairDetail({
-  route: {
-    params: { id },
-  },
-}: ScreenProps<'RepairDetail'>): ReactElement {
-  const [whole, repair, events, { edit }] = [
-    useBundle('repair', id),
-    useRecord('repair', id),
-    useRecords('repairEvent', { repairId: id }),
-    useEditing(),
-  ];
-  if (!repair || whole.status !== 'ready') return <LoadingPage title={t('tab.Repairs')} {...whole} />;
-  const next = likelyNext(repair.status);
-  const printButton = (kind: SlipKind): ReactElement => (
+function Order({ repair }: { repair: Repair }): ReactElement {
+  const { id } = repair;
+  const events = useRecords('repairEvent', { repairId: id });
+  const stuckDelivery = useStuckDelivery(repair);
+  const { edit } = useEditing();
+  const next = stuckDelivery ? null : nextMove(repair);
+  const printButton = (kind: 'intake' | 'delivery'): ReactElement => (
     <Button
       look="outlined"
       icon="print-outline"
       label={t(`print.${kind}`)}
       onPress={() => openSheet(<PrintSheet id={id} kind={kind} />)}
     />
+  );
+  const actions = (
+    <>
+      <IconButton
+        icon="camera-outline"
+        label={t('action.addPhoto')}
+        onPress={() => edit(<AddPhotoSheet repairId={id} />)}
+      />
+      {next && (
+        <IconButton
+          icon="create-outline"
+          label={t('action.editRepair')}
+          onPress={() => edit(<EditRepairSheet repair={repair} />)}
+        />
+      )}
+    </>
   );
   const footer = next && (
     <View className="flex-row items-center gap-2">
@@ -80,26 +93,18 @@ export default function RepairDetail({
     </View>
   );
   return (
-    <Page
-      title={orderTitle(repair)}
-      footer={footer}
-      actions={
-        next && (
-          <IconButton
-            icon="create-outline"
-            label={t('action.editRepair')}
-            onPress={() => edit(<EditRepairSheet repair={repair} />)}
-          />
-        )
-      }
-    >
-      <StageTracker repair={repair} events={events} />
+    <Page title={orderTitle(repair)} footer={footer} actions={actions}>
+      <RecordNotices type="repair" id={id} />
+      <StageCard repair={repair} events={events} stuckDelivery={stuckDelivery} />
+      <SummaryCard repair={repair} events={events} />
       <Later atFirst>
-        <IntakeCard repair={repair} />
-        <WorkCards repair={repair} />
+        <WarrantyCard repair={repair} />
+        <FindingsCard repair={repair} />
+        <PartsCard repair={repair} />
         <TotalsCard repair={repair} />
       </Later>
       <Later>
+        <DeviceCard repair={repair} />
         <Button
           look="outlined"
           icon="logo-whatsapp"

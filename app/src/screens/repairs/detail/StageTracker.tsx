@@ -1,51 +1,47 @@
-import { isLate, msInStage, OPEN_STAGES, stageTimes, type Repair, type RepairEvent } from '@repair-shop/core';
+import { holdTimes, MINUTE_MS, OPEN_STAGES, stageTimes, type Repair, type RepairEvent } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Card from '../../../components/Card';
-import Pill from '../../../components/Pill';
 import Text from '../../../components/Text';
-import { useNow, useToday } from '../../../data/records';
-import { t } from '../../../i18n';
-import { formatDay, formatSpan, joined } from '../../../i18n/format';
+import { formatSpan } from '../../../i18n/format';
+import { t } from '../../../i18n/index';
 
-export default function StageTracker({ repair, events }: { repair: Repair; events: RepairEvent[] }): ReactElement {
-  const [now, today] = [useNow(), useToday()];
+interface Props {
+  repair: Repair;
+  events: RepairEvent[];
+  now: string;
+}
+
+/** The time spent in each stage, and how much of it on hold. */
+export default function StageTracker({ repair, events, now }: Props): ReactElement {
   const times = stageTimes(repair, events, now);
-  const since = repair.closedDay
-    ? formatDay(repair.closedDay)
-    : t('inStageFor', { time: formatSpan(msInStage(repair, now), 'long') });
+  const holds = holdTimes(repair, events, now);
   return (
-    <Card>
-      <View className="flex-row flex-wrap items-center gap-x-3">
-        <Text role="status" size="heading" weight="bold">
-          {t(`status.${repair.status}`)}
-        </Text>
-        {isLate(repair, today) && (
-          <View>
-            <Pill label={t('late')} tone="danger" />
-          </View>
-        )}
-      </View>
-      <Text size="secondary" tone="muted">
-        {joined(since, repair.waitingFor)}
-      </Text>
-      <View className="mt-1 flex-row gap-1">
-        {OPEN_STAGES.map((stage) => {
-          const spent = times[stage];
-          const tone = stage === repair.status ? 'primary' : 'muted';
-          return (
-            <View key={stage} className="flex-1 gap-0.5">
-              <View className={`mb-1 h-1.5 rounded-full ${spent === undefined ? 'bg-line' : 'bg-primary'}`} />
-              <Text size="caption" weight="medium" tone={tone} centered numberOfLines={1}>
-                {t(`stage.${stage}`)}
-              </Text>
+    <View className="flex-row gap-1">
+      {OPEN_STAGES.map((stage) => {
+        const spent = times[stage];
+        const held = holds[stage] ?? 0;
+        const isCurrent = stage === repair.status;
+        const tone = !isCurrent ? 'muted' : repair.hold ? 'warn' : 'primary';
+        const bar = spent === undefined ? 'bg-line' : tone === 'warn' ? 'bg-warn-edge' : 'bg-primary';
+        return (
+          <View key={stage} className="flex-1">
+            <View className={`mb-1.5 h-1.5 rounded-full ${bar}`} />
+            <Text size="caption" weight="medium" tone={tone} centered numberOfLines={1}>
+              {t(`stage.${stage}`)}
+            </Text>
+            {spent !== undefined && (
               <Text size="caption" tone={tone} centered>
-                {spent === undefined ? '–' : formatSpan(spent)}
+                {formatSpan(spent)}
               </Text>
-            </View>
-          );
-        })}
-      </View>
-    </Card>
+            )}
+            {held >= MINUTE_MS && (
+              <Text size="caption" tone="warn" centered>
+                {t('heldShare', { time: formatSpan(held) })}
+              </Text>
+            )}
+          </View>
+        );
+      })}
+    </View>
   );
 }

@@ -1,45 +1,68 @@
-import type { RepairEvent } from '@repair-shop/core';
-import type { ReactElement } from 'react';
+import type { EventDetail, RepairEvent } from '@repair-shop/core';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSync } from '../../../../context/ShopContext';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Text from '../../../components/Text';
-import { useShop, useTable } from '../../../data/records';
+import { useRecord, useShop, useShopState } from '../../../data/records';
+import { useEditing } from '../../../hooks/useEditing';
 import { useFormat } from '../../../hooks/useFormat';
-import { t } from '../../../i18n';
 import { fieldLabel, valueText } from '../../../i18n/fields';
 import { isolated, joined } from '../../../i18n/format';
-import { useEditing } from '../../../hooks/useEditing';
+import { t } from '../../../i18n/index';
+import PhotoStrip from '../photos/PhotoStrip';
 import NoteSheet from '../sheets/NoteSheet';
+import { eventHeadline } from './event-text';
 
-function headline(
-  { kind, status, detail, amountCents, answer }: RepairEvent,
-  money: (cents: number) => string,
-): string {
-  const amount = amountCents !== null && money(amountCents);
-  if (kind === 'status') return t(`status.${status}`);
-  if (kind === 'quote') return joined(t(answer ? `quote.${answer}` : 'event.quote'), amount);
-  if (kind === 'finding')
-    return joined(
-      t(detail?.verb === 'added' ? 'event.finding' : 'event.findingChanged'),
-      detail?.area && t(`area.${detail.area}`),
-      detail?.outcome && t(`outcome.${detail.outcome}`),
-    );
-  if (kind === 'part' || kind === 'amount')
-    return joined(t(`verb.${detail?.verb ?? 'changed'}`), amount, detail?.name && `${detail.name} × ${detail.qty}`);
-  return t(`event.${kind}`);
+const DOTS: Partial<Record<RepairEvent['kind'], string>> = { status: 'bg-primary', hold: 'bg-warn-edge' };
+
+function EditedFields({ changes }: { changes: NonNullable<EventDetail['changes']> }): ReactElement {
+  const shop = useShop();
+  const text = useShopState(({ tables }) =>
+    changes
+      .map(({ field, from, to }) =>
+        from === to
+          ? fieldLabel(field)
+          : t('changedFrom', {
+              field: fieldLabel(field),
+              from: valueText(field, from, tables, shop),
+              to: valueText(field, to, tables, shop),
+            }),
+      )
+      .join('\n'),
+  );
+  return <Text size="secondary">{text}</Text>;
 }
 
+const Entry = memo(function Entry({ event, isLast }: { event: RepairEvent; isLast: boolean }): ReactElement {
+  const author = useRecord('member', event.byMemberId);
+  const { money, moment } = useFormat();
+  const { kind, detail } = event;
+  return (
+    <View className="flex-row gap-3">
+      <View className="items-center pt-1.5">
+        <View className={`h-2.5 w-2.5 rounded-full ${DOTS[kind] ?? 'bg-edge'}`} />
+        {!isLast && <View className="mt-1 w-px flex-1 bg-line" />}
+      </View>
+      <View className="flex-1 pb-3">
+        <Text size="secondary" weight={kind === 'status' ? 'bold' : 'medium'}>
+          {eventHeadline(event, money)}
+        </Text>
+        {event.note ? <Text size="secondary">{isolated(event.note)}</Text> : null}
+        {detail?.changes && <EditedFields changes={detail.changes} />}
+        {kind === 'photo' && detail?.verb === 'added' && (
+          <PhotoStrip repairId={event.repairId} photoId={detail.refId} />
+        )}
+        <Text size="caption" tone="muted">
+          {joined(author?.name, moment(event.at))}
+        </Text>
+      </View>
+    </View>
+  );
+});
+
 export default function Timeline({ repairId, events }: { repairId: string; events: RepairEvent[] }): ReactElement {
-  const [{ replica }, shop, members, { edit }, { money, moment }] = [
-    useSync(),
-    useShop(),
-    useTable('member'),
-    useEditing(),
-    useFormat(),
-  ];
-  const { tables } = replica.store.getState();
+  const { edit } = useEditing();
   return (
     <Card
       title={t('timeline')}
@@ -54,34 +77,7 @@ export default function Timeline({ repairId, events }: { repairId: string; event
       }
     >
       <View className="mt-1">
-        {[...events].reverse().map((event, index) => (
-          <View key={event.id} className="flex-row gap-3">
-            <View className="items-center pt-1.5">
-              <View className={`h-2.5 w-2.5 rounded-full ${event.kind === 'status' ? 'bg-primary' : 'bg-edge'}`} />
-              {index < events.length - 1 && <View className="mt-1 w-px flex-1 bg-line" />}
-            </View>
-            <View className="flex-1 pb-3">
-              <Text size="secondary" weight={event.kind === 'status' ? 'bold' : 'medium'}>
-                {headline(event, money)}
-              </Text>
-              {event.note ? <Text size="secondary">{isolated(event.note)}</Text> : null}
-              {event.detail?.changes?.map(({ field, from, to }) => (
-                <Text key={field} size="secondary">
-                  {from === to
-                    ? fieldLabel(field)
-                    : t('changedFrom', {
-                        field: fieldLabel(field),
-                        from: valueText(field, from, tables, shop),
-                        to: valueText(field, to, tables, shop),
-                      })}
-                </Text>
-              ))}
-              <Text size="caption" tone="muted">
-                {joined(members.get(event.byMemberId)?.name, moment(event.at))}
-              </Text>
-            </View>
-          </View>
-        ))}
+        {events.map((event, index) => <Entry key={event.id} event={event} isLast={index === 0} />).reverse()}
       </View>
     </Card>
   );

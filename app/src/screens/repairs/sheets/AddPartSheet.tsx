@@ -1,95 +1,65 @@
-import { deviceFit, type Repair } from '@repair-shop/core';
-import { useMemo, useState, type ReactElement } from 'react';
+import { amountText, deviceFit, type ActionInput, type Repair } from '@repair-shop/core';
+import { useState, type ReactElement } from 'react';
 import Button from '../../../components/Button';
-import Field from '../../../components/Field';
-import FormSheet from '../../../components/FormSheet';
-import Labelled from '../../../components/Labelled';
-import Row from '../../../components/Row';
-import Stepper from '../../../components/Stepper';
-import { useRecords, useTable } from '../../../data/records';
-import { useFormat } from '../../../hooks/useFormat';
-import { useWriteForm } from '../../../hooks/useWriteForm';
-import { t } from '../../../i18n';
-import { joined } from '../../../i18n/format';
+import { useRecord, useShop } from '../../../data/records';
+import type { QueuedWrite } from '../../../data/sync/queue';
+import { t } from '../../../i18n/index';
 import ItemPicker from '../../inventory/ItemPicker';
-import AmountField from '../../../fields/AmountField';
-import FindingChoice from './FindingChoice';
+import { currencyOf } from '../../sync/write-text';
+import NewPartSheet, { type PartPick } from '../parts/NewPartSheet';
 
-export default function AddPartSheet({ repair }: { repair: Repair }): ReactElement {
-  const [buying, setBuying] = useState(false);
-  const { money } = useFormat();
-  const items = useTable('item');
-  const [category] = useRecords('category', { kind: 'part' });
-  const fit = useMemo(() => deviceFit(repair), [repair]);
-  const form = useWriteForm({
-    initial: { itemId: '', name: '', costCents: '', priceCents: '', qty: '1', findingId: '' },
-    writes(values, typed, id) {
-      const part = {
-        repairId: repair.id,
-        id: id(),
-        qty: typed.count(values.qty, 'qty'),
-        findingId: values.findingId || null,
-      };
-      if (!buying)
-        return [
-          {
-            action: 'addPart',
-            input: { ...part, itemId: values.itemId, unitPriceCents: items.get(values.itemId)?.priceCents },
-          },
-        ];
-      const prices = {
-        costCents: typed.amount(values.costCents, 'costCents'),
-        priceCents: typed.amount(values.priceCents, 'priceCents'),
-      };
-      return [
-        !category && { action: 'createCategory', input: { id: id('category'), name: t('kind.part'), kind: 'part' } },
-        {
-          action: 'createItem',
-          input: {
-            id: id('item'),
-            categoryId: category?.id ?? id('category'),
-            name: values.name,
-            qty: part.qty,
-            ...prices,
-          },
-        },
-        { action: 'addPart', input: { ...part, itemId: id('item') } },
-      ];
-    },
-  });
-  const item = items.get(form.values.itemId);
-  if (!item && !buying) {
+interface Props {
+  repair: Repair;
+  /** Whatever is picked is marked as wanted. */
+  toWaitFor?: boolean;
+  /** A part that the server refused. */
+  correcting?: QueuedWrite;
+}
+
+function pickOf(write: QueuedWrite, shopCurrency: string): PartPick {
+  const { itemId, qty, findingId, unitPriceCents } = write.input as ActionInput<'addPart'>;
+  const price = unitPriceCents !== undefined && {
+    priceCents: amountText(unitPriceCents, currencyOf(write, shopCurrency)),
+  };
+  return { source: 'use', itemId, values: { qty: String(qty), findingId: findingId ?? '', ...price } };
+}
+
+export default function AddPartSheet({ repair, toWaitFor, correcting }: Props): ReactElement {
+  const { currency } = useShop();
+  const refusedItem = useRecord('item', correcting?.input.itemId as string | undefined);
+  const [pick, setPick] = useState(correcting && refusedItem && pickOf(correcting, currency));
+  const fit = deviceFit(repair);
+  if (pick)
     return (
-      <ItemPicker
-        title={t('action.addPart')}
-        fit={fit}
-        onPick={({ id }) => form.set({ itemId: id })}
-        footer={
-          <Button look="outlined" icon="bag-add-outline" label={t('boughtForJob')} onPress={() => setBuying(true)} />
-        }
+      <NewPartSheet
+        repair={repair}
+        pick={pick}
+        toWaitFor={toWaitFor}
+        correcting={correcting}
+        onPickAgain={() => setPick(undefined)}
       />
     );
-  }
+  if (correcting)
+    return (
+      <ItemPicker title={t('action.addPart')} fit={fit} onPick={({ id }) => setPick({ source: 'use', itemId: id })} />
+    );
   return (
-    <FormSheet title={t('action.addPart')} form={form} submitLabel={t('action.addPart')}>
-      {item ? (
-        <Row
-          flush
-          title={item.name}
-          detail={joined(money(item.priceCents), t('inStock', { qty: item.qty }))}
-          trailing={<Button small look="quiet" label={t('change')} onPress={() => form.set({ itemId: '' })} />}
-        />
-      ) : (
-        <>
-          <Field label={t('field.name')} required autoFocus {...form.field('name')} />
-          <AmountField label={t('field.costCents')} required {...form.field('costCents')} />
-          <AmountField label={t('field.priceCents')} required {...form.field('priceCents')} />
-        </>
-      )}
-      <Labelled label={t('field.qty')} error={form.errorAt('qty')}>
-        <Stepper label={t('field.qty')} {...form.field('qty')} />
-      </Labelled>
-      <FindingChoice repairId={repair.id} {...form.field('findingId')} />
-    </FormSheet>
+    <ItemPicker
+      title={t(toWaitFor ? 'choosePart' : 'action.addPart')}
+      fit={fit}
+      outOfStockLabel={t('canBeOrdered')}
+      onPick={({ id, qty }) => setPick({ source: toWaitFor || qty === 0 ? 'want' : 'use', itemId: id })}
+      onNew={(name) => setPick({ source: 'want', values: { name } })}
+      footer={
+        !toWaitFor && (
+          <Button
+            look="outlined"
+            icon="bag-add-outline"
+            label={t('boughtForJob')}
+            onPress={() => setPick({ source: 'buy' })}
+          />
+        )
+      }
+    />
   );
 }

@@ -42,7 +42,7 @@ export default function MessageSheet({ title, draft, sendLabel, sendIcon, onSend
       {children}
       <Field
         label={t('messageText')}
-        kind="notes"
+        kind="message"
         value={text}
         onChange={(typed) => setEdits({ ...edits, [draft]: typed })}
       />

@@ -1,31 +1,29 @@
-import { repairTotals, type PaymentMethod, type Repair } from '@repair-shop/core';
+import type { PaymentMethod, Repair } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import FormSheet from '../../../components/FormSheet';
-import { useFormat } from '../../../hooks/useFormat';
-import { useWriteForm } from '../../../hooks/useWriteForm';
-import { t } from '../../../i18n';
 import AmountField from '../../../fields/AmountField';
 import MethodChoice from '../../../fields/MethodChoice';
+import { useFormat } from '../../../hooks/useFormat';
+import { useWriteForm } from '../../../hooks/useWriteForm';
+import { t } from '../../../i18n/index';
 
-const TITLES = { labor: 'field.laborCents', deposit: 'addDeposit', quote: 'giveQuote' } as const;
+const TITLES = { laborCents: 'field.laborCents', discountCents: 'field.discountCents', deposit: 'addDeposit' } as const;
 
-export default function RepairAmountSheet({
-  repair,
-  kind,
-}: {
+interface Props {
   repair: Repair;
   kind: keyof typeof TITLES;
-}): ReactElement {
-  const start = { labor: repair.laborCents, deposit: 0, quote: repairTotals(repair).totalCents }[kind];
+}
+
+export default function RepairAmountSheet({ repair, kind }: Props): ReactElement {
+  const format = useFormat();
   const form = useWriteForm({
-    initial: { amountCents: useFormat().typed(start), method: 'cash' as PaymentMethod },
-    errorField: { laborCents: 'amountCents' },
+    initial: { amountCents: kind === 'deposit' ? '' : format.typed(repair[kind]), method: 'cash' as PaymentMethod },
+    errorField: { [kind]: 'amountCents' },
     writes({ method, ...values }, typed, id) {
       const amountCents = typed.amount(values.amountCents, 'amountCents');
       const { id: repairId, customerId, version } = repair;
-      if (kind === 'labor')
-        return [{ action: 'editRepair', input: { repairId, laborCents: amountCents, baseVersion: version } }];
-      if (kind === 'quote') return [{ action: 'addRepairEvent', input: { repairId, id: id(), kind, amountCents } }];
+      if (kind !== 'deposit')
+        return [{ action: 'editRepair', input: { repairId, [kind]: amountCents, baseVersion: version } }];
       return [
         {
           action: 'recordPayment',
