@@ -1,6 +1,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import { emptyTables, SEARCHED_TYPES, searchTextIn, tablesWith, tallied } from '@repair-shop/core';
 import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { backUp } from '../../src/backup/backup';
 import { copyTables, tablesOf } from '../../src/backup/copy';
@@ -9,9 +10,10 @@ import { migrate, MIGRATIONS, schemaVersion } from '../../src/store/migrate';
 import { openSqlite } from '../../src/store/sqlite';
 import { signIn } from '../support/client';
 import { cleanUp, tempFolder } from '../support/command';
-import { newDatabase } from '../support/databases';
+import { everyRow, newDatabase } from '../support/databases';
 import { SampleShop } from '../support/samples';
 import { startServer } from '../support/server';
+import { allRecords } from '../support/stage';
 
 afterEach(cleanUp);
 
@@ -41,9 +43,11 @@ const WAYS_IN = {
   },
 };
 
+const fixture = (name) => gunzipSync(readFileSync(new URL(`../fixtures/${name}.gz`, import.meta.url)));
+
 function releasedFile(release) {
   const file = join(tempFolder(), 'shop.sqlite');
-  writeFileSync(file, gunzipSync(readFileSync(new URL(`../fixtures/${release}.sqlite.gz`, import.meta.url))));
+  writeFileSync(file, fixture(`${release}.sqlite`));
   return file;
 }
 
@@ -79,4 +83,40 @@ test.each(Object.keys(WAYS_IN))('an order cancelled under release 0.1.0 is found
   await released.close();
   const owner = await ownerOn(await WAYS_IN[way](file));
   expect(await owner.list('/repairs?q=احمد&status=cancelled')).toMatchObject([{ number: 1 }]);
+});
+
+// Each is a small demo shop, with the months' reports as its release gave them. One payment is voided, and one was
+// made in the hours when it is already January in Riyadh.
+const DEMO_SHOPS = ['0.1.1-demo'].flatMap((shop) => ['in place', 'as a backup'].map((way) => [shop, way]));
+
+test.each(DEMO_SHOPS)('the shop %s opens %s, whole and with the same past', async (shop, way) => {
+  const file = releasedFile(shop);
+  const released = openSqlite(file);
+  const before = {};
+  for (const { table, key } of await tablesOf(released.direct)) {
+    const rows = await released.direct.sql.selectFrom(table).selectAll().orderBy(key[0]).execute();
+    if (key[0] === 'position') before[table] = rows.map(({ search, ...row }) => row);
+  }
+  await released.close();
+  const server = await WAYS_IN[way](file);
+  const owner = await ownerOn(server);
+  const after = await everyRow(server.database);
+  expect(after).toMatchObject(before);
+  for (const [month, report] of Object.entries(JSON.parse(fixture(`${shop}.reports.json`))))
+    expect(await owner.get(`/reports?month=${month}`)).toMatchObject(report);
+
+  // What a migration fills in must be what this release would have stored.
+  const records = Object.entries(await allRecords(server, owner.shop.id));
+  const tallies = {};
+  for (const { bucket, measure, amount } of after.tally) if (amount) (tallies[bucket] ??= {})[measure] = amount;
+  const creations = records.flatMap(([type, all]) => all.map((record) => ({ type, after: record })));
+  expect(tallies).toEqual(tallied({}, creations, owner.shop.timeZone));
+  expect(after.payment).toContainEqual(expect.objectContaining({ at: '2026-12-31T21:30:00.000Z', day: '2027-01-01' }));
+  expect((await owner.get('/reports?month=2026-12')).repairs.technicians).not.toEqual([]);
+  const tables = records.reduce((filled, [type, all]) => tablesWith(filled, type, all), emptyTables());
+  for (const type of SEARCHED_TYPES)
+    for (const { id, search } of after[type]) expect(search).toBe(searchTextIn(tables, tables[type].get(id)));
+  const [{ id, summary, customerName }] = after.sale.filter((sale) => sale.customerId);
+  const q = encodeURIComponent(`${customerName} ${summary.split(' ')[0]}`);
+  expect(await owner.list(`/sales?q=${q}`)).toContainEqual(expect.objectContaining({ id }));
 });
