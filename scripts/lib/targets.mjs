@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { installWhatIsMissing } from './install.mjs';
+import { addOfflineStart } from './offline-start.mjs';
 import { QUIET_EXPO, root, run, TO_STDERR } from './shell.mjs';
 import { whenStale } from './stamps.mjs';
 
@@ -33,10 +34,11 @@ async function bundleServer() {
   await esbuild.stop();
 }
 
-function exportWeb() {
+async function exportWeb() {
   console.error('Building the app for the browser. This takes a minute or two.');
   run('expo export --platform web --output-dir ../dist/web', { cwd: 'app', env: QUIET_EXPO, stdio: TO_STDERR });
   const folder = join(root, 'dist/web');
+  await addOfflineStart(folder);
   for (const name of readdirSync(folder, { recursive: true }).filter((file) => COMPRESSIBLE.test(file))) {
     const bytes = readFileSync(join(folder, name));
     writeFileSync(join(folder, `${name}.gz`), gzipSync(bytes, { level: 9 }));
@@ -46,7 +48,11 @@ function exportWeb() {
 
 export const TARGETS = {
   server: { sources: [...SHARED_SOURCES, 'server/src'], output: 'dist/repair-shop.js', build: bundleServer },
-  web: { sources: [...SHARED_SOURCES, 'app'], output: 'dist/web/index.html', build: exportWeb },
+  web: {
+    sources: [...SHARED_SOURCES, 'scripts/lib/offline-start.mjs', 'app'],
+    output: 'dist/web/index.html',
+    build: exportWeb,
+  },
 };
 
 /** Installs what is missing and builds what is stale. */

@@ -12,7 +12,7 @@ let library;
 /** Ends the process as the system does: nothing more is stored, sent or drawn. */
 export function kill() {
   phone.processId++;
-  library?.cleanup();
+  library?.screen.unmount();
   library = undefined;
   for (const timer of timers) clearTimeout(timer);
   timers.clear();
@@ -20,7 +20,7 @@ export function kill() {
 
 /** Android takes the screens down when the user backs out of the app, and leaves the process running. */
 export function tearDownScreens() {
-  library.cleanup();
+  library.screen.unmount();
 }
 
 /** Starts the app in a new process, which knows only what the phone has stored. */
@@ -30,6 +30,8 @@ export function launch() {
   globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
   library = require('@testing-library/react-native/pure');
   library.render(require('react').createElement(require('../../../App').default));
+  // Expo installs its own as it loads. The app does not use it, but the tests' other devices do.
+  globalThis.fetch = realFetch;
 }
 
 /** Gives each test of the file a new phone, and all of them one real server, in a process of its own. */

@@ -1,0 +1,32 @@
+// Keeps the app's files in the browser, and moves to a new release only as the app starts.
+
+const OPEN_TABS = 'open tabs';
+const CHECK_EVERY_MS = 60 * 60 * 1000;
+
+let isInUse = false;
+for (const event of ['pointerdown', 'keydown', 'input'])
+  addEventListener(event, () => (isInUse = true), { capture: true, once: true });
+
+/** Another tab may hold an open form, and still needs its own release's files. */
+async function takeUpNewRelease(isOnlyTab) {
+  const { waiting } = (await navigator.serviceWorker.getRegistration()) ?? {};
+  if (!waiting || !isOnlyTab || isInUse) return;
+  navigator.serviceWorker.addEventListener('controllerchange', () => isInUse || location.reload());
+  waiting.postMessage({ type: 'SKIP_WAITING' });
+}
+
+async function keepOffline() {
+  const loaded = new Promise((resolve) => addEventListener('load', resolve));
+  await navigator.locks.request(OPEN_TABS, { ifAvailable: true }, (lock) => takeUpNewRelease(lock !== null));
+  void navigator.locks.request(OPEN_TABS, { mode: 'shared' }, () => new Promise(() => undefined));
+  await loaded;
+  // These fail while the server is away, and the next try makes up for it.
+  const install = () => navigator.serviceWorker.register('/service-worker.js').catch(() => undefined);
+  const fetchNewRelease = async () => (await install())?.update().catch(() => undefined);
+  await install();
+  addEventListener('focus', fetchNewRelease);
+  setInterval(fetchNewRelease, CHECK_EVERY_MS);
+}
+
+// Browsers have service workers only on https and localhost.
+if (navigator.serviceWorker) void keepOffline();
