@@ -16,7 +16,11 @@ module.exports = {
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/phone/**/*.test.js'],
-    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/support/native-modules.js'],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/phone/support/native-modules.js',
+      '<rootDir>/test/phone/support/media.js',
+    ],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/phone/support/stylesheet.js' },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED.join('|')})`,

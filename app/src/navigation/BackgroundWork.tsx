@@ -11,6 +11,7 @@ import { t } from '../i18n';
 import { fieldLabel, valueText } from '../i18n/fields';
 import { isolated, joined } from '../i18n/format';
 import { problemText } from '../i18n/problems';
+import { usePhotoWork } from '../screens/repairs/photos/usePhotoWork';
 
 function useNoticeToasts(): void {
   const { replica } = useSync();
@@ -74,6 +75,7 @@ export default function BackgroundWork(): null {
   useNoticeToasts();
   useReminders();
   useLogoCopy();
+  usePhotoWork();
   useEffect(() => void remember({ locale }), [locale]);
   return null;
 }
