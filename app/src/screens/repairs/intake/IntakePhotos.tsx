@@ -11,8 +11,13 @@ import type { IntakeValues } from './values';
 
 const REMOVABLE = { name: 'close', tone: 'ink' } as const;
 
+interface Props {
+  form: Form<IntakeValues>;
+  onPicked: (ids: string[]) => Promise<void> | void;
+}
+
 /** Photos of an order that is not saved yet. They join the queue when it is. */
-export default function IntakePhotos({ form }: { form: Form<IntakeValues> }): ReactElement {
+export default function IntakePhotos({ form, onPicked }: Props): ReactElement {
   const { value: ids, onChange } = form.field('photoIds');
   const verb = t('action.removePhoto');
   const askToRemove = (id: string): void => {
@@ -34,11 +39,7 @@ export default function IntakePhotos({ form }: { form: Form<IntakeValues> }): Re
           ))}
         </View>
       )}
-      <PhotoSources
-        count={ids.length}
-        errand={{ intake: form.values }}
-        onPicked={(added) => onChange([...ids, ...added])}
-      />
+      <PhotoSources count={ids.length} errand={{ intake: form.values }} onPicked={onPicked} />
     </Labelled>
   );
 }

@@ -1,5 +1,5 @@
 import type { Repair } from '@repair-shop/core';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { afterPaint } from '../../../components/afterPaint';
 import FormPage from '../../../components/FormPage';
 import { openSheet } from '../../../components/sheets';
@@ -42,11 +42,13 @@ export default function NewRepair({ navigation, route }: ScreenProps<'NewRepair'
   const { customerId = '', comebackOf = '' } = route.params ?? {};
   const first = useRecord('repair', comebackOf);
   const photoQueue = usePhotoQueue();
+  const savedAs = useRef<string>(undefined);
   const form = useWriteForm<IntakeValues>({
     initial: { ...BLANK_INTAKE, customerId, comebackOf, ...(first && comebackValues(first)) },
     writes: intakeWrites,
     onSaved(key) {
       const repairId = madeId(key);
+      savedAs.current = repairId;
       photoQueue
         .add(form.values.photoIds, { repairId })
         .catch((error: unknown) => showNotice(t('photo.notSaved'), failureText(error)));
@@ -70,6 +72,11 @@ export default function NewRepair({ navigation, route }: ScreenProps<'NewRepair'
       ...comebackValues(earlier),
       ...((values.customerId || values.adding) && { customerId: values.customerId }),
     });
+  // A quick hand saves the order while its last picture is still being shrunk.
+  const addPhotos = (ids: string[]): Promise<void> | void =>
+    savedAs.current
+      ? photoQueue.add(ids, { repairId: savedAs.current })
+      : form.set({ photoIds: [...values.photoIds, ...ids] });
   const deposit = (
     <>
       <AmountField label={t('deposit')} {...form.field('depositCents')} />
@@ -81,7 +88,7 @@ export default function NewRepair({ navigation, route }: ScreenProps<'NewRepair'
       <CustomerPicker form={form} required autoFocus />
       <ImeiField form={form} onComeback={values.comebackOf ? undefined : linkComeback} />
       {values.comebackOf ? <ComebackCard form={form} /> : null}
-      <RepairFields form={form} photos={<IntakePhotos form={form} />} deposit={deposit} />
+      <RepairFields form={form} photos={<IntakePhotos form={form} onPicked={addPhotos} />} deposit={deposit} />
     </FormPage>
   );
 }
