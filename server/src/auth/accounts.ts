@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { foundShop, refuse, runWrite, type WriteContext } from '@repair-shop/core';
+import { foundShop, refuse, runWrite, type Member, type WriteContext } from '@repair-shop/core';
 import type { Connection } from '../store/connection';
 import { lockShop, startCounter } from '../store/counter';
 import type { Database } from '../store/database';
 import { lockAllServers } from '../store/migrate';
+import { ShopReader } from '../store/reader';
 import { ShopWriter } from '../store/writer';
 import { redeemInvite } from './invites';
 import { hashPassword, passwordMatches } from './secrets';
@@ -38,6 +39,54 @@ export async function verifiedAccount(database: Database, email: string, passwor
   return (await passwordMatches(account?.passwordHash, password)) && account ? account : refuse('bad_credentials');
 }
 
+export async function accountOfMember(
+  connection: Connection,
+  { shopId, memberId }: MemberKey,
+): Promise<{ account: Account; member: Member }> {
+  const member = await new ShopReader(connection, shopId).get('member', memberId);
+  const account = member && (await findAccount(connection, 'id', member.authUserId));
+  return member && account ? { account, member } : refuse('signed_out');
+}
+
+/** The name of a member who gave none. */
+export const nameFromEmail = (email: string): string => email.slice(0, email.indexOf('@'));
+
+const firstWriteOf = ({ shopId, memberId }: Account, at: string): WriteContext => ({
+  key: randomUUID(),
+  at,
+  shopId,
+  memberId,
+});
+
+async function addShop(
+  database: Database,
+  connection: Connection,
+  owner: Account,
+  name: string,
+  now: string,
+): Promise<void> {
+  const context = firstWriteOf(owner, now);
+  const writer = new ShopWriter(database, connection, await startCounter(connection, owner.shopId));
+  await writer.store(foundShop(context, { authUserId: owner.id, name }).changes, 'UTC');
+  writer.log(context);
+}
+
+export async function addInvitedMember(
+  database: Database,
+  connection: Connection,
+  account: Account,
+  invited: Pick<Member, 'name' | 'role'>,
+  now: string,
+): Promise<void> {
+  const context = firstWriteOf(account, now);
+  const writer = await ShopWriter.lock(database, connection, account.shopId);
+  const { changes } = await runWrite(writer, context, async (draft) =>
+    draft.add('member', { ...invited, authUserId: account.id, active: true }, account.memberId),
+  );
+  await writer.store(changes, 'UTC');
+  writer.log(context);
+}
+
 /** Founds a shop, or joins one by invite. With the same `signUpKey`, a repeat finds the account that it made. */
 export async function signUp(
   database: Database,
@@ -61,18 +110,9 @@ export async function signUp(
       passwordHash,
       signUpKey,
     };
-    const context: WriteContext = { key: randomUUID(), at: now, shopId: made.shopId, memberId: made.memberId };
-    const member = { authUserId: made.id, name: name ?? invite?.name ?? email.slice(0, email.indexOf('@')) };
-    const writer = invite
-      ? await ShopWriter.lock(database, connection, made.shopId)
-      : new ShopWriter(database, connection, await startCounter(connection, made.shopId));
-    const { changes } = invite
-      ? await runWrite(writer, context, async (draft) =>
-          draft.add('member', { ...member, role: invite.role, active: true }, made.memberId),
-        )
-      : foundShop(context, member);
-    await writer.store(changes, 'UTC');
-    writer.log(context);
+    if (invite)
+      await addInvitedMember(database, connection, made, { name: name ?? invite.name, role: invite.role }, now);
+    else await addShop(database, connection, made, name ?? nameFromEmail(email), now);
     connection.insert('account', { ...made });
     return made;
   });

@@ -30,8 +30,8 @@ export function randomCode(): string {
 }
 
 /** Tokens and codes are random enough that a fast hash keeps them safe. */
-export function sha256(text: string): string {
-  return digest('sha256', text, 'base64url');
+export function sha256(content: string | Buffer): string {
+  return digest('sha256', content, 'base64url');
 }
 
 export function hashCode(typed: string): string {

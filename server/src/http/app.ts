@@ -1,3 +1,4 @@
+import fastifyCompress from '@fastify/compress';
 import fastifyStatic from '@fastify/static';
 import { checked, fields, LIMITS, pathFields, Refusal, refuse } from '@repair-shop/core';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
@@ -7,6 +8,7 @@ import type { Database } from '../store/database';
 import { sendError } from './errors';
 import { ChangeSignal } from './change-signal';
 import { bearerToken, type Route, type Services } from './route';
+import { SECURITY_HEADERS } from './security-headers';
 import { Throttle } from './throttle';
 
 export interface AppOptions {
@@ -27,15 +29,6 @@ declare module 'fastify' {
   }
 }
 
-const SECURITY_HEADERS = {
-  // Slips print from an inline frame, with inline styles and the logo as data.
-  'content-security-policy':
-    "default-src 'self'; style-src 'self' 'unsafe-inline'; img-src 'self' data: blob:; connect-src 'self' data: blob:; form-action 'self'; object-src 'none'; base-uri 'none'; frame-ancestors 'none'",
-  'x-content-type-options': 'nosniff',
-  'referrer-policy': 'no-referrer',
-  'strict-transport-security': 'max-age=31536000',
-  'cache-control': 'no-store',
-};
 const API_PATHS = /^\/(shops|auth|members)\b/;
 
 /** Runs before the body is read, so a stranger is turned away at once. */
@@ -62,6 +55,8 @@ function register(app: FastifyInstance, route: Route, services: Services): void 
   app.route({
     method: route.method,
     url: route.path,
+    bodyLimit: route.bodyLimit,
+    compress: route.compressed ? undefined : false,
     onRequest: (request) => admit(route, services, request),
     async handler(request, reply) {
       const params: Record<string, string> = {};
@@ -121,7 +116,16 @@ export function buildApp({
   });
   app.addHook('preClose', async () => services.changeSignal.close());
   app.setErrorHandler(sendError);
-  for (const route of routes) register(app, route, services);
+  app.register(async (api) => {
+    await api.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+    for (const route of routes.filter(({ upload }) => !upload)) register(api, route, services);
+  });
+  app.register(async (uploads) => {
+    // Whatever type a file claims, it is its bytes that are judged.
+    uploads.removeAllContentTypeParsers();
+    uploads.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) => done(null, bytes));
+    for (const route of routes.filter(({ upload }) => upload)) register(uploads, route, services);
+  });
 
   if (webRoot) {
     app.register(fastifyStatic, {

@@ -16,7 +16,7 @@ function jsonSchema(schema: z.ZodType): z.core.JSONSchema.BaseSchema {
 
 const json = (schema: object): object => ({ content: { 'application/json': { schema } } });
 
-function operationOf({ summary, path, access, query, body, keyed, answers }: Route): object {
+function operationOf({ summary, path, access, query, body, upload, keyed, answers }: Route): object {
   const { properties = {}, required = [] } = query ? jsonSchema(query) : {};
   return {
     summary,
@@ -34,10 +34,12 @@ function operationOf({ summary, path, access, query, body, keyed, answers }: Rou
         ? [
             { name: 'Idempotency-Key', in: 'header', required: true, schema: UUID },
             { name: 'X-Device-Id', in: 'header', required: false, schema: UUID },
+            { name: 'X-Currency', in: 'header', required: false, schema: { type: 'string', pattern: '^[A-Z]{3}$' } },
           ]
         : []),
     ],
     ...(body && { requestBody: { required: true, ...json(jsonSchema(body)) } }),
+    ...(upload && { requestBody: { required: true, content: { [upload]: {} } } }),
     responses: {
       '2XX': { description: 'Done', ...(answers && json(jsonSchema(answers()))) },
       default: { description: 'Refused', ...json({ $ref: '#/components/schemas/Error' }) },

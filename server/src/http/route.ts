@@ -37,6 +37,12 @@ export interface Route<
   access: A;
   query?: Query;
   body?: Body;
+  /** The body is a file of this media type, which the handler finds in `request.body`. */
+  upload?: string;
+  /** In bytes, in place of the usual limit. */
+  bodyLimit?: number;
+  /** Its replies can be long, and are sent with gzip to those who accept it. */
+  compressed?: boolean;
   /** Takes an Idempotency-Key. */
   keyed?: boolean;
   /** For the document only: replies are not checked against it. */

@@ -1,7 +1,7 @@
-import { accountInputs, fields, recordSchemas, refuse, type SessionReply } from '@repair-shop/core';
+import { accountInputs, fields, joinInput, recordSchemas, refuse, type SessionReply } from '@repair-shop/core';
 import * as z from 'zod';
-import { findAccount, setPassword, signUp, verifiedAccount, type Account } from '../auth/accounts';
-import { createInvite } from '../auth/invites';
+import { accountOfMember, findAccount, setPassword, signUp, verifiedAccount, type Account } from '../auth/accounts';
+import { joinByInvite } from '../auth/joining';
 import { passwordMatches } from '../auth/secrets';
 import { endSession, renewSession, startSession, type MemberKey, type Tokens } from '../auth/sessions';
 import { route, type Route } from '../http/route';
@@ -95,8 +95,7 @@ export const accountRoutes: Route[] = [
     body: accountInputs.changePassword,
     answers,
     async handle({ database, throttle, caller, body, now, request }) {
-      const member = await new ShopReader(database.direct, caller.shopId).get('member', caller.memberId);
-      const account = (member && (await findAccount(database.direct, 'id', member.authUserId))) ?? refuse('signed_out');
+      const { account } = await accountOfMember(database.direct, caller);
       await throttle.guess(request.ip, account.email, async () => {
         if (!(await passwordMatches(account.passwordHash, body.password))) refuse('wrong_password', 'password');
       });
@@ -115,16 +114,19 @@ export const accountRoutes: Route[] = [
     },
   }),
   route({
-    summary: 'Make a single-use invite code',
+    summary: 'Leave a shop that was never used, and join another with an invite code',
     method: 'POST',
-    path: '/members/invite',
+    path: '/auth/join',
     access: 'owner',
-    body: accountInputs.invite,
-    answers: () => z.object({ code: z.string(), expiresAt: z.string() }),
-    async handle({ database, throttle, caller, body, now, reply }) {
-      await throttle.spend('invites', caller.shopId);
-      reply.code(201);
-      return database.write((connection) => createInvite(connection, caller, body, now));
+    body: joinInput,
+    answers,
+    async handle({ database, changeSignal, throttle, caller, body, now, request }) {
+      const { account } = await accountOfMember(database.direct, caller);
+      const moved = await throttle.guess(request.ip, account.email, () =>
+        joinByInvite(database, caller, body.inviteCode, now),
+      );
+      changeSignal.notify(moved.shopId);
+      return signIn(database, moved, now);
     },
   }),
 ];

@@ -1,10 +1,14 @@
+import { healthSchema, type Health } from '@repair-shop/core';
+import { backupHealth } from '../backup/last-backup';
 import { openApiDocument } from '../http/openapi';
 import { route, type Route } from '../http/route';
 import { accountRoutes } from './auth';
 import { detailRoutes } from './details';
 import { exportRoute } from './export';
 import { figureRoutes } from './figures';
+import { inviteRoutes } from './invites';
 import { listRoutes } from './lists';
+import { photoRoutes } from './photos';
 import { syncRoutes } from './sync';
 import { writeRoutes } from './writes';
 
@@ -12,14 +16,12 @@ let document: object | undefined;
 
 export const routes: Route[] = [
   route({
-    summary: 'Whether the server can reach its database',
+    summary: 'Whether the server can reach its database, and when that was last backed up',
     method: 'GET',
     path: '/health',
     access: 'open',
-    async handle({ database }) {
-      await database.direct.all('health', {}, (sql) => sql.selectFrom('migration').select('version').limit(1));
-      return { ok: true };
-    },
+    answers: () => healthSchema,
+    handle: async ({ database, now }): Promise<Health> => ({ ok: true, ...(await backupHealth(database.direct, now)) }),
   }),
   route({
     summary: 'This document',
@@ -29,7 +31,9 @@ export const routes: Route[] = [
     handle: async () => (document ??= openApiDocument(routes)),
   }),
   ...accountRoutes,
+  ...inviteRoutes,
   ...writeRoutes,
+  ...photoRoutes,
   ...listRoutes,
   ...detailRoutes,
   ...figureRoutes,

@@ -14,11 +14,12 @@ function replace({ connection, shopId }: ShopReader, table: string, owner: Row, 
 export async function storeAttachments(
   database: Database,
   shop: ShopReader,
-  { passcode, logo }: Attachments,
+  { passcode, logo, photo }: Attachments,
 ): Promise<void> {
   if (passcode) replace(shop, 'passcode', { repairId: passcode.repairId }, 'note', passcode.note);
   if (passcode) database.wipeErased();
   if (logo) replace(shop, 'logo', {}, 'base64', logo.base64);
+  if (photo) replace(shop, 'photo', { id: photo.id }, 'bytes', photo.bytes);
 }
 
 export async function readPasscode({ connection, shopId }: ShopReader, repairId: string): Promise<string | null> {

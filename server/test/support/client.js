@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { actions, requestFor } from '@repair-shop/core';
+import { SMALL_JPEG } from './pictures';
 
 export const PASSWORD = 'correct horse battery';
 
@@ -11,7 +12,7 @@ export async function call(url, method, path, { token, body, headers } = {}) {
       ...(body && { 'content-type': 'application/json' }),
       ...headers,
     },
-    body: body && JSON.stringify(body),
+    body: Buffer.isBuffer(body) ? body : body && JSON.stringify(body),
   });
   const isJson = response.headers.get('content-type')?.includes('json');
   return {
@@ -19,6 +20,25 @@ export async function call(url, method, path, { token, body, headers } = {}) {
     headers: response.headers,
     body: isJson ? await response.json() : Buffer.from(await response.arrayBuffer()),
   };
+}
+
+/** The request for an action, by its name. A photo's is a small JPEG unless `bytes` are given. */
+export function writeRequest({ shop, token }, name, input, options = {}) {
+  const { key = randomUUID(), at = new Date().toISOString(), headers, bytes = SMALL_JPEG } = options;
+  const { method, url, body } = requestFor(actions[name], shop.id, input, at);
+  const request = { method, url, body, token, headers: { 'idempotency-key': key, ...headers } };
+  if (!actions[name].carriesFile) return request;
+  const query = new URLSearchParams(Object.entries(body).filter(([, value]) => value));
+  return {
+    ...request,
+    url: `${url}?${query}`,
+    body: bytes,
+    headers: { 'content-type': 'image/jpeg', ...request.headers },
+  };
+}
+
+export function send(server, { method, url, ...request }) {
+  return call(server.url, method, url, request);
 }
 
 function succeeded({ status, body }) {
@@ -35,19 +55,11 @@ export function clientFor(server, session, email) {
     tryGet: (path) => call(server.url, 'GET', base + path, { token: client.token }),
     get: async (path) => succeeded(await client.tryGet(path)),
     /** Sends an action by its name. Creates get a fresh id unless given one. */
-    tryWrite(
-      name,
-      input = {},
-      { key = randomUUID(), at = new Date(server.now?.() ?? Date.now()).toISOString(), headers } = {},
-    ) {
+    tryWrite(name, input = {}, options = {}) {
+      const { key = randomUUID(), at = new Date(server.now?.() ?? Date.now()).toISOString() } = options;
       const action = actions[name];
-      const id = action.method === 'POST' && 'id' in action.input.shape ? { id: key } : {};
-      const { method, url, body } = requestFor(action, session.shop.id, { ...id, ...input }, at);
-      return call(server.url, method, url, {
-        token: client.token,
-        body,
-        headers: { 'idempotency-key': key, ...headers },
-      });
+      const id = (action.method === 'POST' || action.carriesFile) && 'id' in action.input.shape ? { id: key } : {};
+      return send(server, writeRequest(client, name, { ...id, ...input }, { ...options, key, at }));
     },
     write: async (...write) => succeeded(await client.tryWrite(...write)).record,
     list: async (path) => (await client.get(path)).items,

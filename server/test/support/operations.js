@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { actions, requestFor } from '@repair-shop/core';
-import { call, PASSWORD, signUp } from './client';
+import { actions } from '@repair-shop/core';
+import { PASSWORD, signUp, writeRequest } from './client';
+
+export { send, writeRequest } from './client';
 
 const SHOP = '/shops/{shopId}';
 const actionNames = new Map(
@@ -33,11 +35,6 @@ const ACCOUNT_CALLS = {
   '/members/invite': () => ({ body: { name: 'Sami', role: 'staff' } }),
 };
 
-export function writeRequest({ shop, token }, action, input) {
-  const request = requestFor(actions[action], shop.id, input, new Date().toISOString());
-  return { ...request, token, headers: { 'idempotency-key': randomUUID() } };
-}
-
 /** A request that the owner of this filled `SampleShop` can make with success. */
 export async function sampleRequest(server, shop, { name, method, path, action }) {
   const { client } = shop;
@@ -52,8 +49,4 @@ export async function sampleRequest(server, shop, { name, method, path, action }
   if (url.endsWith('/reports')) url += `?month=${new Date().toISOString().slice(0, 7)}`;
   if (url.endsWith('/logo')) await shop.make('setLogo');
   return { method, url, token: client.token };
-}
-
-export function send(server, { method, url, ...request }) {
-  return call(server.url, method, url, request);
 }
