@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import type { Connection, Row } from '../store/connection';
+import { SEARCHED_TYPES, type Database } from '../store/database';
 
-const PAGE = 400;
+const ROWS_A_PAGE = 400;
+const PHOTOS_A_PAGE = 4;
 
 export interface TableKey {
   table: string;
@@ -23,7 +25,7 @@ export async function* rowsOf(connection: Connection, { table, key }: TableKey):
   const columns = sql.join(key.map((column) => sql.id(column)));
   let query = inOrder;
   for (;;) {
-    const rows = await query.limit(PAGE).execute();
+    const rows = await query.limit(table === 'photo' ? PHOTOS_A_PAGE : ROWS_A_PAGE).execute();
     const last = rows.at(-1);
     if (!last) return;
     yield rows;
@@ -44,4 +46,10 @@ export async function copyTables(
       afterPage?.();
     }
   }
+}
+
+/** Within the write that copied the rows. */
+export async function indexForSearch({ search }: Database, connection: Connection): Promise<void> {
+  for (const { position } of await connection.sql.selectFrom('counter').select('position').execute())
+    for (const type of SEARCHED_TYPES) await search.added(connection, type, position as number);
 }

@@ -1,16 +1,20 @@
 import { chmodSync, copyFileSync, existsSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { sql } from 'kysely';
 import type { Connection } from '../store/connection';
 import { newEpoch } from '../store/counter';
-import { SEARCHED_TYPES, type Database } from '../store/database';
+import type { Database } from '../store/database';
 import { lockAllServers, migrate, NewerDatabaseError, schemaVersion } from '../store/migrate';
 import { openSqlite } from '../store/sqlite';
-import { copyTables, tablesOf } from './copy';
+import { copyTables, indexForSearch, tablesOf } from './copy';
+import { bringBackPhotos } from './photo-folder';
 
-function counters(connection: Connection): Promise<{ position: number }[]> {
-  return connection.all('counters', {}, (db) => db.selectFrom('counter').select('position'));
+/** Orders taken in after the backup may have their numbers on printed slips. */
+export const NUMBERS_SKIPPED = 1000;
+
+async function countShops(connection: Connection): Promise<number> {
+  return (await connection.sql.selectFrom('counter').select('shopId').execute()).length;
 }
 
 async function openChecked(scratch: string, file: string): Promise<Database> {
@@ -46,21 +50,26 @@ async function withBackup<T>(file: string, work: (backup: Connection) => Promise
   }
 }
 
-/** Restores all or nothing into a migrated database that has no shops. Gives the number of shops. */
-export function restore(database: Database, file: string): Promise<number> {
+/** Restores all or nothing into a migrated database that has no shops. */
+export function restore(
+  database: Database,
+  file: string,
+  { keepNumbers = false } = {},
+): Promise<{ shops: number; photosMissing: number }> {
   return withBackup(file, (from) =>
     database.write(async (to) => {
       await lockAllServers(to);
-      if ((await counters(to)).length > 0)
-        throw new Error('This database already has shops. Restore into an empty one.');
+      if ((await countShops(to)) > 0) throw new Error('This database already has shops. Restore into an empty one.');
+      await to.sql.deleteFrom('backup').execute();
       await copyTables(await tablesOf(from), from, to);
-      for (const { position } of await counters(to))
-        for (const type of SEARCHED_TYPES) await database.search.added(to, type, position);
-      // Devices may be ahead of the backup. In a new epoch their cursors are refused, and they load afresh.
-      await to.sql.updateTable('counter').set({ epoch: newEpoch() }).execute();
+      await indexForSearch(database, to);
+      const photosMissing = await bringBackPhotos(to, dirname(file));
+      // Devices may be ahead of the backup. In a new epoch their cursors are refused, and they look for what was lost.
+      const repairNumber = sql`"repairNumber" + ${sql.lit(keepNumbers ? 0 : NUMBERS_SKIPPED)}`;
+      await to.sql.updateTable('counter').set({ epoch: newEpoch(), repairNumber }).execute();
       // PostgreSQL would plan its queries for empty tables until it next looked.
       if (to.kind === 'postgres') await sql`analyze`.execute(to.sql);
-      return (await counters(to)).length;
+      return { shops: await countShops(to), photosMissing };
     }),
   );
 }

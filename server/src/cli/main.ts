@@ -1,15 +1,18 @@
 import './engine-flags';
+import { dirname } from 'node:path';
 import { PLAN_STATUSES, type PlanStatus } from '@repair-shop/core';
 import { Argument, InvalidArgumentError, program } from 'commander';
 import { version } from '../../../package.json';
 import { resetPassword, setPlan } from '../auth/operator';
 import { backUp } from '../backup/backup';
-import { restore } from '../backup/restore';
+import { photoFolderIn } from '../backup/photo-folder';
+import { NUMBERS_SKIPPED, restore } from '../backup/restore';
 import { addDemoShop } from '../demo/demo';
 import type { Database } from '../store/database';
 import { serve } from './serve';
 import { readSettings, settingsHelp } from './settings';
 import { openAsItIs, openMigrated } from './storage';
+import { tendDataFolder } from './upkeep';
 
 // The database and its backups are private to the user who runs the server.
 process.umask(0o077);
@@ -75,8 +78,24 @@ program
   );
 program
   .command('restore')
-  .description('restore a backup into a database of either kind that has no shops')
+  .description('restore a backup into a database of either kind that has no shops; takes --keep-numbers')
   .argument('<file>')
-  .action((file: string) => withDatabase(async (database) => `Shops restored: ${await restore(database, file)}.`));
+  .option('--keep-numbers', 'skip no order numbers: for a planned move, with nothing written since the backup')
+  .action((file: string, options: { keepNumbers?: boolean }) =>
+    withDatabase(async (database) => {
+      const { shops, photosMissing } = await restore(database, file, options);
+      const lines = [`Shops restored: ${shops}.`];
+      if (!options.keepNumbers) lines.push(`Each skips ${NUMBERS_SKIPPED} order numbers, so that none is given twice.`);
+      if (photosMissing > 0)
+        lines.push(`Photos not found: ${photosMissing}. A daily backup keeps them in ${photoFolderIn(dirname(file))}.`);
+      return lines.join('\n');
+    }),
+  );
+program.command('upkeep', { hidden: true }).action(() =>
+  withDatabase(async (database) => {
+    await tendDataFolder(database, readSettings());
+    return 'The data folder is in order.';
+  }, openAsItIs),
+);
 
 await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -1,21 +1,22 @@
 import { accessSync, constants, mkdirSync } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { resolve } from 'node:path';
 import { migrateAfterBackup } from '../backup/automatic';
+import { bringBackPhotos } from '../backup/photo-folder';
 import type { Database } from '../store/database';
 import { migrate } from '../store/migrate';
 import { openSqlite } from '../store/sqlite';
+import { backupFolder, claimDataFolder, databaseFile } from './data-folder';
 import type { Settings } from './settings';
-
-export const backupFolder = ({ DATA_DIR }: Settings): string => join(DATA_DIR, 'backups');
 
 /** A failed connection to a name with several addresses has a code and no message. */
 const reason = (error: unknown): string => (error as Error).message || String((error as NodeJS.ErrnoException).code);
 
-function openDataFolder(folder: string): Database {
+function openDataFolder(settings: Settings): Database {
+  const folder = settings.DATA_DIR;
   try {
     mkdirSync(folder, { recursive: true });
     accessSync(folder, constants.W_OK);
-    return openSqlite(join(folder, 'repair-shop.sqlite'));
+    return openSqlite(databaseFile(settings));
   } catch (cause) {
     const advice = 'Set DATA_DIR to a folder that this user can write to.';
     throw new Error(`The data folder ${resolve(folder)} cannot be used (${reason(cause)}). ${advice}`, { cause });
@@ -32,13 +33,29 @@ async function reachPostgres(url: string): Promise<Database> {
   }
 }
 
-export async function openAsItIs({ DATABASE_URL, DATA_DIR }: Settings): Promise<Database> {
-  return DATABASE_URL ? reachPostgres(DATABASE_URL) : openDataFolder(DATA_DIR);
+export async function openAsItIs(settings: Settings): Promise<Database> {
+  return settings.DATABASE_URL ? reachPostgres(settings.DATABASE_URL) : openDataFolder(settings);
+}
+
+function upgrade(database: Database, settings: Settings): Promise<void> {
+  return settings.DATABASE_URL
+    ? migrate(database)
+    : migrateAfterBackup(database, backupFolder(settings), new Date().toISOString());
 }
 
 export async function openMigrated(settings: Settings): Promise<Database> {
   const database = await openAsItIs(settings);
-  if (settings.DATABASE_URL) await migrate(database);
-  else await migrateAfterBackup(database, backupFolder(settings), new Date().toISOString());
+  await upgrade(database, settings);
   return database;
+}
+
+/** As `openMigrated`. A data folder is this server's alone until the database is closed. */
+export async function openToServe(settings: Settings): Promise<Database> {
+  if (settings.DATABASE_URL) return openMigrated(settings);
+  const database = openDataFolder(settings);
+  const { release } = claimDataFolder(settings);
+  await upgrade(database, settings);
+  // The file may be a daily backup that was copied into place.
+  await database.write((connection) => bringBackPhotos(connection, backupFolder(settings)));
+  return { ...database, close: () => database.close().finally(release) };
 }
