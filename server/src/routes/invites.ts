@@ -35,7 +35,7 @@ export const inviteRoutes: Route[] = [
     access: 'owner',
     async handle({ database, caller, params: { id = '' }, now }) {
       await database.write((connection) => withdrawInvite(connection, caller.shopId, id, now));
-      return {};
+      return { ok: true };
     },
   }),
 ];

@@ -81,6 +81,15 @@ describe('members', () => {
       ]);
   });
 
+  test('a member who is let back in signs in afresh', async () => {
+    const owner = await signUp(server);
+    const staff = await owner.invite();
+    for (const active of [false, true]) await owner.write('editMember', { id: staff.member.id, active });
+    expect(outcome(await staff.tryGet(''))).toEqual([401, 'signed_out']);
+    await expect(staff.renew()).rejects.toThrow('signed_out');
+    expect((await post('/auth/signin', { email: staff.email, password: PASSWORD })).status).toBe(200);
+  });
+
   test("staff get 403 from the owner's routes", async () => {
     const staff = await (await signUp(server)).invite();
     const id = randomUUID();

@@ -1,13 +1,15 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { DAY_MS, HOUR_MS } from '@repair-shop/core';
 import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { backUp } from '../../src/backup/backup';
 import { restore } from '../../src/backup/restore';
 import { addDemoShop } from '../../src/demo/demo';
 import { openSqlite } from '../../src/store/sqlite';
-import { clientFor, openShop } from '../support/client';
+import { call, clientFor, openShop } from '../support/client';
 import { cleanUp, tempFolder } from '../support/command';
 import { everyRow, newDatabase, newSettings, openFor, POSTGRES_URL } from '../support/databases';
+import { photoOfSize } from '../support/pictures';
 import { SampleShop } from '../support/samples';
 import { startServer } from '../support/server';
 
@@ -20,7 +22,10 @@ const routes = POSTGRES_URL
     ]
   : [['SQLite', 'SQLite']];
 const newFile = () => join(tempFolder(), 'shop.backup');
-const withoutEpochs = (rows) => ({ ...rows, counter: rows.counter.map(({ epoch, ...counter }) => counter) });
+const withoutEpochs = ({ backup: _notedAfterwards, ...rows }) => ({
+  ...rows,
+  counter: rows.counter.map(({ epoch, ...counter }) => counter),
+});
 afterAll(cleanUp);
 
 async function serving(database) {
@@ -47,12 +52,15 @@ test.each(routes)('a backup of %s restores every row into %s, and the shop carri
     headers: { authorization: `Bearer ${owner.token}` },
     body: { name: 'Sami', role: 'staff' },
   });
-  const { cursor } = await owner.get('/snapshot');
+  const [last] = await owner.list('/repairs');
+  const bytes = photoOfSize(20_000);
+  const photo = await owner.write('addPhoto', { repairId: last.id }, { bytes });
+  const { nextCursor: cursor } = await owner.get('/changes');
   const file = newFile();
   await backUp(old.database, file);
 
   const restored = await serving(KINDS[to]());
-  expect(await restore(restored.database, file)).toBe(2);
+  expect(await restore(restored.database, file, { keepNumbers: true })).toEqual({ shops: 2, photosMissing: 0 });
   const rows = await everyRow(old.database);
   expect(Object.keys(rows).filter((table) => rows[table].length === 0)).toEqual([]);
   expect(withoutEpochs(await everyRow(restored.database))).toEqual(withoutEpochs(rows));
@@ -64,9 +72,38 @@ test.each(routes)('a backup of %s restores every row into %s, and the shop carri
     expect(found).toEqual(await owner.get(path));
   }
   expect((await same.tryGet(`/changes?since=${cursor}`)).body.code).toBe('bad_cursor');
-  const [last] = (await same.get('/repairs')).items;
+  expect((await same.get(`/repairs/${last.id}/photos/${photo.id}`)).equals(bytes)).toBe(true);
   expect((await new SampleShop(same).make('createRepair')).number).toBe(last.number + 1);
   await openShop(restored);
+});
+
+test('a number that was printed after the backup is not given again', async () => {
+  const [old, restored, file] = [await serving(), await serving(), newFile()];
+  const shop = new SampleShop(await openShop(old));
+  await shop.make('createRepair');
+  await backUp(old.database, file);
+  expect((await shop.make('createRepair')).number).toBe(2);
+  await restore(restored.database, file);
+  expect((await new SampleShop(clientFor(restored, shop.client)).make('createRepair')).number).toBe(1002);
+});
+
+test('/health gives the last good backup, and warns after two days without one', async () => {
+  const server = await serving();
+  const healthAfter = async (ms) => {
+    server.clockOffset = ms;
+    return (await call(server.url, 'GET', '/health')).body;
+  };
+  await openShop(server);
+  expect(await healthAfter(2 * DAY_MS - HOUR_MS)).toEqual({ ok: true, lastBackupAt: null, backupOverdue: false });
+  await expect(backUp(server.database, join(newFile(), 'nowhere'))).rejects.toThrow('could not be written');
+  expect(await healthAfter(2 * DAY_MS + HOUR_MS)).toEqual({ ok: true, lastBackupAt: null, backupOverdue: true });
+
+  await backUp(server.database, newFile());
+  const before = new Date().toISOString();
+  await backUp(server.database, newFile());
+  const { lastBackupAt, backupOverdue } = await healthAfter(2 * DAY_MS - HOUR_MS);
+  expect([lastBackupAt >= before, backupOverdue]).toEqual([true, false]);
+  expect(await healthAfter(2 * DAY_MS + HOUR_MS)).toEqual({ ok: true, lastBackupAt, backupOverdue: true });
 });
 
 test('a backup taken among writes holds each of them whole or not at all', async () => {

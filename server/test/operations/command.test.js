@@ -11,6 +11,7 @@ import { migrate } from '../../src/store/migrate';
 import { call, clientFor, openShop } from '../support/client';
 import { cleanUp, outputOf, runCommand, signInPrinted, spawnServer, tempFolder } from '../support/command';
 import { newSettings, openFor } from '../support/databases';
+import { SampleShop } from '../support/samples';
 
 beforeAll(() => build(['server']));
 afterEach(cleanUp);
@@ -20,7 +21,7 @@ const signIn = (server, body) => call(server.url, 'POST', '/auth/signin', { body
 test('--help names every command and setting', async () => {
   const help = await outputOf(['--help']);
   const names =
-    'serve demo --repairs --seed plan reset-password backup restore PORT HOST DATA_DIR DATABASE_URL RATE_LIMIT TRUST_PROXY';
+    'serve demo --repairs --seed plan reset-password backup restore --keep-numbers PORT HOST DATA_DIR DATABASE_URL RATE_LIMIT TRUST_PROXY';
   for (const name of names.split(' ')) expect(help.split(/\s+/)).toContain(name);
 });
 
@@ -39,10 +40,18 @@ test('demo, plan, reset-password, backup and restore work beside a running serve
   const { password } = signInPrinted(await outputOf(['reset-password', demo.email], settings));
   expect([(await owner.tryGet('')).status, (await signIn(server, demo)).status]).toEqual([401, 401]);
 
-  const [file, elsewhere] = [join(tempFolder(), 'shop.backup'), await newSettings()];
+  const file = join(tempFolder(), 'shop.backup');
   await outputOf(['backup', file], settings);
-  await outputOf(['restore', file], elsewhere);
-  expect((await signIn(await spawnServer(elsewhere), { ...demo, password })).status).toBe(200);
+  expect((await call(server.url, 'GET', '/health')).body.lastBackupAt).toEqual(expect.any(String));
+  async function nextNumberAfter(...args) {
+    const elsewhere = await newSettings();
+    await outputOf(args, elsewhere);
+    const moved = await spawnServer(elsewhere);
+    const shop = new SampleShop(clientFor(moved, (await signIn(moved, { ...demo, password })).body));
+    return (await shop.make('createRepair')).number;
+  }
+  expect(await nextNumberAfter('restore', file)).toBe(1016);
+  expect(await nextNumberAfter('restore', file, '--keep-numbers')).toBe(16);
   expect(statSync(file).mode & 0o777).toBe(0o600);
 });
 
@@ -50,7 +59,7 @@ test('the data folder and its files are private to their user', async () => {
   const DATA_DIR = join(tempFolder(), 'data');
   await openShop(await spawnServer({ DATA_DIR }));
   const modes = ['', ...readdirSync(DATA_DIR)].map((name) => statSync(join(DATA_DIR, name)).mode & 0o777);
-  expect(modes).toEqual([0o700, 0o600, 0o600, 0o600]);
+  expect(modes).toEqual([0o700, 0o600, 0o600, 0o600, 0o600]);
 });
 
 describe('one clear line', () => {
@@ -63,6 +72,15 @@ describe('one clear line', () => {
   test('for a port in use', async () => {
     const { port } = new URL((await spawnServer()).url);
     await expectLine([], { ...(await newSettings()), PORT: port }, `^Port ${port} is in use.* PORT`);
+  });
+
+  test('for a second server on one SQLite folder, until the first is killed', async () => {
+    const settings = { DATA_DIR: tempFolder() };
+    const first = await spawnServer(settings);
+    await expectLine([], settings, `^Another server is already using ${settings.DATA_DIR}`);
+    const owner = await openShop(first);
+    await first.stop('SIGKILL');
+    expect((await clientFor(await spawnServer(settings), owner).get('')).name).toBe('Noor Mobile');
   });
 
   test('for a data folder that cannot be written', async () => {
@@ -100,7 +118,7 @@ test('SIGTERM finishes the requests in flight, takes no more, and exits', async 
   const settings = await newSettings();
   const server = await spawnServer(settings);
   const owner = await openShop(server);
-  const waiting = owner.tryGet(`/changes?wait=10&since=${(await owner.get('/snapshot')).cursor}`);
+  const waiting = owner.tryGet(`/changes?wait=10&since=${(await owner.get('/changes')).nextCursor}`);
   const id = randomUUID();
   const saving = request(`${server.url}/shops/${owner.shop.id}/customers`, {
     method: 'POST',

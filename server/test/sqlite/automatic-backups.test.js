@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import { addDays } from '@repair-shop/core';
 import { afterEach, expect, test } from 'vitest';
 import { keepDailyBackup, migrateAfterBackup } from '../../src/backup/automatic';
-import { backUp } from '../../src/backup/backup';
 import { MIGRATIONS } from '../../src/store/migrate';
 import { openSqlite } from '../../src/store/sqlite';
 import { openShop } from '../support/client';
@@ -17,15 +16,14 @@ afterEach(cleanUp);
 test('a week of daily backups is kept, one a day, and other files are left alone', async () => {
   const server = await startServer();
   const folder = tempFolder();
-  for (const name of ['mine.sqlite', 'daily-2027-02-01.sqlite.1234.partial']) writeFileSync(join(folder, name), '');
+  writeFileSync(join(folder, 'mine.sqlite'), '');
   const days = Array.from({ length: 10 }, (_, count) => addDays('2027-02-25', count));
-  for (const day of days.flatMap((it) => [it, it]))
-    await keepDailyBackup(folder, day, (file) => backUp(server.database, file));
+  for (const day of days.flatMap((it) => [it, it])) await keepDailyBackup(server.database, folder, day);
   const kept = [...days.slice(-7).map((day) => `daily-${day}.sqlite`), 'mine.sqlite'];
   expect(readdirSync(folder).sort()).toEqual(kept);
 
   await server.close();
-  await expect(keepDailyBackup(folder, '2027-04-01', (file) => backUp(server.database, file))).rejects.toThrow();
+  await expect(keepDailyBackup(server.database, folder, '2027-04-01')).rejects.toThrow();
   expect(readdirSync(folder).sort()).toEqual(kept);
 });
 
