@@ -5,8 +5,6 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Field from '../../components/Field';
 import Page from '../../components/Page';
-import Sheet from '../../components/Sheet';
-import { openSheet } from '../../components/sheets';
 import SubmitBar from '../../components/SubmitBar';
 import Text from '../../components/Text';
 import { remember, signIn, signUp, useSession } from '../../data/session';
@@ -14,17 +12,10 @@ import { asksForServer } from '../../device/host';
 import { useForm } from '../../hooks/useForm';
 import { t } from '../../i18n';
 
-function explainReset(): void {
-  openSheet(
-    <Sheet title={t('forgotPassword')}>
-      <Text>{t('whoResetsPassword')}</Text>
-    </Sheet>,
-  );
-}
-
 export default function SignIn(): ReactElement {
   const { device, ended } = useSession();
   const [isNew, setIsNew] = useState(false);
+  const [forgot, setForgot] = useState(false);
   const form = useForm({
     initial: { serverUrl: device.serverUrl, name: '', email: '', password: '', inviteCode: '' },
     save: ({ serverUrl, ...account }, key) =>
@@ -68,7 +59,8 @@ export default function SignIn(): ReactElement {
       {isNew && <Field label={t('inviteCode')} kind="code" hint={t('inviteCodeHint')} {...form.field('inviteCode')} />}
       <SubmitBar form={form} submitLabel={t(isNew ? 'signUp' : 'signIn')} />
       <Button look="quiet" label={t(isNew ? 'haveAccount' : 'needAccount')} onPress={() => setIsNew(!isNew)} />
-      {!isNew && <Button small look="quiet" label={t('forgotPassword')} onPress={explainReset} />}
+      {!isNew && !forgot && <Button small look="quiet" label={t('forgotPassword')} onPress={() => setForgot(true)} />}
+      {!isNew && forgot && <Banner tone="primary" text={t('whoResetsPassword')} />}
     </Page>
   );
 }

@@ -12,6 +12,7 @@ import ShortList from '../../components/ShortList';
 import { useList } from '../../data/lists';
 import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
+import ScanButton from '../scan/ScanButton';
 
 /** About a phone's screenful. */
 const AT_FIRST = 8;
@@ -92,6 +93,7 @@ export default function ItemPicker({
         value={q}
         onChange={setQ}
         onSubmit={chooseBySku}
+        trailing={<ScanButton onScan={chooseBySku} />}
       />
       <View className="min-h-64">
         {onNew && <Row flush icon="add" title={t('newItem')} detail={typed} onPress={() => onNew(typed)} />}

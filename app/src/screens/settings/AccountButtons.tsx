@@ -3,6 +3,7 @@ import { useSync } from '../../../context/ShopContext';
 import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import { openSheet } from '../../components/sheets';
+import { useUnsentPhotoCounts } from '../../data/photos/hooks';
 import { useShopState } from '../../data/records';
 import { signOut } from '../../data/session';
 import { t } from '../../i18n';
@@ -10,7 +11,9 @@ import PasswordSheet from './PasswordSheet';
 
 export default function AccountButtons(): ReactElement {
   const sync = useSync();
-  const unsent = useShopState(({ waiting, refused }) => waiting.length + refused.length);
+  const writes = useShopState(({ waiting, refused }) => waiting.length + refused.length);
+  const photos = useUnsentPhotoCounts();
+  const unsent = writes + photos.waiting + photos.refused;
   const leave = (): void => void signOut(sync);
   const warn = (): void =>
     openSheet(
