@@ -1,10 +1,11 @@
-import type { RecordType, Shop } from '@repair-shop/core';
+import type { Records, RecordType, Shop } from '@repair-shop/core';
+import type { ShopReader } from '../store/reader';
 
 /** One shop at one moment. */
 export interface ExportSource {
   shop: Shop;
+  reader: ShopReader;
   exportedAt: string;
   logo: Buffer | undefined;
-  /** With `labelled`, the ids in those columns come with the names that they stand for. */
-  pages(type: RecordType, labelled?: readonly string[]): AsyncGenerator<Record<string, unknown>[]>;
+  pages<T extends RecordType>(type: T): AsyncGenerator<Records[T][]>;
 }

@@ -1,8 +1,7 @@
-import { PassThrough, type Writable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import type { Writable } from 'node:stream';
 import { DAY_MS } from '@repair-shop/core';
 import escapeXml from 'xml-escape';
-import { ZipFile } from 'yazl';
+import { writeZip, type ZipEntry } from './zip';
 
 const HEAD = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
 const SCHEMAS = 'http://schemas.openxmlformats.org';
@@ -17,7 +16,8 @@ const DAY_ZERO = Date.UTC(1899, 11, 30);
 // Characters that XML cannot hold, and text that would be read as the escape for one.
 const NEEDS_ESCAPE = /[\0-\x08\x0B-\x1F\uFFFE\uFFFF]|_(?=x[\da-fA-F]{4}_)/g;
 /** Places in the list of cell formats below. */
-const STYLE = { heading: 1, day: 2, time: 3, amount: 4 };
+const STYLE = { heading: 1, day: 2, time: 3, amount: 4, number: 5 };
+const COMPRESSION_LEVEL = 3;
 
 function textCell(text: string, style = ''): string {
   const safe = text
@@ -31,7 +31,7 @@ const numberCell = (value: number | string, style: number): string => ` s="${sty
 export const cell = {
   text: (text: string): string => textCell(text),
   flag: (on: boolean): string => ` t="b"><v>${Number(on)}</v>`,
-  number: (value: number): string => numberCell(value, 0),
+  number: (value: number): string => numberCell(value, STYLE.number),
   amount: (decimal: string): string => numberCell(decimal, STYLE.amount),
   day: (day: string): string => numberCell((Date.parse(day) - DAY_ZERO) / DAY_MS, STYLE.day),
   time: (wallClock: string): string => numberCell((Date.parse(`${wallClock}Z`) - DAY_ZERO) / DAY_MS, STYLE.time),
@@ -39,7 +39,8 @@ export const cell = {
 
 export interface Table {
   name: string;
-  headings: string[];
+  /** Widths are in characters. */
+  columns: { heading: string; width: number }[];
   /** Batches of rows of cells. An empty cell is null. */
   rows: AsyncIterator<(string | null)[][]>;
 }
@@ -47,6 +48,7 @@ export interface Table {
 export interface Workbook {
   tables: Iterable<Table>;
   amountDecimals: number;
+  rightToLeft?: boolean;
   rowsPerSheet?: number;
 }
 
@@ -54,19 +56,25 @@ const columnName = (index: number): string =>
   (index < 26 ? '' : columnName(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
 
 /** The XML of each sheet of a table: one sheet, or more where the rows do not fit. Read each to its end. */
-function* sheetsOf({ headings, rows }: Table, rowsPerSheet: number): Generator<AsyncGenerator<string>> {
-  const columns = headings.map((_, index) => columnName(index));
+function* sheetsOf(
+  { columns, rows }: Table,
+  { rightToLeft = false, rowsPerSheet = MOST_ROWS }: Workbook,
+): Generator<AsyncGenerator<string>> {
+  const letters = columns.map((_, index) => columnName(index));
+  const widths = columns.map(
+    ({ width }, index) => `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`,
+  );
   const rowXml = (cells: (string | null)[], number: number): string =>
-    `<row r="${number}">${cells.map((xml, index) => (xml ? `<c r="${columns[index]}${number}"${xml}</c>` : '')).join('')}</row>`;
+    `<row r="${number}">${cells.map((xml, index) => (xml ? `<c r="${letters[index]}${number}"${xml}</c>` : '')).join('')}</row>`;
   let waiting: (string | null)[][] = [];
 
   async function* sheet(): AsyncGenerator<string> {
-    yield `${HEAD}<worksheet ${MAIN}><sheetViews><sheetView workbookViewId="0">
+    yield `${HEAD}<worksheet ${MAIN}><sheetViews><sheetView rightToLeft="${Number(rightToLeft)}" workbookViewId="0">
       <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/></sheetView></sheetViews>
-      <cols><col min="1" max="${headings.length}" width="20" customWidth="1"/></cols><sheetData>`;
+      <cols>${widths.join('')}</cols><sheetData>`;
     let written = 1;
     yield rowXml(
-      headings.map((heading) => textCell(heading, ` s="${STYLE.heading}"`)),
+      columns.map(({ heading }) => textCell(heading, ` s="${STYLE.heading}"`)),
       written,
     );
     for (;;) {
@@ -89,23 +97,34 @@ function relationships(targets: [type: string, target: string][]): string {
   return `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${links.join('')}</Relationships>`;
 }
 
-function styles(amountDecimals: number): string {
+function styles({ amountDecimals, rightToLeft }: Workbook): string {
   const formats = ['yyyy-mm-dd', 'yyyy-mm-dd hh:mm', `#,##${(0).toFixed(amountDecimals)}`];
   const font = '<sz val="11"/><name val="Calibri"/>';
+  const aligned = (side: string, format = 0, fontId = 0): string =>
+    `<xf numFmtId="${format}" fontId="${fontId}" applyNumberFormat="1" applyFont="1" applyAlignment="1"><alignment horizontal="${side}"/></xf>`;
+  // Left to itself, text takes the side of its own script, and a column of mixed names is ragged.
+  const start = rightToLeft ? 'right' : 'left';
+  const cellFormats = [
+    aligned(start),
+    aligned('center', 0, 1),
+    aligned('center', 164),
+    aligned('center', 165),
+    aligned('right', 166),
+    aligned('center'),
+  ];
   return `<styleSheet ${MAIN}>
     <numFmts count="3">${formats.map((code, index) => `<numFmt numFmtId="${164 + index}" formatCode="${code}"/>`).join('')}</numFmts>
     <fonts count="2"><font>${font}</font><font><b/>${font}</font></fonts>
     <fills count="2"><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills>
     <borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
     <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
-    <cellXfs count="5"><xf numFmtId="0" fontId="0"/><xf numFmtId="0" fontId="1" applyFont="1"/>
-    ${formats.map((_, index) => `<xf numFmtId="${164 + index}" fontId="0" applyNumberFormat="1"/>`).join('')}</cellXfs>
+    <cellXfs count="${cellFormats.length}">${cellFormats.join('')}</cellXfs>
     </styleSheet>`;
 }
 
 const sheetPath = (index: number): string => `worksheets/sheet${index + 1}.xml`;
 
-function otherParts(sheetNames: string[], amountDecimals: number): Record<string, string> {
+function otherParts(sheetNames: string[], workbook: Workbook): Record<string, string> {
   const override = (part: string, type: string): string =>
     `<Override PartName="/xl/${part}" ContentType="${MEDIA}.${type}+xml"/>`;
   const sheets = sheetNames.map(
@@ -123,30 +142,23 @@ function otherParts(sheetNames: string[], amountDecimals: number): Record<string
       ...sheetNames.map((_, index): [string, string] => ['worksheet', sheetPath(index)]),
       ['styles', 'styles.xml'],
     ]),
-    'xl/styles.xml': styles(amountDecimals),
+    'xl/styles.xml': styles(workbook),
   };
 }
 
-/** Streams a workbook, reading rows no faster than `out` takes them. */
-export async function writeXlsx(
-  { tables, amountDecimals, rowsPerSheet = MOST_ROWS }: Workbook,
-  out: Writable,
-): Promise<void> {
-  const zip = new ZipFile();
-  const gone = new AbortController();
-  const sent = pipeline(zip.outputStream, out).catch((error) => gone.abort(error));
+function* partsOf(workbook: Workbook): Generator<ZipEntry> {
   const sheetNames: string[] = [];
-  for (const table of tables) {
+  for (const table of workbook.tables) {
     let part = 0;
-    for (const xml of sheetsOf(table, rowsPerSheet)) {
-      const entry = new PassThrough();
-      zip.addReadStream(entry, `xl/${sheetPath(sheetNames.length)}`, { compressionLevel: 3 });
+    for (const content of sheetsOf(table, workbook)) {
+      yield { path: `xl/${sheetPath(sheetNames.length)}`, content };
       sheetNames.push(++part === 1 ? table.name : `${table.name} ${part}`);
-      await pipeline(xml, entry, { signal: gone.signal });
     }
   }
-  for (const [path, xml] of Object.entries(otherParts(sheetNames, amountDecimals)))
-    zip.addBuffer(Buffer.from(HEAD + xml), path);
-  zip.end();
-  await sent;
+  for (const [path, xml] of Object.entries(otherParts(sheetNames, workbook))) yield { path, content: [HEAD + xml] };
+}
+
+/** Streams a workbook, reading rows no faster than `out` takes them. */
+export function writeXlsx(workbook: Workbook, out: Writable): Promise<void> {
+  return writeZip(partsOf(workbook), COMPRESSION_LEVEL, out);
 }

@@ -1,10 +1,12 @@
-import { PassThrough } from 'node:stream';
-import { dayOf, refuse } from '@repair-shop/core';
-import pLimit from 'p-limit';
+import { PassThrough, type Writable } from 'node:stream';
+import { dayOf, fields, refuse } from '@repair-shop/core';
 import * as z from 'zod';
 import { writeJson } from '../export/json';
+import { writePhotos } from '../export/photos';
 import type { ExportSource } from '../export/source';
+import { spool } from '../export/spool';
 import { writeSpreadsheet } from '../export/spreadsheet';
+import { inReadingTurn, inShopsTurn } from '../export/turns';
 import { XLSX_CONTENT_TYPE } from '../export/xlsx';
 import { route, SHOP } from '../http/route';
 import { readLogo } from '../store/attachments';
@@ -12,45 +14,56 @@ import { ShopReader } from '../store/reader';
 import { pagesOf } from '../store/whole-shop';
 import { asOf } from './present';
 
-const FORMATS = {
-  json: { contentType: 'application/json; charset=utf-8', write: writeJson },
-  xlsx: { contentType: XLSX_CONTENT_TYPE, write: writeSpreadsheet },
-};
-// An export holds a database connection, so few run at once and a download that stands still is ended.
-const inTurn = pLimit(2);
+const CONTENT_TYPES = { json: 'application/json; charset=utf-8', xlsx: XLSX_CONTENT_TYPE, photos: 'application/zip' };
+const RECORD_WRITERS = { json: writeJson, xlsx: writeSpreadsheet };
 const STANDSTILL_MS = 60_000;
 
 async function sourceOf(reader: ShopReader, now: string): Promise<ExportSource> {
   const shop = (await reader.get('shop', reader.shopId)) ?? refuse('not_found');
   return {
     shop,
+    reader,
     exportedAt: now,
     logo: await readLogo(reader),
-    async *pages(type, labelled) {
-      for await (const page of pagesOf(reader, shop, type, labelled))
+    async *pages(type) {
+      for await (const page of pagesOf(reader, shop, type))
         yield page.map((record) => asOf(type, record, now, shop.timeZone));
     },
   };
 }
 
 export const exportRoute = route({
-  summary: 'Every record of the shop, as JSON or as a spreadsheet',
+  summary: "Every record of the shop, as JSON or as a spreadsheet; or its photos, all or one month's, as a zip",
   method: 'GET',
   path: `${SHOP}/export`,
   access: 'owner',
-  query: z.object({ format: z.enum(['json', 'xlsx']).default('json') }),
-  async handle({ database, throttle, caller: { shopId, timeZone }, query: { format }, now, reply }) {
+  query: z.object({ format: z.enum(['json', 'xlsx', 'photos']).default('json'), month: fields.month.optional() }),
+  async handle({ database, throttle, caller, query: { format, month }, now, reply }) {
+    const { shopId, timeZone } = caller;
+    if (month && format !== 'photos') refuse('unknown_field', 'month');
     await throttle.spend('exports', shopId);
-    const { contentType, write } = FORMATS[format];
-    const file = new PassThrough();
-    inTurn(() =>
-      database.longRead(async (connection) => {
-        reply.raw.setTimeout(STANDSTILL_MS, () => reply.raw.destroy());
-        await write(await sourceOf(new ShopReader(connection, shopId), now), file);
-      }),
-    ).catch((error) => file.destroy(error));
-    reply.type(contentType);
-    reply.header('content-disposition', `attachment; filename="repair-shop-${dayOf(now, timeZone)}.${format}"`);
-    return file;
+    const download = new PassThrough();
+    const dropIfStill = (): unknown => reply.raw.setTimeout(STANDSTILL_MS, () => reply.raw.destroy());
+
+    async function write(): Promise<void> {
+      if (download.destroyed) return;
+      if (format === 'photos') {
+        // Photos never change, so each is read when the client is ready for it, with no connection held.
+        dropIfStill();
+        return writePhotos(new ShopReader(database.direct, shopId), caller, month, download);
+      }
+      const readInto = (file: Writable): Promise<void> =>
+        database.longRead(async (connection) => {
+          dropIfStill();
+          await RECORD_WRITERS[format](await sourceOf(new ShopReader(connection, shopId), now), file);
+        });
+      return spool((file) => inReadingTurn(readInto, file), download);
+    }
+
+    inShopsTurn(shopId, write).catch((error) => download.destroy(error));
+    const day = dayOf(now, timeZone);
+    const name = format === 'photos' ? `photos-${month ?? day}.zip` : `${day}.${format}`;
+    reply.type(CONTENT_TYPES[format]).header('content-disposition', `attachment; filename="repair-shop-${name}"`);
+    return download;
   },
 });

@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import type { Records, RecordType, Shop } from '@repair-shop/core';
+import type { Records, RecordType, Shop, Tallies } from '@repair-shop/core';
 import { sql } from 'kysely';
 import { rangeAround } from './counter';
-import { labelsOf } from './labels';
 import type { ShopReader } from './reader';
+import { readTallies } from './tallies';
 
 const PAGE = 100;
 
@@ -12,17 +12,15 @@ export async function* pagesOf<T extends RecordType>(
   reader: ShopReader,
   shop: Pick<Shop, 'position'>,
   type: T,
-  labelled: readonly string[] = [],
 ): AsyncGenerator<Records[T][]> {
   const range = rangeAround(shop.position);
   for (;;) {
     const page = await reader.select(
       type,
-      `all ${labelled.join()}`,
+      'all',
       range,
       (query, $) =>
         query
-          .select(labelsOf(labelled).map(([name, value]) => value.as(name)))
           .where('r.position', '>', $('after'))
           .where('r.position', '<', $('before'))
           .orderBy('r.position')
@@ -34,5 +32,27 @@ export async function* pagesOf<T extends RecordType>(
     range.after = last.position;
     yield page;
     await setImmediate();
+  }
+}
+
+/** The days on which money or goods moved, in order and in pages, with their running sums. */
+export async function* talliesByDay({
+  connection,
+  shopId,
+}: ShopReader): AsyncGenerator<{ days: string[]; tallies: Tallies }> {
+  const buckets = await connection.all<{ bucket: string }>('days with amounts', { shopId }, (db, $) =>
+    db
+      .selectFrom('tally')
+      .select('bucket')
+      .distinct()
+      .where('shopId', '=', $('shopId'))
+      .where('bucket', 'like', '____-__-__')
+      .where('measure', 'like', '%Cents')
+      .where('amount', '<>', 0)
+      .orderBy('bucket'),
+  );
+  for (let start = 0; start < buckets.length; start += PAGE) {
+    const days = buckets.slice(start, start + PAGE).map(({ bucket }) => bucket);
+    yield { days, tallies: await readTallies(connection, shopId, 'owner', days) };
   }
 }

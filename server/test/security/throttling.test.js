@@ -67,6 +67,13 @@ test('sign-ups, and guesses at invite codes with them, are limited by address', 
   expect((await signUp(SHOP_WIFI, 'comer')).status).toBe(201);
 });
 
+test('guesses at invite codes by someone who is signed in are limited too', async () => {
+  const { from, owner } = await behindProxy();
+  const guess = { token: owner.token, body: { inviteCode: 'AAAA-BBBB-CCCC' } };
+  const { points } = RATES.personGuesses;
+  expect(await allowed(points, () => from(ELSEWHERE, 'POST', '/auth/join', guess))).toBe(points);
+});
+
 test('invites and exports are limited by shop', async () => {
   const { from, owner } = await behindProxy();
   const invite = { token: owner.token, body: { name: 'Sami', role: 'staff' } };
