@@ -8,6 +8,7 @@ const UNTRANSPILED = [
   'standard-navigation',
   'gifted-charts-core',
   'uuid',
+  'country-to-currency',
 ];
 
 module.exports = {
