@@ -51,7 +51,9 @@ export {
   type ToldPrice,
 } from './repairs/price';
 export * from './repairs/stages';
+export * from './repairs/standing';
 export * from './repairs/suggestions';
+export * from './repairs/to-order';
 export * from './repairs/totals';
 export * from './repairs/warranty';
 export * from './reports/figures';
