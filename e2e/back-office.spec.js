@@ -1,5 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { noteBackup } from '../server/src/backup/last-backup';
+import { SMALL_JPEG } from '../server/test/support/pictures.js';
 import {
   addCustomer,
+  addItem,
   addRepair,
   confirm,
   control,
@@ -13,6 +17,7 @@ import {
   test,
   text,
 } from './shop.js';
+import { card, daysAgo, sell } from './trade.js';
 
 test('items, stock adjustments and categories', async ({ page, server, owner }) => {
   await signIn(page, server, owner, '/inventory');
@@ -71,4 +76,108 @@ test('settings: an invite, the export, and a logo that reaches the slip', async 
   await tap(page, 'Print intake receipt');
   await tap(page, 'Print');
   await expect(printed(page).locator('img')).toHaveJSProperty('naturalWidth', 256);
+});
+
+test('an expense in 2072 is asked about first', async ({ page, server, owner }) => {
+  await signIn(page, server, owner, '/expenses');
+  await tap(page, 'Add expense');
+  await fill(page, { Category: 'Rent', Amount: '500' });
+  await sheet(page).getByLabel('Date').fill('2072-01-05');
+  await tap(page, 'Save');
+  await expect(sheet(page)).toContainText('5 Jan 2072 is in the future.');
+  expect(await owner.list('/expenses')).toEqual([]);
+  await confirm(page, 'Yes, save it');
+  await expect.poll(() => owner.list('/expenses')).toMatchObject([{ date: '2072-01-05' }]);
+});
+
+test('the month’s repair lines add up to their revenue, with comebacks and technicians', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const { id: itemId } = await addItem(owner);
+  const first = await addRepair(owner, { laborCents: 10000, warrantyDays: 30, technicianId: owner.member.id });
+  const { id: repairId, customerId } = first;
+  await owner.write('addPart', { repairId, itemId, qty: 1 });
+  await owner.write('editRepair', { repairId, discountCents: 1500 });
+  await owner.write('moveRepair', { repairId, status: 'ready' });
+  await owner.write('moveRepair', { repairId, status: 'delivered', expectedTotalCents: 13500, paidCents: 13500 });
+  await owner.write('adjustRepair', { repairId, amountCents: -500, reason: 'Overcharged' });
+  const left = await addRepair(owner, { customerId, depositCents: 2000 }, 'ready');
+  await owner.write('moveRepair', { repairId: left.id, status: 'cancelled', abandoned: true });
+  const back = await addRepair(owner, { customerId, comebackOf: repairId });
+  await owner.write('addPart', { repairId: back.id, itemId, qty: 1 });
+  await owner.write('moveRepair', { repairId: back.id, status: 'ready' });
+  await owner.write('moveRepair', { repairId: back.id, status: 'delivered', expectedTotalCents: 0, paidCents: 0 });
+  await signIn(page, server, owner, '/reports');
+  await expect(card(page, 'Repairs').getByRole('group')).toHaveText([
+    'Labour100.00 SAR',
+    'Parts charged50.00 SAR',
+    'Discounts-15.00 SAR',
+    'Adjustments-5.00 SAR',
+    'Deposits kept20.00 SAR',
+    'Repair revenue150.00 SAR',
+    'Parts cost60.00 SAR',
+    'Of that, in comebacks30.00 SAR',
+    'Margin90.00 SAR',
+    'Comebacks1',
+    'Parts cost in open orders0.00 SAR',
+  ]);
+  await expect(card(page, 'Totals')).toContainText('Revenue150.00 SAR');
+  await expect(line(page, 'Noura').getByRole('group')).toHaveText([
+    'Orders delivered1',
+    'Revenue130.00 SAR',
+    'Parts cost30.00 SAR',
+    'Comebacks1',
+  ]);
+});
+
+test('the eye hides the Dashboard’s figures, and the device remembers', async ({ page, server, owner }) => {
+  await sell(owner, await addItem(owner));
+  await signIn(page, server, owner);
+  await tap(page, 'Hide the figures');
+  await expect(control(page, 'Show the figures')).toBeVisible();
+  await page.reload();
+  await expect(card(page, 'Revenue')).not.toContainText(/\d/);
+  await tap(page, 'Show the figures');
+  await expect(line(page, 'Profit')).toHaveText('20.00Profit');
+});
+
+test('at the largest font, a long customer, item or shop name can be read whole', async ({ page, server, owner }) => {
+  const name =
+    'Abdulrahman bin Mohammed bin Abdulaziz Al-Qahtani Trading and Mobile Phone Maintenance Establishment, Olaya Branch';
+  await owner.write('editShop', { name, fontScale: 1.3 });
+  const customer = await owner.write('createCustomer', { name });
+  const item = await addItem(owner, { name });
+  const anyWhole = (copies) =>
+    copies.some((copy) => copy.scrollHeight <= copy.clientHeight + 1 && copy.scrollWidth <= copy.clientWidth + 1);
+  await signIn(page, server, owner);
+  for (const path of [`/customers/${customer.id}`, `/inventory/${item.id}`, '/settings']) {
+    await page.goto(server.url + path);
+    await expect
+      .poll(() => page.getByText(name).filter({ visible: true }).evaluateAll(anyWhole), { message: path })
+      .toBe(true);
+  }
+});
+
+test('Settings gives the last good backup, and warns after two days', async ({ page, server, owner }) => {
+  await noteBackup(server.database, '2020-03-01T09:00:00.000Z');
+  await signIn(page, server, owner, '/settings');
+  const warning = text(page, 'No backup has been made for over two days');
+  await expect(line(page, 'Last good backup')).toContainText('1 Mar 2020, 12:00');
+  await expect(warning).toBeInViewport();
+  await noteBackup(server.database, daysAgo(1));
+  await page.reload();
+  await expect(line(page, 'Last good backup')).not.toContainText('2020');
+  await expect(warning).toHaveCount(0);
+});
+
+test('the owner exports a month’s photos', async ({ page, server, owner }) => {
+  await owner.write('addPhoto', { repairId: (await addRepair(owner)).id });
+  await signIn(page, server, owner, '/settings');
+  await tap(page, 'Export photos');
+  await expect(sheet(page)).toContainText('ZIP');
+  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, 'Export photos')]);
+  expect(download.suggestedFilename()).toMatch(/^repair-shop-photos-\d{4}-\d\d\.zip$/);
+  expect(readFileSync(await download.path()).includes(SMALL_JPEG)).toBe(true);
 });

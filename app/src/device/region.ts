@@ -30,7 +30,7 @@ export const HOME_REGIONS: Region[] = (
 ).map(([country, currency, timeZone]) => ({ country, currency, timeZone }));
 
 /** Some devices give an offset such as `GMT+03:00`, which other phones cannot read and which knows no summer time. */
-const PLACE_NAME = /^(?!Etc\/)[A-Za-z]+\//;
+const NAMED_ZONE = /^(?!Etc\/)[A-Za-z]+\/|^UTC$/;
 
 export function deviceLocale(): Locale {
   return getLocales()[0]?.languageCode === 'ar' ? 'ar' : 'en';
@@ -42,7 +42,7 @@ export function deviceLocale(): Locale {
  */
 export function deviceRegion(): Region {
   const reported = getCalendars()[0]?.timeZone ?? '';
-  const timeZone = PLACE_NAME.test(reported) && isTimeZone(reported) ? reported : '';
+  const timeZone = NAMED_ZONE.test(reported) && isTimeZone(reported) ? reported : '';
   const { regionCode, currencyCode } = getLocales()[0] ?? {};
   const country = regionCode && isCountry(regionCode) ? regionCode : '';
   const home = HOME_REGIONS.find((region) => (timeZone ? region.timeZone === timeZone : region.country === country));

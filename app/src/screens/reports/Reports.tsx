@@ -36,7 +36,7 @@ function useReport(span: Span, period: string | null): Remote<Report> {
 export default function Reports(): ReactElement {
   const today = useToday();
   const { currency } = useShop();
-  const hasUnsent = useShopState(({ waiting, refused }) => waiting.length + refused.length > 0);
+  const hasUnsent = useShopState(({ unsent, refused }) => unsent.length + refused.length > 0);
   const [span, setSpan] = useState<Span>('month');
   const [day, setDay] = useState(today);
   const month = monthOf(day);

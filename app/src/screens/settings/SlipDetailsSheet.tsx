@@ -28,7 +28,7 @@ export default function SlipDetailsSheet({ shop }: { shop: Shop }): ReactElement
         hint={t('shopWarrantyHint')}
         {...form.field('warrantyDays')}
       />
-      <Field label={t('field.terms')} kind="notes" hint={t('shopTermsHint')} {...form.field('terms')} />
+      <Field label={t('field.terms')} kind="message" hint={t('shopTermsHint')} {...form.field('terms')} />
     </FormSheet>
   );
 }
