@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { test as base, expect } from '@playwright/test';
 import { openShop, PASSWORD } from '../server/test/support/client.js';
 import { startServer } from '../server/test/support/server.js';
+import { waitForStoredShop } from './device-storage.js';
 
 export { expect };
 export const webRoot = fileURLToPath(new URL('../dist/web', import.meta.url));
@@ -55,12 +56,8 @@ export async function confirm(page, name = 'Save') {
 export async function signIn(page, server, { email, password = PASSWORD }, path) {
   await page.goto(server.url);
   await fill(page, { 'E-mail': email, Password: password });
-  const downloaded = page.waitForResponse(/\/snapshot/);
   await tap(page, 'Sign in');
-  await downloaded;
-  await page.waitForFunction(() =>
-    Object.entries(localStorage).some(([key, value]) => key.endsWith('cache|0') && !value.startsWith('1 null')),
-  );
+  await waitForStoredShop(page);
   if (path) await page.goto(server.url + path);
 }
 
