@@ -41,7 +41,7 @@ function counter(page, locale = 'en') {
   return steps;
 }
 
-const rows = (page) => page.getByRole('button', { name: /^\W*#\d/ }).filter({ visible: true });
+const rows = (page) => page.getByRole('button', { name: /^[\u2066-\u2069]*#\d/ }).filter({ visible: true });
 const stored = (owner, { id }) => expect.poll(() => owner.get(`/repairs/${id}`), { timeout: 30_000 });
 const payments = (owner) =>
   expect.poll(async () =>
@@ -250,11 +250,8 @@ test('offline, a job is given up, taken up again, given a new part and delivered
   await expect(at.line('stillOwed')).toContainText('35.00');
 });
 
-test('a delivery made offline and then refused shows as handed over until it is corrected', async ({
-  page,
-  server,
-  owner,
-}) => {
+/** Offline, a part is fitted and the phone handed over for 150. Meanwhile the part runs out. */
+async function handOverWithRefusedPart(page, server, owner) {
   const at = counter(page);
   const item = await addItem(owner, { qty: 1 });
   await addItem(owner, { name: 'A52 original panel', priceCents: 8000 });
@@ -271,12 +268,37 @@ test('a delivery made offline and then refused shows as handed over until it is 
   await page.reload();
 
   await expect(page.getByRole('status')).toHaveText('Handed over');
+  return repair;
+}
+
+test('a hand-over whose part is discarded can keep the price that was taken', async ({ page, server, owner }) => {
+  const at = counter(page);
+  const repair = await handOverWithRefusedPart(page, server, owner);
+  await at.tap('discard');
+  await at.confirm('discard');
+  await expect(at.line('needsAttention')).toContainText('The total has changed');
+  await at.tap('correct');
+  await expect(sheet(page)).toContainText('50.00 SAR too much was taken');
+  await at.tick('raiseToTaken');
+  await at.handOver();
+  await stored(owner, repair).toMatchObject({ status: 'delivered', totals: { totalCents: 15000 } });
+  await payments(owner).toEqual(['cash 150']);
+  await expect(at.line('needsAttention')).toHaveCount(0);
+});
+
+test('a refused hand-over shows what was taken, and correcting it shows what will be owed', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const at = counter(page);
+  const repair = await handOverWithRefusedPart(page, server, owner);
   await expect(text(page, '150.00 SAR was taken')).toBeVisible();
   await expect(control(page, 'Deliver')).toHaveCount(0);
   await at.tap('correct', 'change');
   await at.pick('A52 original panel');
   await at.confirm('action.addPart');
-  await expect(text(page, 'The total has changed')).toBeVisible();
+  await expect(at.line('needsAttention')).toContainText('The total has changed');
   await at.tap('correct');
   await expect(at.line('takenAtHandover')).toContainText('150.00');
   await expect(at.line('willBeOwed')).toContainText('30.00');
@@ -347,7 +369,7 @@ test('one of two parts is damaged, a failed test holds the order, and the phone 
   await at.confirm('action.holdRepair');
   await expect(control(page, 'Deliver')).toHaveCount(0);
   await at.tap('action.liftHold');
-  await expect(text(page, 'Not contacted')).toBeVisible();
+  await expect(text(page, 'Not told yet')).toBeVisible();
   await at.tap('addNote');
   await fill(page, { Note: 'Has left the country' });
   await at.tick('spokeToCustomer');

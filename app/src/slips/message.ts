@@ -2,6 +2,7 @@ import {
   dayOf,
   isCollectable,
   isOpen,
+  isToldReady,
   isUnpriced,
   READY_ALERT_MS,
   repairTotals,
@@ -96,7 +97,7 @@ export function messageKinds(repair: Repair, now: string): [MessageKind, ...Mess
   const since = uncollectedSince(repair);
   if (!since) return isQuoted ? ['quote', 'update'] : ['update'];
   const last: MessageKind[] = isQuoted ? ['quote'] : [];
-  const isOldNews = (repair.lastContactAt ?? '') > since || Date.parse(now) - Date.parse(since) > READY_ALERT_MS;
+  const isOldNews = isToldReady(repair) || Date.parse(now) - Date.parse(since) > READY_ALERT_MS;
   return isOldNews ? ['reminder', 'update', ...last] : ['update', 'reminder', ...last];
 }
 

@@ -8,11 +8,11 @@ import Row from '../../components/Row';
 import { useAlerts } from '../../data/figures';
 import { useNow, useRecord, useShop, useShopState } from '../../data/records';
 import { useWrite } from '../../hooks/useWrite';
-import { formatDay, formatPrice, formatSpan, joined, orderTitle } from '../../i18n/format';
+import { formatDay, formatPrice, joined, orderTitle } from '../../i18n/format';
 import { t } from '../../i18n/index';
 import { go } from '../../navigation/go';
-import { contactText, msWaiting } from '../repairs/standing';
-import { countedName } from '../repairs/wanted/wants';
+import { contactText, waitText } from '../repairs/order-text';
+import { countedName } from '../repairs/wanted/want-text';
 
 const ALERTING_KINDS = ['item', 'installment', 'repair'] as const;
 const ICONS = {
@@ -35,7 +35,7 @@ function subjectOfAlert(alert: Alert, tables: Tables, now: string, currency: str
   const repair = tables.repair.get(refId);
   const want = tables.wantedPart.get(alertSourceId(alert));
   if (repair && want) return joined(orderTitle(repair), countedName(want));
-  if (repair) return joined(orderTitle(repair), formatSpan(msWaiting(repair, now)), contactText(repair, now, 'short'));
+  if (repair) return joined(orderTitle(repair), waitText(repair, now, 'short'), contactText(repair, now, 'short'));
   const item = tables.item.get(refId);
   return joined(item?.name, t('inStock', { qty: item?.qty ?? 0 }));
 }

@@ -1,4 +1,17 @@
-import { dayOf, isCollectable, isLate, isOpen, quoteState, type Repair, type RepairStatus } from '@repair-shop/core';
+import {
+  dayOf,
+  formatMoney,
+  isCollectable,
+  isLate,
+  isOpen,
+  isToldReady,
+  likelyBalance,
+  nextMove,
+  quoteState,
+  type Balance,
+  type Repair,
+  type RepairStatus,
+} from '@repair-shop/core';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Pill, { type PillTone } from '../../components/Pill';
@@ -7,21 +20,13 @@ import Text from '../../components/Text';
 import { useRecord, useShop } from '../../data/records';
 import type { Listed } from '../../data/server-pages';
 import { orderCode } from '../../data/sync/subject';
-import { formatDay, formatPrice, formatSpan, isolated, joined, orderTitle } from '../../i18n/format';
+import { formatDay, formatPrice, isolated, joined, latin, orderTitle } from '../../i18n/format';
 import { t } from '../../i18n/index';
 import { go } from '../../navigation/go';
+import type { Tone } from '../../theme/index';
 import MoveSheet from './moves/MoveSheet';
 import { useDebt, useStuckDelivery, useWants } from './order-records';
-import {
-  balanceOf,
-  contactText,
-  msWaiting,
-  nextMove,
-  promiseText,
-  QUOTE_TONES,
-  statusText,
-  type Balance,
-} from './standing';
+import { contactText, promiseText, QUOTE_TONES, statusText, waitText } from './order-text';
 
 const STATUS_TONES: Record<RepairStatus, PillTone> = {
   received: 'primary',
@@ -31,6 +36,14 @@ const STATUS_TONES: Record<RepairStatus, PillTone> = {
   ready: 'success',
   delivered: 'muted',
   cancelled: 'muted',
+};
+
+/** A row gives only money that has yet to change hands. */
+const BALANCE_TONES: Partial<Record<Balance['kind'], Tone>> = {
+  balance: 'ink',
+  expectedBalance: 'muted',
+  toRefund: 'ink',
+  stillOwed: 'danger',
 };
 
 interface Props {
@@ -62,22 +75,24 @@ function marksOf(repair: Repair, late: boolean, partArrived: boolean): Mark[] {
 }
 
 function timeText(repair: Repair, now: string): string {
-  return repair.closedDay ? formatDay(repair.closedDay) : formatSpan(msWaiting(repair, now));
+  return repair.closedDay ? formatDay(repair.closedDay) : waitText(repair, now, 'short');
 }
 
-function balanceText({ label, cents }: Balance, currency: string): string | null {
-  if (!cents) return null;
-  if (label === 'toRefund') return t('refundOf', { amount: formatPrice(cents, currency) });
-  return label === 'balance' || label === 'stillOwed' ? formatPrice(cents, currency) : null;
+function balanceText({ kind, cents }: Balance, currency: string): string | null {
+  if (!cents || !BALANCE_TONES[kind]) return null;
+  if (kind === 'expectedBalance') return latin(`≈ ${formatMoney(cents, currency)}`);
+  const amount = formatPrice(cents, currency);
+  return kind === 'toRefund' ? t('refundOf', { amount }) : amount;
 }
 
 function RepairRow({ repair, now, edit, flush, showsPromise }: Props): ReactElement {
   const { currency, timeZone } = useShop();
   const customer = useRecord('customer', repair.customerId);
   const technician = useRecord('member', repair.technicianId);
-  const balance = balanceText(balanceOf(repair, useDebt(repair.id)), currency);
+  const balance = likelyBalance(repair, useDebt(repair.id));
   const partArrived = useWants(repair.id).some(({ arrivedAt }) => arrivedAt);
   const isHandedOver = useStuckDelivery(repair) !== undefined;
+  const amount = !isHandedOver && balanceText(balance, currency);
   const next = edit && !isHandedOver && nextMove(repair);
   const marks: Mark[] = isHandedOver
     ? [{ label: t('handedOver'), tone: 'danger' }]
@@ -86,22 +101,23 @@ function RepairRow({ repair, now, edit, flush, showsPromise }: Props): ReactElem
     (showsPromise && promiseText(repair, dayOf(now, timeZone))) || timeText(repair, now),
     isOpen(repair) && repair.shelf && t('onShelf', { shelf: isolated(repair.shelf) }),
     technician?.name,
-    isCollectable(repair) ? !isHandedOver && contactText(repair, now, 'short') : repair.waitingFor,
+    repair.waitingFor,
+    isCollectable(repair) && !isHandedOver && (isToldReady(repair) ? contactText(repair, now, 'short') : t('notTold')),
   );
   return (
     <View className={flush ? '' : 'border-b border-line'}>
       <Tappable
         role="button"
         onPress={() => go('RepairDetail', { id: repair.id })}
-        className={`py-1.5 active:bg-field ${flush ? '' : 'px-4'}`}
+        className={`pb-1.5 pt-2 active:bg-field ${flush ? '' : 'px-4'}`}
       >
         <View className="flex-row items-center gap-3">
           <Text weight="medium" numberOfLines={1} className="flex-1">
             {orderTitle(repair)}
           </Text>
-          {balance && (
-            <Text size="secondary" weight="bold" tone={isOpen(repair) ? 'ink' : 'danger'}>
-              {balance}
+          {amount && (
+            <Text size="secondary" weight="bold" tone={BALANCE_TONES[balance.kind]}>
+              {amount}
             </Text>
           )}
         </View>

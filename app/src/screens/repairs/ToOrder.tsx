@@ -1,4 +1,4 @@
-import { oldestFirst } from '@repair-shop/core';
+import { oldestFirst, wantsByItem, type WantedItem } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import { Share } from 'react-native';
 import Button from '../../components/Button';
@@ -13,7 +13,6 @@ import { isolated, joined } from '../../i18n/format';
 import { t } from '../../i18n/index';
 import MessageSheet from './sheets/MessageSheet';
 import WantedItemCard from './wanted/WantedItemCard';
-import { byItem, type WantedItem } from './wanted/wants';
 
 const renderCard = (wanted: WantedItem): ReactElement => <WantedItemCard wanted={wanted} />;
 
@@ -25,7 +24,7 @@ export default function ToOrder(): ReactElement {
   const shop = useShop();
   const items = useTable('item');
   const list = useList('wantedPart', { order: oldestFirst });
-  const rows = byItem(list.rows, items);
+  const rows = wantsByItem(list.rows, items);
   const lines = rows
     .filter(({ unorderedQty }) => unorderedQty > 0)
     .map(({ id, name, unorderedQty }) => `${unorderedQty} × ${joined(name, items.get(id)?.sku)}`);

@@ -9,7 +9,7 @@ import { t } from '../../../i18n/index';
 import ButtonGrid from '../ButtonGrid';
 import QuoteSheet from '../money/QuoteSheet';
 import UnrepairedSheet from '../moves/UnrepairedSheet';
-import { QUOTE_TONES } from '../standing';
+import { QUOTE_TONES } from '../order-text';
 import { useTapWrite } from '../useTapWrite';
 
 /** The latest quote's state, and what follows from it. */

@@ -1,4 +1,4 @@
-import type { Repair } from '@repair-shop/core';
+import { nextMove, type Repair } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Button from '../../../components/Button';
@@ -25,7 +25,6 @@ import AddPhotoSheet from '../photos/AddPhotoSheet';
 import EditRepairSheet from '../sheets/EditRepairSheet';
 import PrintSheet from '../sheets/PrintSheet';
 import WhatsAppSheet from '../sheets/WhatsAppSheet';
-import { nextMove } from '../standing';
 import WarrantyCard from '../WarrantyCard';
 import DeviceCard from './DeviceCard';
 import FindingsCard from './FindingsCard';
@@ -98,7 +97,7 @@ function Order({ repair }: { repair: Repair }): ReactElement {
       <StageCard repair={repair} events={events} stuckDelivery={stuckDelivery} />
       <SummaryCard repair={repair} events={events} />
       <Later atFirst>
-        <WarrantyCard repair={repair} />
+        {(repair.comebackOf !== null || repair.status === 'delivered') && <WarrantyCard repair={repair} />}
         <FindingsCard repair={repair} />
         <PartsCard repair={repair} />
         <TotalsCard repair={repair} />

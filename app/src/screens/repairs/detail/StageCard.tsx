@@ -3,6 +3,7 @@ import {
   isCollectable,
   isLate,
   isOpen,
+  isToldReady,
   msOnHold,
   type HoldReason,
   type Repair,
@@ -20,8 +21,8 @@ import { formatDay, formatMoment, formatPrice, formatSpan, joined } from '../../
 import { t } from '../../../i18n/index';
 import { messageKinds } from '../../../slips/message';
 import { currencyOf } from '../../sync/write-text';
+import { contactText, promiseText, statusText, waitText } from '../order-text';
 import WhatsAppSheet from '../sheets/WhatsAppSheet';
-import { contactText, msWaiting, promiseText, statusText } from '../standing';
 import { useTapWrite } from '../useTapWrite';
 import ArrivedParts from '../wanted/ArrivedParts';
 import StageNotice from './StageNotice';
@@ -55,7 +56,7 @@ function HandoverNotice({ delivery }: { delivery: QueuedWrite }): ReactElement {
 
 function sinceText(repair: Repair, now: string): string {
   if (repair.closedDay) return formatDay(repair.closedDay);
-  const time = formatSpan(msWaiting(repair, now), 'long');
+  const time = waitText(repair, now, 'long');
   return t(isCollectable(repair) ? 'uncollectedFor' : 'inStageFor', { time });
 }
 
@@ -68,6 +69,7 @@ interface Props {
 export default function StageCard({ repair, events, stuckDelivery }: Props): ReactElement {
   const now = useNow();
   const { timeZone } = useShop();
+  const contact = contactText(repair, now, 'long');
   return (
     <Card>
       <View className="mb-1">
@@ -75,6 +77,11 @@ export default function StageCard({ repair, events, stuckDelivery }: Props): Rea
           <Text role="status" size="heading" weight="bold">
             {stuckDelivery ? t('handedOver') : statusText(repair)}
           </Text>
+          {repair.hold && (
+            <View>
+              <Pill label={t('onHold')} tone="warn" />
+            </View>
+          )}
           {isLate(repair, now, timeZone) && (
             <View>
               <Pill label={t('late')} tone="danger" />
@@ -103,7 +110,8 @@ export default function StageCard({ repair, events, stuckDelivery }: Props): Rea
         <StageNotice
           icon="chatbubble-outline"
           tone="primary"
-          title={contactText(repair, now, 'long')}
+          title={isToldReady(repair) ? contact : t('notTold')}
+          detail={repair.lastContactAt && !isToldReady(repair) ? contact : undefined}
           action={t(messageKinds(repair, now)[0] === 'reminder' ? 'remind' : 'tellCustomer')}
           onAction={() => openSheet(<WhatsAppSheet repair={repair} />)}
         />

@@ -1,4 +1,4 @@
-import { quoteState, type Repair, type RepairEvent } from '@repair-shop/core';
+import { likelyBalance, quoteState, type Repair, type RepairEvent } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Card from '../../../components/Card';
@@ -13,9 +13,10 @@ import { isolated, joined, phoneText } from '../../../i18n/format';
 import { t } from '../../../i18n/index';
 import { go } from '../../../navigation/go';
 import BalanceLine from '../money/BalanceLine';
+import { useDebt, useStuckDelivery } from '../order-records';
+import { shortFault } from '../order-text';
 import PhotoStrip from '../photos/PhotoStrip';
 import WhatsAppSheet from '../sheets/WhatsAppSheet';
-import { shortFault } from '../standing';
 import Passcode from './Passcode';
 import QuoteStanding from './QuoteStanding';
 
@@ -43,6 +44,8 @@ function LatestNote({ event }: { event: RepairEvent }): ReactElement {
 /** Whose phone it is, what is wrong with it and where its money stands. */
 export default function SummaryCard({ repair, events }: { repair: Repair; events: RepairEvent[] }): ReactElement {
   const customer = useRecord('customer', repair.customerId);
+  const debt = useDebt(repair.id);
+  const isHandedOver = useStuckDelivery(repair) !== undefined;
   const quote = quoteState(repair);
   const note = latestNote(repair, events);
   return (
@@ -65,7 +68,7 @@ export default function SummaryCard({ repair, events }: { repair: Repair; events
       </View>
       <Line label={t('field.reportedFault')} value={isolated(shortFault(repair))} />
       {quote && <QuoteStanding repair={repair} quote={quote} />}
-      <BalanceLine repair={repair} />
+      {!isHandedOver && <BalanceLine {...likelyBalance(repair, debt)} />}
       {note && <LatestNote event={note} />}
       {repair.hasPasscode && <Passcode key={repair.updatedAt} repairId={repair.id} />}
       <PhotoStrip repairId={repair.id} />

@@ -1,4 +1,13 @@
-import { discountOf, isOpen, passedPrice, repairMargin, repairTotals, stillOwed, type Repair } from '@repair-shop/core';
+import {
+  balanceOf,
+  discountOf,
+  isOpen,
+  passedPrice,
+  repairMargin,
+  repairTotals,
+  stillOwed,
+  type Repair,
+} from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Banner from '../../../components/Banner';
@@ -63,7 +72,7 @@ export default function TotalsCard({ repair }: { repair: Repair }): ReactElement
       {repair.agreedCents !== null && <Line label={t('agreedPrice')} value={money(repair.agreedCents)} tone="muted" />}
       {repair.status !== 'cancelled' && <Charges repair={repair} />}
       <MoneyLines repair={repair} />
-      <BalanceLine repair={repair} />
+      <BalanceLine {...balanceOf(repair, debt)} />
       {isCharged && (
         <ButtonGrid>
           {button(

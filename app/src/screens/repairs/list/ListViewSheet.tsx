@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import Button from '../../../components/Button';
 import Choices from '../../../components/Choices';
 import Sheet from '../../../components/Sheet';
+import { closeSheet } from '../../../components/sheets';
 import { useRecords } from '../../../data/records';
 import { t } from '../../../i18n/index';
 import { SORT_LABELS, type ListView } from './view';

@@ -5,7 +5,7 @@ import type { Bound } from '../../../hooks/useForm';
 import { useFormat } from '../../../hooks/useFormat';
 import { joined } from '../../../i18n/format';
 import { t } from '../../../i18n/index';
-import { countedName } from '../wanted/wants';
+import { countedName } from '../wanted/want-text';
 
 const FATES = ['return', 'keep'] as const;
 

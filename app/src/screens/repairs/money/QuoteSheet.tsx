@@ -19,7 +19,9 @@ export default function QuoteSheet({ repair }: { repair: Repair }): ReactElement
   const findings = useRecords('repairFinding', { repairId, outcome: 'open' });
   const form = useWriteForm({
     initial: {
-      amountCents: format.typed(repair.openQuoteCents ?? Math.max(billOf(repair), proposedPrice(repair))),
+      amountCents: format.typed(
+        repair.openQuoteCents ?? repair.declinedCents ?? Math.max(billOf(repair), proposedPrice(repair)),
+      ),
       messages: false,
       holds: !repair.hold && !isCollectable(repair),
     },

@@ -1,4 +1,4 @@
-import { allowedMoves, isCollectable, OPEN_STAGES, type OpenStage, type Repair } from '@repair-shop/core';
+import { allowedMoves, nextMove, OPEN_STAGES, type OpenStage, type Repair } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '../../../components/Icon';
@@ -8,7 +8,6 @@ import { replaceSheet } from '../../../components/sheets';
 import { useIsOwner } from '../../../data/records';
 import { t } from '../../../i18n/index';
 import type { Tone } from '../../../theme/index';
-import { nextMove } from '../standing';
 import CancelSheet from './CancelSheet';
 import HoldSheet from './HoldSheet';
 import MoveSheet from './MoveSheet';
@@ -39,7 +38,7 @@ export default function OtherMoves({ repair }: { repair: Repair }): ReactElement
           ? moveRow('construct-outline', t('action.resumeRepair'), <ResumeSheet repair={repair} />)
           : moveRow('arrow-undo-outline', t('action.returnUnrepaired'), <UnrepairedSheet repair={repair} />)}
         {isOwner &&
-          isCollectable(repair) &&
+          repair.status === 'ready' &&
           moveRow('archive-outline', t('closeAbandoned'), <CancelSheet repair={repair} abandoned />, 'danger')}
         {moveRow('close-circle-outline', t('move.cancelled'), <MoveSheet id={repair.id} to="cancelled" />, 'danger')}
       </View>

@@ -7,14 +7,15 @@ import Field from '../../../components/Field';
 import FormSheet from '../../../components/FormSheet';
 import { replaceSheet } from '../../../components/sheets';
 import { changedFields, useWriteForm, type Write } from '../../../hooks/useWriteForm';
-import { orderTitle } from '../../../i18n/format';
+import { isolated, orderTitle } from '../../../i18n/format';
 import { t } from '../../../i18n/index';
 import { findingText } from '../../../slips/message';
 import ShelfField from '../intake/ShelfField';
 import FinalPriceField, { priceWrite } from '../money/FinalPriceField';
 import { partFates, type PartFates } from '../money/part-fates';
 import PartFateChoices from '../money/PartFateChoices';
-import { useWork } from '../order-records';
+import { useWants, useWork } from '../order-records';
+import { countedName } from '../wanted/want-text';
 import UnrepairedSheet from './UnrepairedSheet';
 
 const OUTCOMES = ['fixed', 'not_fixable', 'declined', 'open'] as const;
@@ -31,6 +32,9 @@ interface Values {
 export default function ReadySheet({ repair }: { repair: Repair }): ReactElement {
   const repairId = repair.id;
   const { findings, parts } = useWork(repairId);
+  const unfitted = useWants(repairId)
+    .map((want) => countedName(want))
+    .join(t('comma'));
   const open = findings.filter(({ outcome }) => outcome === 'open');
   const outcomeOf = ({ id, outcome }: RepairFinding, { outcomes }: Values): FindingOutcome =>
     outcome === 'open' ? (outcomes[id] ?? likelyOutcome(repair)) : outcome;
@@ -80,6 +84,7 @@ export default function ReadySheet({ repair }: { repair: Repair }): ReactElement
       }
     >
       {quote && quote.state !== 'agreed' && <Banner tone="warn" text={t(`notAgreed.${quote.state}`)} />}
+      {unfitted ? <Banner tone="warn" text={t('notFitted', { parts: isolated(unfitted) })} /> : null}
       {open.map((finding) => (
         <Choices
           key={finding.id}

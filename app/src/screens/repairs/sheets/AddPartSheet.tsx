@@ -51,14 +51,15 @@ export default function AddPartSheet({ repair, toWaitFor, correcting }: Props): 
       onPick={({ id, qty }) => setPick({ source: toWaitFor || qty === 0 ? 'want' : 'use', itemId: id })}
       onNew={(name) => setPick({ source: 'want', values: { name } })}
       footer={
-        !toWaitFor && (
+        !toWaitFor &&
+        ((name) => (
           <Button
             look="outlined"
             icon="bag-add-outline"
             label={t('boughtForJob')}
-            onPress={() => setPick({ source: 'buy' })}
+            onPress={() => setPick({ source: 'buy', values: { name } })}
           />
-        )
+        ))
       }
     />
   );

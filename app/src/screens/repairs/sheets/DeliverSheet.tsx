@@ -1,23 +1,24 @@
-import { deliveryOutcome, repairTotals, type Repair } from '@repair-shop/core';
-import type { ReactElement } from 'react';
+import { chargesFor, deliveryOutcome, repairTotals, type Repair } from '@repair-shop/core';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSync } from '../../../../context/ShopContext';
 import Banner from '../../../components/Banner';
+import Checkbox from '../../../components/Checkbox';
 import Field from '../../../components/Field';
 import FormSheet from '../../../components/FormSheet';
 import Line from '../../../components/Line';
-import Pill from '../../../components/Pill';
-import Row from '../../../components/Row';
 import { replaceSheet } from '../../../components/sheets';
 import { useRecord, useShop } from '../../../data/records';
 import type { QueuedWrite } from '../../../data/sync/queue';
 import { useFormat } from '../../../hooks/useFormat';
 import { TypedAmounts, useWriteForm } from '../../../hooks/useWriteForm';
-import { isolated, joined, orderTitle } from '../../../i18n/format';
+import { orderTitle } from '../../../i18n/format';
 import { t } from '../../../i18n/index';
 import { currencyOf } from '../../sync/write-text';
 import { amountSoFar } from '../money/amount-so-far';
 import RefundChoice, { useRefundMethods } from '../money/RefundChoice';
 import { handoverPayment, handoverValuesOf, type HandoverValues } from '../moves/handover';
+import HandoverFacts from '../moves/HandoverFacts';
 import PaymentFields from '../moves/PaymentFields';
 import PriceWarning from '../moves/PriceWarning';
 import PrintSheet from './PrintSheet';
@@ -29,20 +30,26 @@ interface Props {
 }
 
 export default function DeliverSheet({ repair: opened, correcting }: Props): ReactElement {
-  const repair = useRecord('repair', opened.id) ?? opened;
-  const customer = useRecord('customer', repair.customerId);
-  const technician = useRecord('member', repair.technicianId);
-  const methods = useRefundMethods(repair);
+  const stored = useRecord('repair', opened.id) ?? opened;
+  const methods = useRefundMethods(stored);
+  const { replica } = useSync();
+  const [raisesPrice, setRaisesPrice] = useState(false);
   const { currency } = useShop();
   const { money } = useFormat();
-  const { totalCents, balanceCents } = repairTotals(repair);
+
   const initial: HandoverValues = correcting
     ? handoverValuesOf(correcting.input, currencyOf(correcting, currency))
     : { paidCents: null, method: 'cash', tenders: null, refundMethod: methods[0], note: '' };
+  const takenCents = amountSoFar(initial.paidCents ?? '', currency) ?? 0;
+  const excessCents = takenCents - Math.max(0, repairTotals(stored).balanceCents);
+  const repair = raisesPrice ? { ...stored, ...chargesFor(stored, stored.depositCents + takenCents) } : stored;
+  const { totalCents, balanceCents } = repairTotals(repair);
   const form = useWriteForm({
     initial,
-    correcting,
+    // A new price has to reach the server first, so then the refused delivery is replaced, not retried.
+    correcting: raisesPrice ? undefined : correcting,
     writes: (values, typed) => [
+      raisesPrice && { action: 'settlePrice', input: { repairId: repair.id, totalCents } },
       {
         action: 'moveRepair',
         input: {
@@ -54,30 +61,19 @@ export default function DeliverSheet({ repair: opened, correcting }: Props): Rea
         },
       },
     ],
-    onSaved: () => replaceSheet(<PrintSheet id={repair.id} kind="delivery" />),
+    onSaved() {
+      if (correcting && raisesPrice) void replica.discard(correcting.key);
+      replaceSheet(<PrintSheet id={repair.id} kind="delivery" />);
+    },
   });
   const preview = new TypedAmounts(currency);
   const { paidCents } = handoverPayment(form.values, balanceCents, preview);
   const isReadable = preview.problems.length === 0;
   const { debtCents, refundCents } = deliveryOutcome(repair, paidCents);
-  const takenCents = amountSoFar(initial.paidCents ?? '', currency) ?? 0;
-  const excessCents = takenCents - Math.max(0, balanceCents);
   return (
     <FormSheet title={orderTitle(repair)} form={form} submitLabel={t('move.delivered')}>
       <View className="-mt-2 gap-2">
-        <Row
-          flush
-          icon="person-outline"
-          title={customer?.name ?? ''}
-          detail={joined(
-            repair.shelf && t('onShelf', { shelf: isolated(repair.shelf) }),
-            technician && t('workedBy', { name: isolated(technician.name) }),
-          )}
-          trailing={repair.unrepaired && <Pill label={t('notRepaired')} tone="danger" />}
-        />
-        {repair.leftWith ? (
-          <Banner tone="primary" text={t('handBackWith', { things: isolated(repair.leftWith) })} />
-        ) : null}
+        <HandoverFacts repair={repair} />
         {!correcting && <PriceWarning repair={repair} />}
         <View className="gap-1 rounded-tile bg-field p-3">
           <Line label={t('total')} value={money(totalCents)} />
@@ -86,7 +82,10 @@ export default function DeliverSheet({ repair: opened, correcting }: Props): Rea
           {correcting && <Line label={t('takenAtHandover')} value={money(takenCents)} />}
           {correcting && isReadable && <Line strong label={t('willBeOwed')} value={money(debtCents)} />}
         </View>
-        {excessCents > 0 && <Banner tone="warn" text={t('takenTooMuch', { amount: money(excessCents) })} />}
+        {excessCents > 0 && !raisesPrice && (
+          <Banner tone="warn" text={t('takenTooMuch', { amount: money(excessCents) })} />
+        )}
+        {excessCents > 0 && <Checkbox label={t('raiseToTaken')} value={raisesPrice} onChange={setRaisesPrice} />}
       </View>
       {balanceCents > 0 && (
         <PaymentFields form={form} balanceCents={balanceCents} debtCents={isReadable ? debtCents : 0} />

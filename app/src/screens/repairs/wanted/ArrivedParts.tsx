@@ -6,7 +6,7 @@ import { t } from '../../../i18n/index';
 import StageNotice from '../detail/StageNotice';
 import { useWants } from '../order-records';
 import { useTapWrite } from '../useTapWrite';
-import { countedName } from './wants';
+import { countedName } from './want-text';
 
 /** Each wanted part that is now in stock, to fit in one tap. Fitting the last one ends a hold for parts. */
 export default function ArrivedParts({ repair }: { repair: Repair }): ReactElement[] {

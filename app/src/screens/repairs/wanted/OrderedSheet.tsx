@@ -1,9 +1,10 @@
+import { wantState, type WantedItem } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import FormSheet from '../../../components/FormSheet';
 import { useWriteForm } from '../../../hooks/useWriteForm';
-import { t } from '../../../i18n';
+import { t } from '../../../i18n/index';
 import ExpectedField from './ExpectedField';
-import { countedName, wantState, type WantedItem } from './wants';
+import { countedName } from './want-text';
 
 export default function OrderedSheet({ wanted: { name, wants, unorderedQty } }: { wanted: WantedItem }): ReactElement {
   const form = useWriteForm({

@@ -1,12 +1,12 @@
+import type { WantedItem } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import FormSheet from '../../../components/FormSheet';
 import { useRecord } from '../../../data/records';
 import AmountField from '../../../fields/AmountField';
 import { useFormat } from '../../../hooks/useFormat';
 import { useWriteForm } from '../../../hooks/useWriteForm';
-import { t } from '../../../i18n';
+import { t } from '../../../i18n/index';
 import QuantityField from '../sheets/QuantityField';
-import type { WantedItem } from './wants';
 
 export default function ReceiveSheet({ wanted }: { wanted: WantedItem }): ReactElement {
   const item = useRecord('item', wanted.id);

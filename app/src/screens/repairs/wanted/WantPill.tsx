@@ -1,8 +1,7 @@
-import type { WantedPart } from '@repair-shop/core';
+import { wantState, type WantedPart } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import Pill from '../../../components/Pill';
-import { t } from '../../../i18n';
-import { wantState } from './wants';
+import { t } from '../../../i18n/index';
 
 const TONES = { wanted: 'warn', ordered: 'primary', arrived: 'success' } as const;
 

@@ -2,8 +2,8 @@ import type { WantedPart } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import Row from '../../../components/Row';
 import { useEditing } from '../../../hooks/useEditing';
+import { countedName, expectedText } from './want-text';
 import WantPill from './WantPill';
-import { countedName, expectedText } from './wants';
 import WantSheet from './WantSheet';
 
 export default function WantRow({ want }: { want: WantedPart }): ReactElement {

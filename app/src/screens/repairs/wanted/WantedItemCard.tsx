@@ -1,4 +1,4 @@
-import type { WantedPart } from '@repair-shop/core';
+import type { WantedItem, WantedPart } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Button from '../../../components/Button';
@@ -6,14 +6,14 @@ import Card from '../../../components/Card';
 import Row from '../../../components/Row';
 import { useRecord } from '../../../data/records';
 import { useEditing } from '../../../hooks/useEditing';
-import { t } from '../../../i18n';
 import { joined, latin, orderTitle } from '../../../i18n/format';
+import { t } from '../../../i18n/index';
 import { go } from '../../../navigation/go';
 import ButtonGrid from '../ButtonGrid';
 import OrderedSheet from './OrderedSheet';
 import ReceiveSheet from './ReceiveSheet';
+import { countedName, expectedText } from './want-text';
 import WantPill from './WantPill';
-import { countedName, expectedText, type WantedItem } from './wants';
 
 function WaitingOrder({ want }: { want: WantedPart }): ReactElement {
   const repair = useRecord('repair', want.repairId);
