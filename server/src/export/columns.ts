@@ -47,7 +47,7 @@ export const COLUMNS = {
   reference: column('text', 'Reference', 'المرجع'),
   brand: column('text', 'Brand', 'الشركة'),
   model: column('text', 'Model', 'الموديل'),
-  imei: column('text', 'IMEI or serial', 'الرقم التسلسلي أو IMEI'),
+  imei: column('text', 'IMEI or serial', 'IMEI أو الرقم التسلسلي'),
   condition: column('long', 'Condition', 'حالة الجهاز'),
   reportedFault: column('long', 'Reported fault', 'شكوى العميل'),
   passcodeNote: column('text', 'Passcode note', 'رمز القفل'),

@@ -25,10 +25,10 @@ import { cell, writeXlsx, type Table } from './xlsx';
 const wordCell = (word: Word, { locale }: Shop): string => cell.text(inLanguage(WORDS[word], locale));
 
 const FORMATS: Record<Format, { width: number; cellOf(value: never, shop: Shop): string }> = {
-  text: { width: 18, cellOf: cell.text },
-  name: { width: 28, cellOf: cell.text },
+  text: { width: 20, cellOf: cell.text },
+  name: { width: 32, cellOf: cell.text },
   long: { width: 48, cellOf: cell.text },
-  word: { width: 18, cellOf: wordCell },
+  word: { width: 20, cellOf: wordCell },
   flag: { width: 8, cellOf: (on: boolean, shop) => wordCell(on ? 'yes' : 'no', shop) },
   number: { width: 8, cellOf: cell.number },
   amount: { width: 16, cellOf: (cents: number, { currency }) => cell.amount(amountText(cents, currency)) },

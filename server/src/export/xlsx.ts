@@ -1,6 +1,7 @@
 import type { Writable } from 'node:stream';
 import { DAY_MS } from '@repair-shop/core';
 import escapeXml from 'xml-escape';
+import { STYLES, stylesXml, type Look, type Style } from './xlsx-styles';
 import { writeZip, type ZipEntry } from './zip';
 
 const HEAD = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
@@ -15,26 +16,25 @@ const MOST_CELL_CHARACTERS = 32_767;
 const DAY_ZERO = Date.UTC(1899, 11, 30);
 // Characters that XML cannot hold, and text that would be read as the escape for one.
 const NEEDS_ESCAPE = /[\0-\x08\x0B-\x1F\uFFFE\uFFFF]|_(?=x[\da-fA-F]{4}_)/g;
-/** Places in the list of cell formats below. */
-const STYLE = { heading: 1, day: 2, time: 3, amount: 4, number: 5 };
+const STARTS_IN_ARABIC = /^\p{Script=Arabic}/u;
 const COMPRESSION_LEVEL = 3;
 
-function textCell(text: string, style = ''): string {
+function textCell(text: string, style: Style): string {
   const safe = text
     .slice(0, MOST_CELL_CHARACTERS)
     .replace(NEEDS_ESCAPE, (mark) => `_x${mark.charCodeAt(0).toString(16).padStart(4, '0')}_`);
-  return `${style} t="inlineStr"><is><t xml:space="preserve">${escapeXml(safe)}</t></is>`;
+  return ` s="${STYLES.indexOf(style)}" t="inlineStr"><is><t xml:space="preserve">${escapeXml(safe)}</t></is>`;
 }
-const numberCell = (value: number | string, style: number): string => ` s="${style}"><v>${value}</v>`;
+const numberCell = (value: number | string, style: Style): string => ` s="${STYLES.indexOf(style)}"><v>${value}</v>`;
 
 /** Each gives a cell's XML, less its address. Text is typed as text, so nothing in it is run or read as a number. */
 export const cell = {
-  text: (text: string): string => textCell(text),
+  text: (text: string): string => textCell(text, STARTS_IN_ARABIC.test(text) ? 'arabicText' : 'text'),
   flag: (on: boolean): string => ` t="b"><v>${Number(on)}</v>`,
-  number: (value: number): string => numberCell(value, STYLE.number),
-  amount: (decimal: string): string => numberCell(decimal, STYLE.amount),
-  day: (day: string): string => numberCell((Date.parse(day) - DAY_ZERO) / DAY_MS, STYLE.day),
-  time: (wallClock: string): string => numberCell((Date.parse(`${wallClock}Z`) - DAY_ZERO) / DAY_MS, STYLE.time),
+  number: (value: number): string => numberCell(value, 'number'),
+  amount: (decimal: string): string => numberCell(decimal, 'amount'),
+  day: (day: string): string => numberCell((Date.parse(day) - DAY_ZERO) / DAY_MS, 'day'),
+  time: (wallClock: string): string => numberCell((Date.parse(`${wallClock}Z`) - DAY_ZERO) / DAY_MS, 'time'),
 };
 
 export interface Table {
@@ -45,10 +45,8 @@ export interface Table {
   rows: AsyncIterator<(string | null)[][]>;
 }
 
-export interface Workbook {
+export interface Workbook extends Look {
   tables: Iterable<Table>;
-  amountDecimals: number;
-  rightToLeft?: boolean;
   rowsPerSheet?: number;
 }
 
@@ -74,7 +72,7 @@ function* sheetsOf(
       <cols>${widths.join('')}</cols><sheetData>`;
     let written = 1;
     yield rowXml(
-      columns.map(({ heading }) => textCell(heading, ` s="${STYLE.heading}"`)),
+      columns.map(({ heading }) => textCell(heading, 'heading')),
       written,
     );
     for (;;) {
@@ -97,31 +95,6 @@ function relationships(targets: [type: string, target: string][]): string {
   return `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${links.join('')}</Relationships>`;
 }
 
-function styles({ amountDecimals, rightToLeft }: Workbook): string {
-  const formats = ['yyyy-mm-dd', 'yyyy-mm-dd hh:mm', `#,##${(0).toFixed(amountDecimals)}`];
-  const font = '<sz val="11"/><name val="Calibri"/>';
-  const aligned = (side: string, format = 0, fontId = 0): string =>
-    `<xf numFmtId="${format}" fontId="${fontId}" applyNumberFormat="1" applyFont="1" applyAlignment="1"><alignment horizontal="${side}"/></xf>`;
-  // Left to itself, text takes the side of its own script, and a column of mixed names is ragged.
-  const start = rightToLeft ? 'right' : 'left';
-  const cellFormats = [
-    aligned(start),
-    aligned('center', 0, 1),
-    aligned('center', 164),
-    aligned('center', 165),
-    aligned('right', 166),
-    aligned('center'),
-  ];
-  return `<styleSheet ${MAIN}>
-    <numFmts count="3">${formats.map((code, index) => `<numFmt numFmtId="${164 + index}" formatCode="${code}"/>`).join('')}</numFmts>
-    <fonts count="2"><font>${font}</font><font><b/>${font}</font></fonts>
-    <fills count="2"><fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill></fills>
-    <borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
-    <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
-    <cellXfs count="${cellFormats.length}">${cellFormats.join('')}</cellXfs>
-    </styleSheet>`;
-}
-
 const sheetPath = (index: number): string => `worksheets/sheet${index + 1}.xml`;
 
 function otherParts(sheetNames: string[], workbook: Workbook): Record<string, string> {
@@ -142,7 +115,7 @@ function otherParts(sheetNames: string[], workbook: Workbook): Record<string, st
       ...sheetNames.map((_, index): [string, string] => ['worksheet', sheetPath(index)]),
       ['styles', 'styles.xml'],
     ]),
-    'xl/styles.xml': styles(workbook),
+    'xl/styles.xml': `<styleSheet ${MAIN}>${stylesXml(workbook)}</styleSheet>`,
   };
 }
 

@@ -6,6 +6,8 @@ const QUARTER_HOUR = 15 * 60;
 /** How many are allowed in how many seconds. */
 export const RATES = {
   memberRequests: { points: 6000, duration: 60 },
+  /** Apart from requests, so that a device which sends a long queue can still read. */
+  batchedWrites: { points: 30_000, duration: 60 },
   strangerRequests: { points: 1200, duration: 60 },
   badTokens: { points: 600, duration: 60 },
   /** Wrong passwords or codes for one e-mail from one address. */
