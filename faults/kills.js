@@ -14,7 +14,7 @@ export async function killUnderLoad(settings, kills) {
     await sleep(randomInt(20, 200));
     await server.stop('SIGKILL');
     await writing;
-    cutOff += load.unanswered.length;
+    cutOff += load.unanswered.flatMap(({ writes }) => writes).length;
     server = await spawnServer(settings);
     if (kill % KILLS_A_CHECK === 1) await load.check(settings);
     await load.resend(server);

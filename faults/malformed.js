@@ -4,9 +4,9 @@ import { Dice } from '../server/src/demo/dice';
 import { call, openShop } from '../server/test/support/client';
 import { spawnServer } from '../server/test/support/command';
 import { everyRow, openFor } from '../server/test/support/databases';
-import { operationsIn, sampleRequest } from '../server/test/support/operations';
+import { batched, batchRequest, operationsIn, sampleRequest } from '../server/test/support/operations';
 import { SampleShop } from '../server/test/support/samples';
-import { spoiledRequests } from './spoil';
+import { spoiledBatches, spoiledRequests } from './spoil';
 
 /** Each pass spoils a fresh valid request for every operation, until there are enough. */
 async function malformedRequests(server, count, seed) {
@@ -16,8 +16,12 @@ async function malformedRequests(server, count, seed) {
   const requests = [];
   while (requests.length < count) {
     const pass = [];
-    for (const operation of operations)
+    for (const operation of operations) {
+      const { action, requestBody } = operation;
       pass.push(...spoiledRequests(operation, await sampleRequest(server, shop, operation)));
+      if (action && requestBody?.content['application/json'])
+        pass.push(...spoiledBatches(operation, batchRequest(shop.client, [batched(action, await shop.input(action))])));
+    }
     while (pass.length > 0 && requests.length < count)
       requests.push(...pass.splice(dice.between(0, pass.length - 1), 1));
   }
@@ -34,11 +38,13 @@ export async function sendMalformed(settings, count, seed) {
   const notRefused = new Set();
   for (const { method, url, token, body, headers } of requests) {
     const sent = { 'content-type': 'application/json', authorization: `Bearer ${token}`, ...headers };
-    const { statusCode, body: answer } = await client.request({ method, path: url, body, headers: sent });
-    await answer.dump();
-    statuses[statusCode] = (statuses[statusCode] ?? 0) + 1;
-    if (statusCode < 400 || statusCode >= 500)
-      notRefused.add(`${statusCode} ${method} ${url.slice(0, 150)} ${body?.slice(0, 300)}`);
+    const answer = await client.request({ method, path: url, body, headers: sent });
+    const text = await answer.body.text();
+    const inBatch = answer.statusCode === 200 && url.endsWith('/writes') && JSON.parse(text).answers[0].problems;
+    const outcome = inBatch ? 'refused within a batch' : answer.statusCode;
+    statuses[outcome] = (statuses[outcome] ?? 0) + 1;
+    if (!inBatch && (outcome < 400 || outcome >= 500))
+      notRefused.add(`${outcome} ${method} ${url.slice(0, 150)} ${JSON.stringify(headers)} ${body?.slice(0, 300)}`);
   }
   const after = await everyRow(database);
   await Promise.all([client.close(), database.close()]);

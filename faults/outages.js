@@ -25,7 +25,7 @@ async function rideOut(server, load, { begin, end }) {
   end();
   await load.resend(server);
   assert.equal((await load.owner.tryGet('/repairs')).status, 200);
-  return `${refused} writes got a 5xx, and the same process took them all afterwards`;
+  return `${refused} requests got a 5xx, and the same process took them all afterwards`;
 }
 
 export async function fillTheDisk(settings) {

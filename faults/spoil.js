@@ -43,10 +43,11 @@ function breaking(schema, name) {
   return values;
 }
 
+const HOLE = '"<hole>"';
+const filled = (frame, texts) => texts.map((text) => json(frame).replace(HOLE, () => text));
+
 /** Every way to spoil one place in this valid value, as JSON text. */
 function spoiledValues(schema, value, name = '') {
-  const HOLE = '"<hole>"';
-  const filled = (frame, texts) => texts.map((text) => json(frame).replace(HOLE, () => text));
   const inside = schema.items
     ? filled([JSON.parse(HOLE)], spoiledValues(schema.items, value?.[0]))
     : Object.entries(schema.properties ?? {}).flatMap(([field, fieldSchema]) =>
@@ -59,15 +60,33 @@ function spoiledValues(schema, value, name = '') {
   return [...breaking(schema, name), ...inside, ...missing, ...unknown];
 }
 
+function spoiledFiles(bytes) {
+  const cutShort = [0, 1, 2, 3, 5, 100, bytes.length - 1].map((length) => bytes.subarray(0, length));
+  const behindSignature = [0, 0xff].map((fill) => Buffer.concat([bytes.subarray(0, 4), Buffer.alloc(100_000, fill)]));
+  return [...cutShort, ...behindSignature, bytes.subarray(1), '{}', Buffer.concat([bytes, Buffer.alloc(1_100_000)])];
+}
+
+/** Batches like this one of a single valid write, whose input is wrong in each way that its own route would refuse. */
+export function spoiledBatches({ requestBody }, valid) {
+  const body = requestBody.content['application/json'].schema;
+  const { updatedAt: _sentApart, ...properties } = body.properties;
+  const schema = { type: 'object', properties, required: body.required.filter((name) => name in properties) };
+  const [write] = valid.body.writes;
+  const bodies = filled({ writes: [{ ...write, input: JSON.parse(HOLE) }] }, spoiledValues(schema, write.input));
+  return bodies.map((text) => ({ ...valid, body: text }));
+}
+
 const BAD_IDS = ['0', 'null', '%00', '%ff', '%', "'or'1'='1", 'f'.repeat(36), 'x'.repeat(500)];
 const BAD_IN_QUERY = ['%00', 'a%00b', '-1e999', '1'.repeat(3000), '2027-02-30', 'constructor'];
 
 /** Requests like this valid one, each wrong in one way that follows from the operation's schemas. */
 export function spoiledRequests({ parameters, requestBody, path }, valid) {
-  const request = { ...valid, body: valid.body && json(valid.body) };
+  const isFile = Buffer.isBuffer(valid.body);
+  const request = { ...valid, body: isFile ? valid.body : valid.body && json(valid.body) };
   const [address, query] = request.url.split('?');
   const spoiled = [];
-  if (requestBody) {
+  if (isFile) spoiled.push(...spoiledFiles(valid.body).map((body) => ({ ...request, body })));
+  else if (requestBody) {
     const bodies = spoiledValues(requestBody.content['application/json'].schema, valid.body);
     bodies.push(
       '',

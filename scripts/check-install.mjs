@@ -27,7 +27,7 @@ assert.deepEqual(
 
 const settings = { DATA_DIR: join(folder, 'data') };
 const asInstalled = { command: [join(folder, 'node_modules/.bin/repair-shop')], cwd: folder };
-const signIn = signInPrinted(await outputOf(['demo', '--repairs', '5'], settings, asInstalled));
+const signIn = signInPrinted(await outputOf(['demo'], settings, asInstalled));
 const server = await spawnServer(settings, asInstalled);
 const session = await fetch(`${server.url}/auth/signin`, {
   method: 'POST',
@@ -36,10 +36,27 @@ const session = await fetch(`${server.url}/auth/signin`, {
 });
 assert.equal(session.status, 200);
 
-const page = await (await fetch(server.url)).text();
-const script = await fetch(new URL(/<script src="([^"]+)"/.exec(page)[1], server.url));
-assert.match(script.headers.get('content-type'), /javascript/);
-assert.match(script.headers.get('content-encoding'), /^(br|gzip)$/);
-await script.arrayBuffer();
+const { token, shop } = await session.json();
+async function fetched(path, type) {
+  const response = await fetch(new URL(path, server.url), { headers: { authorization: `Bearer ${token}` } });
+  assert.equal(response.status, 200, path);
+  assert.match(response.headers.get('content-type'), type);
+  return { encoding: response.headers.get('content-encoding'), text: await response.text() };
+}
+const inShop = `/shops/${shop.id}`;
+assert.equal((await fetched(`${inShop}/download`, /json/)).encoding, 'gzip');
+const [photo] = JSON.parse((await fetched(`${inShop}/export`, /json/)).text).records.repairPhoto;
+await fetched(`${inShop}/repairs/${photo.repairId}/photos/${photo.id}`, /jpeg/);
+await fetched(`${inShop}/export?format=xlsx`, /spreadsheet/);
+await fetched(`${inShop}/export?format=photos`, /zip/);
+await outputOf(['upkeep'], settings, asInstalled);
+assert(JSON.parse((await fetched('/health', /json/)).text).lastBackupAt);
+
+const page = await fetched('/', /html/);
+assert.match((await fetched(/<script src="([^"]+)"/.exec(page.text)[1], /javascript/)).encoding, /^(br|gzip)$/);
+await fetched('/service-worker.js', /javascript/);
+const webFiles = readdirSync(join(folder, 'node_modules/repair-shop/dist/web'), { recursive: true });
+const decoder = webFiles.find((name) => name.endsWith('.wasm'));
+await fetched(decoder, /wasm/);
 assert.equal((await server.stop()).code, 0);
 console.log(`Installed ${source} with ${installed.length} folders in node_modules. It serves the API and the app.`);

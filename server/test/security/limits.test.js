@@ -3,12 +3,13 @@ import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
-import { deflateSync } from 'node:zlib';
+import { deflateSync, gzipSync } from 'node:zlib';
 import { LIMITS } from '@repair-shop/core';
 import { PNG } from 'pngjs';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { call, openShop } from '../support/client';
 import { cleanUp, tempFolder } from '../support/command';
+import { batched, batchRequest, send } from '../support/operations';
 import { jpegOf } from '../support/pictures';
 import { pngOf, SampleShop } from '../support/samples';
 import { startServer } from '../support/server';
@@ -96,6 +97,17 @@ test.each(['/', '/repairs/42', '/health', '/shops/none', '/%zz'])('%s has the se
   expect(headers.get('x-content-type-options')).toBe('nosniff');
   expect(headers.get('referrer-policy')).toBe('no-referrer');
   expect(headers.get('strict-transport-security')).toMatch(/^max-age=/);
+});
+
+test('a download is compressed for a client that accepts it, and no request is unpacked', async () => {
+  const encodingFor = async (accepted) => {
+    const asking = { token: owner.token, headers: { 'accept-encoding': accepted } };
+    return (await call(server.url, 'GET', `/shops/${owner.shop.id}/download`, asking)).headers.get('content-encoding');
+  };
+  expect([await encodingFor('gzip, br'), await encodingFor('identity')]).toEqual(['gzip', null]);
+  const batch = batchRequest(owner, [batched('editShop', { name: 'Packed' })]);
+  const packed = { ...batch, body: gzipSync(JSON.stringify(batch.body)), headers: { 'content-encoding': 'gzip' } };
+  expect((await send(server, packed)).body.code).toBe('bad_request');
 });
 
 test("a shop's records are not left in any HTTP cache", async () => {
