@@ -1,8 +1,8 @@
-import { Refusal } from '@repair-shop/core';
+import { mustBeHeld, Refusal, type BundleType } from '@repair-shop/core';
 import { useCallback, useEffect, useState } from 'react';
 import { useSync } from '../../context/ShopContext';
-import { useRecord, useShopState } from './records';
-import { isWhole } from './sync/prediction';
+import { useShopState } from './records';
+import { holdsWhole } from './sync/wholes';
 
 export interface Remote<T> {
   data: T | undefined;
@@ -38,14 +38,18 @@ export function useRemote<T>(load: ((signal: AbortSignal) => Promise<T>) | null,
   };
 }
 
-/** Makes sure that an order, sale or customer is in the cache whole. */
-export function useBundle(type: 'repair' | 'sale' | 'customer', id: string | null): Remote<void> {
+/** Makes sure that an order, sale, customer or item is on the device whole, and that it stays there for 30 days. */
+export function useBundle(type: BundleType, id: string | null): Remote<void> {
   const sync = useSync();
-  const record = useRecord(type, id);
-  const cached = useShopState(({ whole }) => record !== undefined && (type === 'customer' || isWhole(whole, record)));
-  const queued = useShopState(({ waiting }) => waiting.some(({ creates }) => id !== null && creates.includes(id)));
+  const reading = useShopState(({ loading }) => loading);
+  const cached = useShopState((state) => id !== null && !state.loading && holdsWhole(state, { type, id }));
+  const queued = useShopState(({ waiting }) => !cached && waiting.some(({ creates }) => creates.includes(id ?? '')));
+  useEffect(() => {
+    const record = cached && id ? sync.replica.cache.tables[type].get(id) : undefined;
+    if (record && !mustBeHeld(type, record)) void sync.replica.keeper.noteOpened(type, record.id);
+  }, [sync, type, id, cached]);
   const load = useCallback(() => sync.loadWhole(type, id ?? ''), [sync, type, id]);
-  const remote = useRemote(cached || !id ? null : load, queued);
+  const remote = useRemote(cached || reading || !id ? null : load, queued);
   const pending = !cached && id !== null && (remote.status === 'ready' || (queued && remote.status === 'missing'));
   return pending ? { ...remote, status: 'loading' } : remote;
 }

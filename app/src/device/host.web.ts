@@ -2,6 +2,7 @@ import type * as phone from './host';
 
 export const asksForServer: boolean = false;
 export const defaultServerUrl: string = location.origin;
+export const needsHttps: typeof phone.needsHttps = () => false;
 
 export const watchHost: typeof phone.watchHost = ({ onReturn, onStoredElsewhere }) => {
   const stop = new AbortController();

@@ -5,6 +5,7 @@ import type { Secrets } from '../data/sync/ports';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secrets: Secrets = {
+  isSecure: true,
   get: (key) => SecureStore.getItemAsync(key, OPTIONS),
   set: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
   remove: (key) => SecureStore.deleteItemAsync(key, OPTIONS),

@@ -1,1 +1,25 @@
-export { default as storage } from '@react-native-async-storage/async-storage';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { DeviceStorage } from '../data/sync/ports';
+
+export const storage: DeviceStorage = {
+  get: (key) => AsyncStorage.getItem(key),
+  async getMany(keys) {
+    const found = new Map(keys.length > 0 ? await AsyncStorage.multiGet(keys) : []);
+    return keys.map((key) => found.get(key) ?? null);
+  },
+  keys: async (prefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
+  async set(rows) {
+    if (rows.length > 0) await AsyncStorage.multiSet(rows);
+  },
+  async remove(keys) {
+    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  },
+  // A phone has no other tabs, so nothing else changes a row.
+  async commit({ removed, rows, head }) {
+    await storage.remove(removed);
+    await storage.set(rows);
+    await storage.set([[head.key, head.value]]);
+    return true;
+  },
+  watch: () => () => undefined,
+};

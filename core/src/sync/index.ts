@@ -1,1 +1,3 @@
+export * from './typed-currency';
 export * from './wire';
+export * from './working-shop';

@@ -33,6 +33,30 @@ export interface WriteReply {
   cursor: string;
 }
 
+/** The most that one request may hold. */
+export const SYNC_LIMITS = { batchWrites: 100, askedKeys: 1000 };
+
+export interface BatchedWrite {
+  key: string;
+  action: string;
+  input: Record<string, unknown>;
+  updatedAt: string;
+  /** What its amounts were typed in. */
+  currency?: string;
+  /** The number that its order had before the server was restored. */
+  number?: number;
+}
+
+/** One answer for each write, in order. They end with the first refusal: the writes after it were not tried. */
+export interface BatchReply {
+  answers: ({ key: string; reply: WriteReply } | { key: string; problems: Problem[] })[];
+}
+
+/** For each asked-about write that the server has applied, where the feed stood after it. */
+export interface AppliedReply {
+  cursors: Record<string, string>;
+}
+
 export interface FeedEntry {
   type: RecordType;
   id: string;
@@ -51,7 +75,11 @@ interface SyncReply {
 export interface FeedReply extends SyncReply {
   items: FeedEntry[];
   nextCursor: string;
+  /** Names the write at `nextCursor`. Sent back with it, it shows whether the server still has the same history. */
+  mark: string;
   more: boolean;
+  /** How many changes come after `nextCursor`. */
+  remaining: number;
   /** The figures at `nextCursor`, when asked for and there is no more. */
   tallies?: Tallies;
 }
@@ -68,6 +96,21 @@ export interface SnapshotReply extends Bundle, SyncReply {
   tallies: Tallies;
   /** Those of the asked-about writes that the records already hold. */
   appliedKeys: string[];
+}
+
+/** One page of the working shop. Its records were read after `cursor`, and the feed from there makes them agree. */
+export interface DownloadPage extends Bundle, SyncReply {
+  mark: string;
+  tallies: Tallies;
+  /** Whether the shop changed while the page was read. */
+  changed: boolean;
+  /** Where the next page starts, or null after the last. */
+  next: string | null;
+  /** The kinds of which all that a device must hold has now been sent. */
+  complete: RecordType[];
+  /** About how many records this page adds and, on the first, how many there are in all. */
+  size: number;
+  total?: number;
 }
 
 /** A cursor is `epoch.position`. Restoring a backup starts a new epoch, in which old cursors mean nothing. */

@@ -1,32 +1,30 @@
 import { Readable } from 'node:stream';
 import {
-  dayOf,
+  BUNDLE_TYPES,
   fields,
   refuse,
   type Bundle,
   type FeedReply,
   type RecordType,
   type SnapshotReply,
-  type Tallies,
 } from '@repair-shop/core';
 import * as z from 'zod';
 import { callerOf, type Caller } from '../auth/sessions';
 import { recordsJson } from '../export/json';
 import { bearerToken, flag, route, SHOP, type Route } from '../http/route';
-import { appliedAmong, readBundle, readWorkingSet } from '../store/bundles';
+import { readBundle } from '../store/bundles';
 import { cursorAt, readCounter } from '../store/counter';
 import { readFeed } from '../store/feed';
 import { ShopReader } from '../store/reader';
-import { deviceBuckets, readTallies } from '../store/tallies';
+import { readSnapshot } from '../store/snapshot';
+import { deviceTallies } from '../store/tallies';
+import { cursorsOfApplied } from '../store/writes';
+import { download } from './download';
 import { limit } from './lists';
 
 const LONGEST_WAIT_SECONDS = 10;
 const MOST_PENDING_KEYS = 64;
 const RECORDS_A_CHUNK = 50;
-
-function deviceTallies(reader: ShopReader, { role, timeZone }: Caller, now: string): Promise<Tallies> {
-  return readTallies(reader.connection, reader.shopId, role, deviceBuckets(dayOf(now, timeZone)));
-}
 
 async function headCursor({ connection, shopId }: ShopReader): Promise<string> {
   const counter = await readCounter(connection, shopId);
@@ -43,11 +41,13 @@ const changes = route({
   method: 'GET',
   path: `${SHOP}/changes`,
   access: 'member',
+  compressed: true,
   query: z.object({
     since: z
       .string()
       .regex(/^[\da-f]{8}\.\d{1,16}$/, 'bad_cursor')
       .optional(),
+    mark: z.string().max(40).optional(),
     limit,
     wait: z.coerce.number().min(0).max(LONGEST_WAIT_SECONDS).default(0),
     tallies: flag.default(false),
@@ -56,7 +56,7 @@ const changes = route({
     const read = (who: Caller, serverTime: string): Promise<FeedReply> =>
       database.read(async (connection) => {
         const reader = new ShopReader(connection, who.shopId);
-        const feed = await readFeed(reader, who.role, query.since, query.limit);
+        const feed = await readFeed(reader, who.role, query);
         const tallies = query.tallies && !feed.more ? await deviceTallies(reader, who, serverTime) : undefined;
         return { ...feed, tallies, role: who.role, serverTime };
       });
@@ -75,7 +75,7 @@ const changes = route({
 });
 
 const snapshot = route({
-  summary: 'All that a device needs to work offline, and the cursor to follow from',
+  summary: 'What is open or unpaid, the stock and recent history in one reply, and the cursor to follow from',
   method: 'GET',
   path: `${SHOP}/snapshot`,
   access: 'member',
@@ -90,10 +90,10 @@ const snapshot = route({
     const { records, ...rest } = await database.read(async (connection): Promise<SnapshotReply> => {
       const reader = new ShopReader(connection, caller.shopId);
       return {
-        records: await readWorkingSet(reader, caller.role),
+        records: await readSnapshot(reader, caller.role),
         cursor: await headCursor(reader),
         tallies: await deviceTallies(reader, caller, now),
-        appliedKeys: await appliedAmong(reader, query.pending),
+        appliedKeys: Object.keys(await cursorsOfApplied(reader, query.pending)),
         role: caller.role,
         serverTime: clock(),
       };
@@ -105,7 +105,7 @@ const snapshot = route({
   },
 });
 
-const bundles = (['repair', 'sale', 'customer'] as const).map((type) =>
+const bundles = BUNDLE_TYPES.map((type) =>
   route({
     summary: `A whole ${type}, as a device caches it`,
     method: 'GET',
@@ -122,4 +122,4 @@ const bundles = (['repair', 'sale', 'customer'] as const).map((type) =>
   }),
 );
 
-export const syncRoutes: Route[] = [changes, snapshot, ...bundles];
+export const syncRoutes: Route[] = [changes, download, snapshot, ...bundles];

@@ -14,18 +14,34 @@ import type { LoggedChange } from './writer';
 
 const WRITES_A_READ = 32;
 
+/** A file copied over the database keeps its epoch, and its positions are taken again, but by other writes. */
+export async function markAt({ connection, shopId }: ShopReader, position: number): Promise<string> {
+  const write = await connection.one<{ shopId: string; key: string; arrivedAt: string }>(
+    'mark',
+    { position },
+    (sql, $) =>
+      sql
+        .selectFrom('write')
+        .select(['shopId', 'key', 'arrivedAt'])
+        .where('position', '>=', $('position'))
+        .orderBy('position')
+        .limit((eb) => eb.lit(1)),
+  );
+  return write?.shopId === shopId ? write.key.slice(-8) + Date.parse(write.arrivedAt).toString(36) : '';
+}
+
 /** The changes after a cursor, oldest first, each with its record as it is now. */
 export async function readFeed(
   reader: ShopReader,
   role: Role,
-  since: string | undefined,
-  limit: number,
-): Promise<Pick<FeedReply, 'items' | 'nextCursor' | 'more'>> {
+  { since, mark, limit }: { since?: string; mark?: string; limit: number },
+): Promise<Pick<FeedReply, 'items' | 'nextCursor' | 'mark' | 'more' | 'remaining'>> {
   const counter = await readCounter(reader.connection, reader.shopId);
   const start = rangeAround(counter.position).after;
   const from = since === undefined ? { epoch: counter.epoch, position: start } : readCursor(since);
   if (from.epoch !== counter.epoch || !(from.position >= start && from.position <= counter.position))
     refuse('bad_cursor', 'since');
+  if (mark && mark !== (await markAt(reader, from.position))) refuse('bad_cursor', 'mark');
 
   const items: FeedEntry[] = [];
   let reached = from.position;
@@ -68,5 +84,11 @@ export async function readFeed(
       entry.deleted = !entry.record;
     }
   }
-  return { items, nextCursor: cursorAt(counter, reached), more: reached < counter.position };
+  return {
+    items,
+    nextCursor: cursorAt(counter, reached),
+    mark: (reached === from.position && mark) || (await markAt(reader, reached)),
+    more: reached < counter.position,
+    remaining: counter.position - reached,
+  };
 }

@@ -1,6 +1,7 @@
-import { addDays, maySeeMeasure, monthOf, NOW, type Role, type Tallies } from '@repair-shop/core';
+import { addDays, dayOf, maySeeMeasure, monthOf, NOW, type Role, type Tallies } from '@repair-shop/core';
 import { sql } from 'kysely';
 import { slots, valueList, type Connection } from './connection';
+import type { ShopReader } from './reader';
 
 /** A device keeps this many coming days, so "due today" stays right while it is offline. */
 const DAYS_AHEAD = 7;
@@ -46,6 +47,12 @@ export async function readTallies(
   return tallies;
 }
 
-export function deviceBuckets(today: string): string[] {
-  return [monthOf(today), ...Array.from({ length: DAYS_AHEAD + 1 }, (_, days) => addDays(today, days))];
+export function deviceTallies(
+  { connection, shopId }: ShopReader,
+  { role, timeZone }: { role: Role; timeZone: string },
+  now: string,
+): Promise<Tallies> {
+  const today = dayOf(now, timeZone);
+  const days = Array.from({ length: DAYS_AHEAD + 1 }, (_, ahead) => addDays(today, ahead));
+  return readTallies(connection, shopId, role, [monthOf(today), ...days]);
 }

@@ -1,4 +1,4 @@
-import { Refusal, REFUSAL_MESSAGES, type ErrorReply, type SessionReply } from '@repair-shop/core';
+import { Refusal, REFUSAL_MESSAGES, type ErrorReply, type Problem, type SessionReply } from '@repair-shop/core';
 import axios, { isAxiosError, type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import axiosRetry, { exponentialDelay, isNetworkError } from 'axios-retry';
 
@@ -31,16 +31,18 @@ function errorReplyIn(data: unknown): Partial<ErrorReply> | undefined {
   }
 }
 
+/** A newer server may know reasons that this app does not. */
+export function refusalOf(problems: readonly Problem[]): Refusal {
+  const known = problems.map((problem) =>
+    problem.code in REFUSAL_MESSAGES ? problem : { ...problem, code: 'invalid' },
+  );
+  return new Refusal(known as [Problem]);
+}
+
 function failureOf(error: unknown): Refusal | Unreachable {
   const response = isAxiosError(error) ? error.response : undefined;
   const reply = errorReplyIn(response?.data);
-  if (reply?.problems?.[0] && typeof reply.code === 'string') {
-    // A newer server may know reasons that this app does not.
-    const known = reply.problems.map((problem) =>
-      problem.code in REFUSAL_MESSAGES ? problem : { ...problem, code: 'invalid' as const },
-    );
-    return new Refusal(known as [(typeof known)[number]]);
-  }
+  if (reply?.problems?.[0] && typeof reply.code === 'string') return refusalOf(reply.problems);
   // A proxy's own size limit would otherwise jam the queue for good.
   return response?.status === 413 ? new Refusal([{ code: 'too_large' }]) : new Unreachable();
 }

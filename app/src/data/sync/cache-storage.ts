@@ -1,127 +1,174 @@
 import {
+  cursorCovers,
   indexedFields,
-  Table,
   RECORD_TYPES,
-  recordSchemas,
+  Table,
   type AnyRecord,
   type RecordType,
   type Tables,
 } from '@repair-shop/core';
-import type { Cache } from './cache';
-import { trimmed, type Kept } from './cache-trim';
-import { keysUnder, type KeyValueStorage } from './ports';
+import { emptyCache, HELD_TYPES, type Cache } from './cache';
+import { COLUMNS, decoder, encodedPage } from './cache-rows';
+import { parsedRow, type DeviceStorage, type Row } from './ports';
 
-export const CACHE_FORMAT = 1;
-export const CACHE_BYTES = 3_000_000;
-/** Left for column names, figures and the list of whole records. */
-const HEADROOM_BYTES = 250_000;
-/** Android cannot read back a row of over 2 MB, and a character takes up to three bytes. */
-const CHUNK_LENGTH = 600_000;
+const CACHE_FORMAT = 2;
+/** So that the screen is never held up for long. */
+const ROWS_A_READ = 40;
 
-type Row = Record<string, unknown>;
-
-/** Rows of values under one list of column names take half the room of objects. */
-interface Stored extends Pick<Cache, 'role' | 'cursor' | 'tallies' | 'figuresAt'> {
+interface Head extends Omit<Cache, 'tables' | 'partial' | 'gone' | 'applied' | 'lineage'> {
   format: number;
-  whole: string[];
+  /** Counts the saves. */
+  save: number;
+  partial: string[];
   applied: string[];
-  tables: Record<RecordType, { columns: string[]; rows: unknown[][] }>;
+  kinds: Partial<Record<RecordType, { columns: string[]; pages: number }>>;
 }
 
-const COLUMNS = Object.fromEntries(
-  RECORD_TYPES.map((type) => [type, Object.keys(recordSchemas[type].shape)]),
-) as Record<RecordType, string[]>;
-const encodedRecords = new WeakMap<AnyRecord, { json: string; bytes: number }>();
+const hasOurColumns = ({ kinds }: Head, type: RecordType): boolean =>
+  kinds[type]?.columns.join() === COLUMNS[type].join();
 
-function encoded([type, record]: Kept): { json: string; bytes: number } {
-  let entry = encodedRecords.get(record);
-  if (!entry) {
-    const json = JSON.stringify(COLUMNS[type].map((column) => (record as Row)[column]));
-    encodedRecords.set(
-      record,
-      (entry = { json, bytes: json.length + 1 + (json.match(/[^\0-\x7F]/g)?.length ?? 0) * 2 }),
-    );
-  }
-  return entry;
-}
-
-function encode(cache: Cache, needed: ReadonlySet<unknown>): string {
-  const kept = trimmed(cache, needed, CACHE_BYTES - HEADROOM_BYTES, (entry) => encoded(entry).bytes);
-  const tables = RECORD_TYPES.map((type) => {
-    const rows = kept.filter((entry) => entry[0] === type).map((entry) => encoded(entry).json);
-    return `"${type}":{"columns":${JSON.stringify(COLUMNS[type])},"rows":[${rows.join()}]}`;
-  });
-  const { role, cursor, tallies, figuresAt } = cache;
-  const whole = kept.map(([, { id }]) => id).filter((id) => cache.whole.has(id));
-  const head: Omit<Stored, 'tables'> = {
-    format: CACHE_FORMAT,
-    role,
-    cursor,
-    tallies,
-    figuresAt,
-    whole,
-    applied: [...cache.applied],
-  };
-  return `${JSON.stringify(head).slice(0, -1)},"tables":{${tables.join()}}}`;
-}
-
-function decode(text: string): Cache | undefined {
-  const { format, whole, applied, tables: stored, ...rest } = JSON.parse(text) as Stored;
-  if (format !== CACHE_FORMAT) return undefined;
-  const tables: Record<string, unknown> = {};
-  for (const type of RECORD_TYPES) {
-    const { columns, rows } = stored[type];
-    const blank: Row = Object.fromEntries(columns.map((column) => [column, null]));
-    const table = new Map<unknown, Row>();
-    for (const values of rows) {
-      const record = { ...blank };
-      columns.forEach((column, index) => (record[column] = values[index]));
-      table.set(record.id, record);
-    }
-    tables[type] = Table.of([...table.values()] as AnyRecord[], indexedFields(type));
-  }
-  return { ...rest, tables: tables as Tables, whole: new Set(whole), applied: new Set(applied), gone: new Set() };
-}
-
-/** The cache on disk. It is only a copy: when it is torn or from another format, it is downloaded again. */
+/**
+ * The cache on disk: a head, and a row `KIND|PAGE|SAVE` for each page of each table. A save adds the pages that
+ * changed, then the head, and only then removes the pages they replace, so one that is cut short spoils nothing.
+ */
 export class StoredCache {
+  private headText: string | null = null;
+  private head: Head | undefined;
+  /** The row that holds each `KIND|PAGE`. */
+  private rows = new Map<string, { key: string; save: number }>();
+  /** Rows that the head does not use. */
+  private strays: string[] = [];
+  /** The tables as they are on disk, where that is known. */
+  private stored: Partial<Tables> = {};
+  private isOurs = true;
+
   constructor(
-    private readonly storage: KeyValueStorage,
+    private readonly storage: DeviceStorage,
     private readonly prefix: string,
+    private readonly shopId: string,
   ) {}
 
-  async load(): Promise<Cache | undefined> {
-    try {
-      const first = (await this.storage.getItem(`${this.prefix}0`)) ?? '';
-      const stamp = first.slice(0, first.indexOf('\n') + 1);
-      const keys = Array.from({ length: parseInt(stamp) - 1 }, (_, index) => `${this.prefix}${index + 1}`);
-      const chunks = [first, ...(await this.storage.multiGet(keys)).map(([, chunk]) => chunk ?? '')];
-      return chunks.every((chunk) => chunk.startsWith(stamp))
-        ? decode(chunks.map((chunk) => chunk.slice(stamp.length)).join(''))
-        : undefined;
-    } catch {
-      return undefined;
-    }
+  get pageCount(): number {
+    return this.rows.size;
   }
 
-  /** `needed` holds the ids that queued writes name, which are kept however old. */
-  async save(cache: Cache, needed: ReadonlySet<unknown>): Promise<void> {
-    const text = encode(cache, needed);
-    // Cut between rows, never inside a character.
-    const chunks: string[] = [];
-    for (let start = 0; start < text.length;) {
-      const end = start + CHUNK_LENGTH >= text.length ? text.length : text.lastIndexOf(',', start + CHUNK_LENGTH);
-      chunks.push(text.slice(start, end));
-      start = end;
-    }
-    const stamp = `${chunks.length} ${cache.cursor} ${text.length}\n`;
-    const pairs = chunks.map((chunk, index): [string, string] => [`${this.prefix}${index}`, stamp + chunk]);
-    await this.storage.multiSet(pairs);
-    await this.clear(pairs.map(([key]) => key));
+  /** The cache without its records. If another release stored it, it is to be filled out by a download. */
+  async open(): Promise<Cache | undefined> {
+    await this.look();
+    const { head } = this;
+    if (!head) return undefined;
+    const { format, save, kinds, partial, applied, ...rest } = head;
+    const cache = { ...emptyCache(head.role), ...rest, partial: new Set(partial), applied: new Set(applied) };
+    if (RECORD_TYPES.every((type) => hasOurColumns(head, type))) return cache;
+    const complete = (head.download?.complete ?? HELD_TYPES).filter((type) => type in kinds);
+    return { ...cache, download: { done: 0, total: 0, complete } };
   }
 
-  async clear(except: string[] = []): Promise<void> {
-    const keys = (await keysUnder(this.storage, this.prefix)).filter((key) => !except.includes(key));
-    if (keys.length > 0) await this.storage.multiRemove(keys);
+  /** It throws if a row is torn, or if another tab has replaced it since `open`. */
+  async read(types: readonly RecordType[]): Promise<Partial<Tables>> {
+    return Object.fromEntries(await Promise.all(types.map(async (type) => [type, await this.readTable(type)])));
+  }
+
+  /**
+   * What another tab has done about saving: stored all that this cache holds, or stored something since the last
+   * look and so will again. Two tabs lay their pages out differently, so taking over from one means writing them all.
+   */
+  async otherTab(cache: Cache): Promise<'has saved' | 'is saving' | undefined> {
+    const isActive = (await this.storage.get(this.headKey)) !== this.headText;
+    if (isActive) {
+      await this.look();
+      this.isOurs = false;
+    }
+    if (this.isOurs || !this.head) return undefined;
+    const { cursor, download, role } = this.head;
+    if (cursor && cache.cursor && !download && role === cache.role && cursorCovers(cursor, cache.cursor))
+      return 'has saved';
+    return isActive ? 'is saving' : undefined;
+  }
+
+  /** False if another tab came first. */
+  async save({ tables, partial, applied, gone, lineage, ...rest }: Cache): Promise<boolean> {
+    const save = (this.head?.save ?? 0) + 1;
+    const head: Head = { ...rest, format: CACHE_FORMAT, save, partial: [...partial], applied: [...applied], kinds: {} };
+    const changed = new Map<string, Row>();
+    for (const type of RECORD_TYPES) {
+      const [{ pages }, before] = [tables[type], this.stored[type]?.pages];
+      head.kinds[type] = { columns: COLUMNS[type], pages: pages.length };
+      if (pages === before) continue;
+      pages.forEach((page, number) => {
+        if (page !== before?.[number])
+          changed.set(`${type}|${number}`, [`${this.prefix}${type}|${number}|${save}`, encodedPage(type, page)]);
+      });
+    }
+    const value = JSON.stringify(head);
+    // Without a head of ours, the strays may be an earlier release's cache, which must last until this one stands.
+    const removed = this.head ? this.strays : [];
+    const replaced = this.head ? [] : [...this.strays];
+    const rows = [...changed.values()];
+    if (!(await this.storage.commit({ removed, rows, head: { key: this.headKey, was: this.headText, value } })))
+      return false;
+
+    const written = new Set(rows.map(([key]) => key));
+    for (const page of [...changed.keys(), ...this.pagesBeyond(head)]) {
+      replaced.push(this.rows.get(page)?.key ?? '');
+      this.rows.delete(page);
+    }
+    for (const [page, [key]] of changed) this.rows.set(page, { key, save });
+    [this.head, this.headText, this.stored, this.strays, this.isOurs] = [head, value, tables, [], true];
+    await this.storage.remove(replaced.filter((key) => key && !written.has(key)));
+    return true;
+  }
+
+  async clear(): Promise<void> {
+    await this.storage.remove([this.headKey]);
+    await this.storage.remove(await this.storage.keys(this.prefix));
+    await this.look();
+  }
+
+  private get headKey(): string {
+    return `${this.prefix}head`;
+  }
+
+  private pagesBeyond(next: Head): string[] {
+    return RECORD_TYPES.flatMap((type) => {
+      const [kept = 0, had = 0] = [next.kinds[type]?.pages, this.head?.kinds[type]?.pages];
+      return Array.from({ length: had - kept }, (_, index) => `${type}|${kept + index}`);
+    });
+  }
+
+  /** Finds the head, and for each page the newest row that is no newer than it. */
+  private async look(): Promise<void> {
+    const [text, keys, textAfter] = [
+      await this.storage.get(this.headKey),
+      await this.storage.keys(this.prefix),
+      await this.storage.get(this.headKey),
+    ];
+    if (text !== textAfter) return this.look();
+    const found = parsedRow<Head>(text);
+    const head = found?.format === CACHE_FORMAT ? found : undefined;
+    [this.headText, this.head, this.rows, this.stored] = [text, head, new Map(), {}];
+    for (const key of keys) {
+      const [type = '', number, saved] = key.slice(this.prefix.length).split('|');
+      const [page, save] = [`${type}|${number}`, Number(saved)];
+      const isUsed =
+        head && type in COLUMNS && save <= head.save && Number(number) < (head.kinds[type as RecordType]?.pages ?? 0);
+      if (isUsed && save > (this.rows.get(page)?.save ?? 0)) this.rows.set(page, { key, save });
+    }
+    const used = new Set([this.headKey, ...[...this.rows.values()].map(({ key }) => key)]);
+    this.strays = keys.filter((key) => !used.has(key));
+  }
+
+  private async readTable(type: RecordType): Promise<Table<RecordType>> {
+    const { columns = [], pages: count = 0 } = this.head?.kinds[type] ?? {};
+    const decode = decoder(type, columns, this.shopId);
+    const keys = Array.from({ length: count }, (_, number) => this.rows.get(`${type}|${number}`)?.key ?? this.prefix);
+    const pages: AnyRecord[][] = [];
+    while (pages.length < count) {
+      for (const row of await this.storage.getMany(keys.slice(pages.length, pages.length + ROWS_A_READ)))
+        pages.push((JSON.parse(row ?? '') as unknown[][]).map(decode));
+    }
+    const table = Table.ofPages(pages, indexedFields(type));
+    if (this.head && hasOurColumns(this.head, type)) this.stored = { ...this.stored, [type]: table };
+    return table;
   }
 }

@@ -1,76 +1,54 @@
-import { compareText, isOpen, RECORD_TYPES, type AnyRecord, type RecordType } from '@repair-shop/core';
+import {
+  compareText,
+  DESCRIPTIONS,
+  HISTORY,
+  mustBeHeld,
+  pointersTo,
+  RECORD_TYPES,
+  storedOrder,
+  tablesWith,
+  type AnyRecord,
+  type RecordType,
+} from '@repair-shop/core';
 import type { Cache } from './cache';
+import { wholeOf } from './wholes';
 
-/** History beyond this would slow the start and rarely be opened. */
-const MOST_HISTORY = 800;
-
-export type Kept = [RecordType, AnyRecord];
-
-/** Records that are kept or dropped together: a whole order, a whole sale, or one record alone. */
-interface Group {
-  records: Kept[];
-  rank: number;
-  updatedAt: string;
+function recentOf({ tables, partial }: Cache, type: RecordType, since: string): AnyRecord[] {
+  const { recentBy } = DESCRIPTIONS[type];
+  if (!recentBy) return [];
+  const dayOf = (record: AnyRecord): string => record[recentBy as 'createdAt'] ?? '';
+  return (tables[type].values() as readonly AnyRecord[])
+    .filter((record) => dayOf(record) >= since && !partial.has(record.id))
+    .sort((a, b) => compareText(dayOf(b), dayOf(a)) || storedOrder(b, a))
+    .slice(0, HISTORY.most);
 }
 
-const [SHOP, IN_USE, HISTORY] = [0, 1, 2];
-
-function ownerOf(record: AnyRecord): string | null {
-  if ('repairId' in record) return record.repairId;
-  if ('saleId' in record) return record.saleId;
-  if ('sourceId' in record) return record.sourceId;
-  return 'targetId' in record ? record.targetId : record.id;
-}
-
-function rankOf(type: RecordType, record: AnyRecord): number {
-  if (type === 'shop' || type === 'member' || type === 'category') return SHOP;
-  if ('reference' in record) return isOpen(record) ? IN_USE : HISTORY;
-  return type === 'item' || ('paidCents' in record && record.status !== 'paid') ? IN_USE : HISTORY;
-}
-
-/** What fits in the budget: the shop, then whatever is open, unpaid, stock or named by a queued write, then recent history. */
-export function trimmed(
-  cache: Cache,
-  needed: ReadonlySet<unknown>,
-  budget: number,
-  sizeOf: (kept: Kept) => number,
-): Kept[] {
-  const groups = new Map<string, Group>();
+/**
+ * The cache with only the wholes that must be held, those with a record among `needed`, and history since a day.
+ * Without a day, it keeps no history.
+ */
+export function trimmed(cache: Cache, needed: ReadonlySet<unknown>, since?: string): Cache {
+  const all = (type: RecordType): readonly AnyRecord[] => cache.tables[type].values();
+  const wholeId = (type: RecordType, record: AnyRecord): string => wholeOf(cache.tables, type, record).id;
+  const kept = new Set<string>();
   for (const type of RECORD_TYPES) {
-    for (const record of cache.tables[type].values()) {
-      const owner = ownerOf(record);
-      const inWhole = owner !== null && cache.whole.has(owner);
-      const rank = needed.has(record.id) ? Math.min(IN_USE, rankOf(type, record)) : rankOf(type, record);
-      const isFragment =
-        !inWhole && (type === 'repair' || type === 'sale' || 'repairId' in record || 'saleId' in record);
-      if (isFragment && rank === HISTORY) continue;
-      const id = inWhole ? owner : type + record.id;
-      const group = groups.get(id) ?? { records: [], rank, updatedAt: '' };
-      groups.set(id, group);
-      group.records.push([type, record]);
-      group.rank = Math.min(group.rank, rank);
-      if (record.updatedAt > group.updatedAt) group.updatedAt = record.updatedAt;
-    }
+    for (const record of all(type))
+      if (mustBeHeld(type, record) || needed.has(record.id)) kept.add(wholeId(type, record));
+    for (const { id } of since ? recentOf(cache, type, since) : []) kept.add(id);
   }
+  // An archived item stays for as long as a part or a sale could be returned to it.
+  for (const { type, field } of pointersTo('item'))
+    for (const record of all(type)) if (kept.has(wholeId(type, record))) kept.add(record[field as 'id']);
 
-  const kept = new Map<AnyRecord, Kept>();
-  let [size, history] = [0, 0];
-  for (const { records, rank } of [...groups.values()].sort(
-    (a, b) => a.rank - b.rank || compareText(b.updatedAt, a.updatedAt),
-  )) {
-    if (rank === HISTORY && ++history > MOST_HISTORY) break;
-    const customers = new Set(
-      records.flatMap(
-        ([, record]) =>
-          ('customerId' in record && record.customerId && cache.tables.customer.get(record.customerId)) || [],
-      ),
+  let { tables } = cache;
+  for (const type of RECORD_TYPES) {
+    const dropped = all(type).filter((record) => !kept.has(wholeId(type, record)));
+    tables = tablesWith(
+      tables,
+      type,
+      [],
+      dropped.map(({ id }) => id),
     );
-    const added = [...records, ...[...customers].map((customer): Kept => ['customer', customer])].filter(
-      ([, record]) => !kept.has(record),
-    );
-    size += added.reduce((total, entry) => total + sizeOf(entry), 0);
-    if (size > budget) break;
-    for (const entry of added) kept.set(entry[1], entry);
   }
-  return [...kept.values()];
+  return { ...cache, tables, partial: new Set([...cache.partial].filter((id) => kept.has(id))) };
 }

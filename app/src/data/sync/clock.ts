@@ -1,5 +1,5 @@
 import { isoTime } from '@repair-shop/core';
-import type { KeyValueStorage } from './ports';
+import type { DeviceStorage } from './ports';
 
 /** Smaller differences are the network's delay, not a wrong clock. */
 const TOLERANCE_MS = 2000;
@@ -9,13 +9,13 @@ export class Clock {
   private offset = 0;
 
   constructor(
-    private readonly storage: KeyValueStorage,
+    private readonly storage: DeviceStorage,
     private readonly key: string,
     private readonly deviceTime: () => number,
   ) {}
 
   async load(): Promise<void> {
-    this.offset = Number(await this.storage.getItem(this.key)) || 0;
+    this.offset = Number(await this.storage.get(this.key)) || 0;
   }
 
   now(): string {
@@ -26,6 +26,6 @@ export class Clock {
     const offset = Date.parse(serverTime) - this.deviceTime();
     if (Math.abs(offset - this.offset) < TOLERANCE_MS) return;
     this.offset = offset;
-    await this.storage.setItem(this.key, String(offset)).catch(() => undefined);
+    await this.storage.set([[this.key, String(offset)]]).catch(() => undefined);
   }
 }

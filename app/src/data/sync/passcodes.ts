@@ -1,13 +1,20 @@
-import { keysUnder, StorageFull, type KeyValueStorage, type Secrets } from './ports';
+import { StorageFull, type DeviceStorage, type Secrets } from './ports';
 
 /** Passcode notes, in the secure store. That cannot be listed, so the orders that have one are marked in storage. */
 export class Passcodes {
+  /** The orders whose note is here. */
+  readonly orders = new Set<string>();
+
   constructor(
     private readonly secrets: Secrets,
-    private readonly storage: KeyValueStorage,
-    private readonly prefix: string,
+    private readonly storage: DeviceStorage,
+    readonly prefix: string,
     private readonly memberId: string,
   ) {}
+
+  async load(): Promise<void> {
+    for (const key of await this.storage.keys(this.prefix)) this.orders.add(key.slice(this.prefix.length));
+  }
 
   get(repairId: string): Promise<string | null> {
     return this.secrets.get(this.secretKey(repairId));
@@ -15,20 +22,18 @@ export class Passcodes {
 
   async set(repairId: string, note: string): Promise<void> {
     try {
-      await this.storage.setItem(this.prefix + repairId, '1');
+      await this.storage.set([[this.prefix + repairId, '1']]);
+      this.orders.add(repairId);
       await this.secrets.set(this.secretKey(repairId), note);
     } catch {
       throw new StorageFull();
     }
   }
 
-  async erase(isDone: (repairId: string) => boolean): Promise<void> {
-    for (const key of await keysUnder(this.storage, this.prefix)) {
-      const repairId = key.slice(this.prefix.length);
-      if (!isDone(repairId)) continue;
-      await this.secrets.remove(this.secretKey(repairId));
-      await this.storage.removeItem(key);
-    }
+  async erase(repairId: string): Promise<void> {
+    await this.secrets.remove(this.secretKey(repairId));
+    await this.storage.remove([this.prefix + repairId]);
+    this.orders.delete(repairId);
   }
 
   private secretKey(repairId: string): string {

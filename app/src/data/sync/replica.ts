@@ -1,101 +1,89 @@
-import {
-  actions,
-  checked,
-  cursorCovers,
-  isOpen,
-  planStatusAt,
-  refuse,
-  type ActionInput,
-  type ActionName,
-  type Member,
-  type Problem,
-  type Shop,
-} from '@repair-shop/core';
+import { isOpen, planStatusAt, refuse, type Member, type Problem, type RecordType, type Shop } from '@repair-shop/core';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { emptyCache, withRecords, type Cache } from './cache';
-import { StoredCache } from './cache-storage';
+import { emptyCache, setWith, withRecords, type Cache } from './cache';
+import { CacheKeeper } from './cache-keeper';
 import { Clock } from './clock';
+import { prepared, type NewWrite, type PreparedWrite } from './new-write';
+import { Outbox } from './outbox';
 import { Passcodes } from './passcodes';
-import { scopePrefix, type KeyValueStorage, type Scope, type Secrets } from './ports';
-import { Prediction } from './prediction';
-import { heldWrites, QUEUE_FORMAT, StoredQueue, type QueuedWrite } from './queue';
-import { firstFree, type ShopState } from './state';
-import { repairIdOf, subjectOf } from './subject';
+import { scopePrefix, StorageFull, type DeviceStorage, type Scope, type Secrets } from './ports';
+import { Prediction, type Author } from './prediction';
+import { firstThatFit, type QueuedWrite } from './queue';
+import { changedParts, firstFree, holdingsOf, type ShopState, type View } from './state';
 
-export type NewWrite = { [Name in ActionName]: { action: Name; input: ActionInput<Name>; key: string } }[ActionName];
+export type { NewWrite, ShopState };
 
-export type { ShopState };
+/** What the tabs' lists show. A large cache gives these before the parts of its orders and sales. */
+const LISTED_TYPES: readonly RecordType[] = ['repair', 'customer', 'item', 'wantedPart', 'debt'];
 
 export interface ReplicaOptions {
   scope: Scope;
   deviceId: string;
-  storage: KeyValueStorage;
+  storage: DeviceStorage;
   secrets: Secrets;
   deviceTime?: () => number;
   /** From a fresh sign-in: enough to show the shop before its first download. */
   signedIn?: { shop: Shop; member: Member; serverTime: string };
 }
 
-/** A device's copy of a shop: the cache, the queue, and the view of both. It makes no calls; `ShopSync` does. */
+/** A device's copy of a shop: the cache, the outbox, and the view of both. It makes no calls; `ShopSync` does. */
 export class Replica {
   readonly clock: Clock;
   readonly passcodes: Passcodes;
+  readonly outbox: Outbox;
+  readonly keeper: CacheKeeper;
   readonly store: StoreApi<ShopState>;
   cache: Cache = emptyCache('staff');
-  private readonly queue: StoredQueue;
-  private readonly storedCache: StoredCache;
-  /** The server's cursor for each write that it has answered. */
-  private readonly answered = new Map<string, string>();
+  /** Settles once all of the stored cache has been read. */
+  loaded: Promise<void> = Promise.resolve();
+  private unread: readonly RecordType[] = [];
+  private lastOrder = 0;
+  private readonly author: Author;
   private readonly submitted = new Set<string>();
+  /** The cache, the outbox and the view change together, one step at a time. */
   private readonly lock = new Mutex();
 
   private constructor(readonly options: ReplicaOptions) {
-    const { scope, storage, secrets, deviceTime = Date.now } = options;
-    const prefix = scopePrefix(scope);
+    const { scope, deviceId, storage, secrets, deviceTime = Date.now } = options;
+    this.author = { shopId: scope.shopId, memberId: scope.memberId, deviceId };
     this.clock = new Clock(storage, `${scope.serverUrl}|clock`, deviceTime);
-    this.passcodes = new Passcodes(secrets, storage, `${prefix}passcode|`, scope.memberId);
-    this.queue = new StoredQueue(storage, `${prefix}write|`);
-    this.storedCache = new StoredCache(storage, `${prefix}cache|`);
+    this.passcodes = new Passcodes(secrets, storage, `${scopePrefix(scope)}passcode|`, scope.memberId);
+    this.outbox = new Outbox(storage, scope);
+    this.keeper = new CacheKeeper(this);
     this.store = createStore<ShopState>(() => ({
-      ...this.cache,
-      waiting: [],
-      refused: [],
-      unsent: [],
-      lost: [],
-      loading: false,
-      complete: new Set(['shop', 'member', 'category', 'repair', 'item', 'debt', 'installment']),
-      download: null,
+      ...this.stateOf(this.cache),
       storageTooSmall: false,
-      held: new Set(),
       sent: 0,
       connection: 'connecting',
       paused: null,
     }));
   }
 
+  /** Resolves as soon as the first screen can be drawn. Writes and news wait for the rest of the cache. */
   static async open(options: ReplicaOptions): Promise<Replica> {
     const replica = new Replica(options);
-    const { signedIn } = options;
-    const [stored] = await Promise.all([replica.storedCache.load(), replica.queue.load(), replica.clock.load()]);
-    if (stored && (!signedIn || signedIn.member.role === stored.role)) replica.cache = stored;
+    const { keeper, outbox, clock, passcodes } = replica;
+    const { signedIn, scope } = options;
+    const [stored] = await Promise.all([keeper.readFirst(), outbox.load(), clock.load(), passcodes.load()]);
+    const shop = stored?.cache.tables.shop.get(scope.shopId);
+    if (stored && shop && (!signedIn || signedIn.member.role === stored.cache.role)) Object.assign(replica, stored);
     else if (signedIn)
       replica.cache = withRecords(emptyCache(signedIn.member.role), {
         shop: [signedIn.shop],
         member: [signedIn.member],
       });
-    if (signedIn) await replica.clock.correct(signedIn.serverTime);
-    await replica.rebuild();
+    if (signedIn) await clock.correct(signedIn.serverTime);
+    await outbox.noteCurrency(shop?.currency);
+    replica.show(replica.cache);
+    replica.loaded = replica.lock.runExclusive(() => replica.readRest());
+    if (replica.unread.length === 0) await replica.loaded;
     return replica;
   }
 
   /** Every queued write, also those that are answered and wait for the feed. */
   get writes(): readonly QueuedWrite[] {
-    return this.queue.writes;
-  }
-
-  get answeredKeys(): string[] {
-    return [...this.answered.keys()];
+    return this.outbox.queue.writes;
   }
 
   /**
@@ -103,200 +91,202 @@ export class Replica {
    * and then has saved none. A key that was submitted before is skipped, so a double tap is one write.
    */
   submit(...newWrites: NewWrite[]): Promise<void> {
-    return this.lock.runExclusive(async () => {
-      const { tables, tallies } = this.store.getState();
-      const prediction = new Prediction(this.cache, this.author, tables, tallies);
+    return this.withRoom(async () => {
+      const prediction = new Prediction(this.cache, this.author, this.store.getState());
       const at = this.clock.now();
-      const shop = tables.shop.get(this.options.scope.shopId);
-      if (shop && planStatusAt(shop, at) === 'expired') refuse('trial_expired');
-
-      const writes: QueuedWrite[] = [];
-      const notes = new Map<string, string>();
-      let order = Math.max(Date.parse(at), (this.writes.at(-1)?.order ?? 0) + 1);
-      for (const { action, input: given, key } of newWrites.filter((write) => !this.submitted.has(write.key))) {
-        const { passcodeNote } = checked(actions[action].input, given);
-        const carriesPasscode = typeof passcodeNote === 'string';
-        const input: Record<string, unknown> = JSON.parse(
-          JSON.stringify(carriesPasscode ? { ...given, passcodeNote: undefined } : given),
+      if (prediction.shop && planStatusAt(prediction.shop, at) === 'expired') refuse('trial_expired');
+      const order = Math.max(Date.parse(at), (this.writes.at(-1)?.order ?? 0) + 1, this.lastOrder + 1);
+      const added: PreparedWrite[] = [];
+      for (const { action, input, key } of newWrites.filter((write) => !this.submitted.has(write.key)))
+        added.push(
+          await prepared(prediction, { action, input, key, at, order: (this.lastOrder = order + added.length) }),
         );
-        const changes = await prediction.add({ action, input, key, at, carriesPasscode });
-        const made = changes?.filter(({ before }) => !before).map(({ id }) => id);
-        const creates = made ?? (actions[action].method === 'POST' && input.id ? [input.id as string] : []);
-        const repairId = repairIdOf(action, input, tables);
-        const subject = subjectOf(input, repairId, prediction.tables, tables);
-        writes.push({
-          format: QUEUE_FORMAT,
-          key,
-          order: order++,
-          at,
-          action,
-          input,
-          carriesPasscode,
-          repairId,
-          creates,
-          subject,
-          problems: null,
-        });
-        if (carriesPasscode && repairId) notes.set(repairId, passcodeNote);
-      }
-      for (const [repairId, note] of notes) await this.passcodes.set(repairId, note);
-      await this.queue.add(writes);
-      for (const { key } of writes) this.submitted.add(key);
+      await this.keepPasscodes(added);
+      await this.outbox.queue.add(added.map(({ write }) => write));
+      for (const { write } of added) this.submitted.add(write.key);
       this.show(prediction);
       // Offline, no save follows to erase the note of an order that this closes.
-      if (writes.some(({ action }) => action === 'moveRepair')) await this.eraseSpentPasscodes().catch(() => undefined);
+      await this.erasePasscodes().catch(() => undefined);
     });
   }
 
-  /** The next write that is free to go, as it is on disk: another tab may have corrected or discarded it. */
-  async nextToSend(): Promise<QueuedWrite | undefined> {
-    const next = firstFree(this.store.getState());
-    if (next && !(await this.queue.isCurrent(next))) await this.reloadQueue(next.key);
-    return firstFree(this.store.getState());
-  }
-
-  /** Sends a refused write again, corrected if `input` is given. It keeps its key, its time and its place. */
+  /**
+   * Sends a refused write again, corrected if `input` is given, in which case it throws as `submit` does.
+   * It keeps its key, its time, its place and the id that later writes may name.
+   */
   retry(key: string, input?: Record<string, unknown>): Promise<void> {
-    return this.changeWrite(key, (write) => {
-      if (input) checked(actions[write.action].input, input);
-      return this.queue.replace({ ...write, input: input ?? write.input, problems: null });
+    return this.changeOutbox(async ({ queue }) => {
+      const write = queue.get(key);
+      if (!write) return;
+      if (!input) return queue.replace({ ...write, problems: null });
+      const earlier = await this.replay(this.writes.slice(0, this.writes.indexOf(write)));
+      const corrected = await prepared(earlier, {
+        ...write,
+        input: 'id' in write.input ? { ...input, id: write.input.id } : input,
+      });
+      await this.keepPasscodes([corrected]);
+      await queue.replace(corrected.write);
     });
   }
-
-  async sendAgain(): Promise<void> {}
-
-  async dismissLost(): Promise<void> {}
 
   discard(key: string): Promise<void> {
-    return this.changeWrite(key, () => this.queue.remove(new Set([key])));
+    return this.changeOutbox(({ queue }) => queue.remove([key]));
+  }
+
+  sendAgain(): Promise<void> {
+    return this.changeOutbox((outbox) => outbox.sendAgain());
+  }
+
+  dismissLost(): Promise<void> {
+    return this.changeOutbox((outbox) => outbox.dismissLost());
   }
 
   markRefused(key: string, problems: readonly Problem[]): Promise<void> {
-    return this.changeWrite(key, async (write) => {
-      // An earlier copy got through, so sending it again could only be refused again.
-      if (this.cache.cursor && this.cache.applied.has(key)) return void this.answered.set(key, this.cache.cursor);
-      const refused = { ...write, problems: [...problems] };
-      // Full storage must not leave it jamming the queue.
-      await this.queue.replace(refused).catch(() => this.queue.remember(refused));
-    });
+    return this.changeOutbox((outbox) => outbox.markRefused(key, problems));
   }
 
-  markAnswered(key: string, cursor: string): Promise<void> {
-    this.answered.set(key, cursor);
-    this.store.setState(({ sent }) => ({ sent: sent + 1 }));
-    return this.confirm((cache) => cache);
+  markLost(keys: readonly string[]): Promise<void> {
+    return this.changeOutbox((outbox) => outbox.markLost(new Set(keys), this.cache.tables));
   }
 
-  /** After a restore, the server may no longer hold the writes that it answered, so they are sent again. */
-  forgetAnswers(): void {
-    this.answered.clear();
+  markAnswered(keys: readonly string[]): void {
+    for (const key of keys) if (this.outbox.queue.get(key)) this.outbox.answered.add(key);
+    this.store.setState(({ sent }) => ({ sent: sent + keys.length }));
+    this.show();
   }
 
-  /** Moves the cache on, and in the same step stops laying over it the writes that it now holds. */
-  confirm(next: (cache: Cache) => Cache, alsoApplied: readonly string[] = []): Promise<void> {
+  /** The next writes that are free to go, as they are on disk: another tab may have corrected or discarded them. */
+  async nextToSend(most: number): Promise<QueuedWrite[]> {
+    const { waiting, held } = this.store.getState();
+    const next = firstThatFit(
+      waiting.filter(({ key }) => !held.has(key)),
+      most,
+    );
+    const { queue } = this.outbox;
+    await this.reloadQueue(next.map(({ key }) => queue.prefix + key));
+    return next.every((write) => queue.get(write.key) === write) ? next : this.nextToSend(most);
+  }
+
+  /** Moves the cache on, and in the same step stops laying over it the writes, among `appliedKeys`, that it now holds. */
+  confirm(next: (cache: Cache) => Cache, appliedKeys: readonly string[] = []): Promise<void> {
     return this.lock.runExclusive(async () => {
-      const before = this.cache;
-      const cache = next(before);
-      const covered = [...this.answered]
-        .filter(([, cursor]) => cache.cursor && cursorCovers(cache.cursor, cursor))
-        .map(([key]) => key);
-      const applied = [...covered, ...alsoApplied].filter((key) => !cache.applied.has(key));
-      this.cache = applied.length > 0 ? { ...cache, applied: new Set([...cache.applied, ...applied]) } : cache;
-      const sameView =
-        this.cache.tables === before.tables &&
-        this.cache.applied === before.applied &&
-        this.cache.tallies === before.tallies;
-      if (sameView) this.show(this.store.getState());
-      else await this.rebuild();
-    });
-  }
-
-  /** Takes up what another tab has queued. */
-  reloadQueue(recheck?: string): Promise<void> {
-    return this.lock.runExclusive(async () => {
-      if (await this.queue.load(recheck)) await this.rebuild();
-    });
-  }
-
-  /** Saves the cache, and only then lets go of the writes that it holds. */
-  save(): Promise<void> {
-    return this.lock.runExclusive(async () => {
-      const needed = new Set(this.writes.flatMap(({ input, repairId }) => [repairId, ...Object.values(input)]));
-      // With storage full the cache gives way: the server has all that it holds.
-      await this.storedCache.save(this.cache, needed).catch(() => this.storedCache.clear());
-      const done = new Set(this.answeredKeys.filter((key) => this.cache.applied.has(key)));
-      if (done.size > 0) await this.queue.remove(done);
-      for (const key of done) this.answered.delete(key);
+      const { queue } = this.outbox;
+      // The feed may bring another tab's write before that tab's word of it.
+      await queue.load(appliedKeys.filter((key) => !queue.get(key)));
+      const [before, cache] = [this.cache, next(this.cache)];
       this.cache = {
-        ...this.cache,
-        applied: new Set(this.writes.map(({ key }) => key).filter((key) => this.cache.applied.has(key))),
+        ...cache,
+        applied: setWith(
+          cache.applied,
+          appliedKeys.filter((key) => queue.get(key)),
+        ),
       };
-      await this.eraseSpentPasscodes();
+      const sameView = (['tables', 'applied', 'tallies', 'partial'] as const).every(
+        (part) => this.cache[part] === before[part],
+      );
+      this.show(sameView ? undefined : await this.replay());
     });
   }
 
-  /** On signing out: removes everything but the unsent writes. */
+  /** Takes up what another tab has stored in these rows, or in any. */
+  reloadQueue(rows?: readonly string[]): Promise<void> {
+    return this.lock.runExclusive(async () => {
+      if (!rows || rows.some((row) => row.startsWith(this.passcodes.prefix))) await this.passcodes.load();
+      this.show((await this.outbox.load(rows)) ? await this.replay() : undefined);
+    });
+  }
+
+  /** Saves the cache, and only then lets go of the writes that it holds. False if it must be tried again. */
+  async save(mayWait = false): Promise<boolean> {
+    await this.loaded;
+    const saved = await this.keeper.save(mayWait);
+    await this.lock.runExclusive(async () => {
+      const { outbox, cache } = this;
+      const done = this.writes.filter(({ key }) => saved?.applied.has(key) && cache.applied.has(key));
+      await outbox.retire(done, cache.tables, this.clock.now());
+      this.cache = { ...cache, applied: new Set([...cache.applied].filter((key) => outbox.queue.get(key))) };
+      await this.erasePasscodes();
+    });
+    return saved !== undefined;
+  }
+
+  /** On signing out: removes the cache from the device, and every passcode note that is not waiting to be sent. */
   async forget(): Promise<void> {
     await this.save();
-    await this.storedCache.clear();
-    await this.erasePasscodes(() => true);
+    await this.keeper.clear();
+    await this.lock.runExclusive(() => this.erasePasscodes(false));
   }
 
-  private async eraseSpentPasscodes(): Promise<void> {
-    const { tables, cursor } = this.store.getState();
-    if (cursor) await this.erasePasscodes((repairId) => !tables.repair.get(repairId)?.hasPasscode);
+  /** Publishes a view, or the present one again with the lists of writes as they now stand. */
+  show(view: View = this.store.getState()): void {
+    const next = this.stateOf(view);
+    const changed = changedParts(this.store.getState(), firstFree(next) ? next : { ...next, sent: 0 });
+    if (Object.keys(changed).length > 0) this.store.setState(changed);
   }
 
-  /** A note that a queued write has yet to deliver stays, unless the server has closed the order. */
-  private async erasePasscodes(isDone: (repairId: string) => boolean): Promise<void> {
-    if (await this.queue.load()) await this.rebuild();
-    await this.passcodes.erase((id) => {
-      const confirmed = this.cache.tables.repair.get(id);
-      if (confirmed && !isOpen(confirmed)) return true;
-      return isDone(id) && !this.writes.some((write) => write.carriesPasscode && write.repairId === id);
-    });
-  }
-
-  private get author(): { shopId: string; memberId: string; deviceId: string } {
-    const { scope, deviceId } = this.options;
-    return { shopId: scope.shopId, memberId: scope.memberId, deviceId };
-  }
-
-  private changeWrite(key: string, change: (write: QueuedWrite) => Promise<void>): Promise<void> {
-    return this.lock.runExclusive(async () => {
-      const write = this.writes.find((queued) => queued.key === key);
-      if (write) await change(write);
-      await this.rebuild();
-    });
-  }
-
-  private async rebuild(): Promise<void> {
-    const prediction = new Prediction(this.cache, this.author);
-    await prediction.replay(this.writes.filter(({ key, problems }) => !problems && !this.cache.applied.has(key)));
-    this.show(prediction);
-  }
-
-  private show({ tables, tallies }: Pick<ShopState, 'tables' | 'tallies'>): void {
-    const { whole, gone, role, cursor, figuresAt, applied } = this.cache;
-    // A late copy of a refused request can still get through, and then the write needs no attention.
-    const open = this.writes
-      .filter(({ key }) => !this.answered.has(key))
-      .map((write) => (write.problems && applied.has(write.key) ? { ...write, problems: null } : write));
-    const waiting = open.filter(({ problems }) => !problems);
-    const refused = open.filter(({ problems }) => problems);
-    const held = heldWrites(open);
-    this.store.setState(({ sent }) => ({
+  private stateOf({ tables, tallies }: View): Omit<ShopState, 'storageTooSmall' | 'sent' | 'connection' | 'paused'> {
+    return {
       tables,
       tallies,
-      whole,
-      gone,
-      role,
-      cursor,
-      figuresAt,
-      waiting,
-      refused,
-      held,
-      sent: waiting.length > held.size ? sent : 0,
-    }));
+      ...holdingsOf(this.cache, this.unread),
+      ...this.outbox.lists(this.cache.applied, this.clock.now()),
+    };
+  }
+
+  private replay(writes: readonly QueuedWrite[] = this.writes): Promise<Prediction> {
+    const pending = writes.filter(({ key, problems }) => !problems && !this.cache.applied.has(key));
+    return new Prediction(this.cache, this.author).replay(pending);
+  }
+
+  private async readRest(): Promise<void> {
+    const read = async (types: readonly RecordType[]): Promise<void> => {
+      if (this.unread.length > 0)
+        Object.assign(this, await this.keeper.readMore({ cache: this.cache, unread: this.unread }, types));
+      this.show(await this.replay());
+    };
+    // A pending write can be laid only over all of it, and lists without it would be wrong.
+    if (this.writes.every(({ key, problems }) => problems || this.cache.applied.has(key))) await read(LISTED_TYPES);
+    await read(this.unread);
+  }
+
+  private changeOutbox(change: (outbox: Outbox) => Promise<void>): Promise<void> {
+    return this.withRoom(async () => {
+      await change(this.outbox);
+      this.show(await this.replay());
+    });
+  }
+
+  /** The server has all that the cache and the sent writes hold, so they give way to a write that it has not. */
+  private async withRoom(step: () => Promise<void>): Promise<void> {
+    try {
+      await this.lock.runExclusive(step);
+    } catch (error) {
+      if (!(error instanceof StorageFull)) throw error;
+      try {
+        if (!(await this.keeper.makeRoom()) && !(await this.outbox.sent.clear())) throw error;
+        await this.withRoom(step);
+      } finally {
+        await this.save().catch(() => undefined);
+      }
+    }
+  }
+
+  private async keepPasscodes(added: readonly PreparedWrite[]): Promise<void> {
+    for (const { write, passcodeNote } of added)
+      if (passcodeNote && write.repairId) await this.passcodes.set(write.repairId, passcodeNote);
+  }
+
+  /** A note stays while a write has yet to deliver it and, with `keepsCopies`, for as long as its order has one. */
+  private async erasePasscodes(keepsCopies = this.options.secrets.isSecure): Promise<void> {
+    const isSpent = (repairId: string): boolean => {
+      const { tables, waiting, refused, complete } = this.store.getState();
+      const confirmed = this.cache.tables.repair.get(repairId);
+      if (confirmed && !isOpen(confirmed)) return true;
+      if (keepsCopies && (tables.repair.get(repairId)?.hasPasscode ?? !complete.has('repair'))) return false;
+      return ![...waiting, ...refused].some((write) => write.carriesPasscode && write.repairId === repairId);
+    };
+    const spent = [...this.passcodes.orders].filter(isSpent);
+    if (spent.length > 0 && (await this.outbox.load())) this.show(await this.replay());
+    for (const repairId of spent.filter(isSpent)) await this.passcodes.erase(repairId);
   }
 }

@@ -1,87 +1,66 @@
-import {
-  actions,
-  cursorCovers,
-  LIMITS,
-  planStatusAt,
-  readCursor,
-  Refusal,
-  requestFor,
-  type Bundle,
-  type FeedEntry,
-  type FeedReply,
-  type LostValue,
-  type Problem,
-  type SnapshotReply,
-  type WriteReply,
-} from '@repair-shop/core';
-import { Mutex } from 'async-mutex';
-import { Unreachable, type Api, type Call } from './api';
-import { emptyCache, withChanges, withRecords } from './cache';
+import type { BundleType } from '@repair-shop/core';
+import type { Api, Call } from './api';
 import { backOff, Pause } from './pause';
-import type { QueuedWrite } from './queue';
+import { Receiver } from './receiver';
 import type { Replica } from './replica';
-import { firstFree } from './state';
+import { Sender, type Notice } from './sender';
+import { ShopApi } from './shop-api';
+import { firstFree, type ShopState } from './state';
+
+export type { Notice };
 
 const WAIT_SECONDS = 10;
-/** Further behind than this, a fresh download is less work than the feed. */
-const MOST_PAGES = 10;
-const PENDING_KEYS_ASKED = 64;
 const SAVE_AFTER_MS = 1000;
+/** Long enough for a tab that is saving to have done so. */
+const OTHER_TAB_MS = 3000;
+const UNSENT_CHECK_MS = 500;
 const SEND_BACK_OFF_MS = 30_000;
 const PULL_BACK_OFF_MS = 4000;
-/** Each pull replays the whole queue, so while a long one drains, pulls are spaced out. */
-const LONG_QUEUE = 20;
-const LONG_QUEUE_PULL_MS = 750;
+/** Each pull replays the whole queue, so with a long one, pulls are spaced out by a millisecond a write. */
+const LONG_QUEUE = 100;
 
-export type Notice =
-  | { kind: 'conflict'; write: QueuedWrite; lostValues: LostValue[] }
-  | { kind: 'refused'; write: QueuedWrite; problem: Problem };
-
-const PAUSING = ['signed_out', 'deactivated', 'trial_expired'] as const;
-
-/** Keeps a replica in step with the server: sends its queue in order, and follows the change feed. */
+/** Keeps a replica in step with the server, by sending, pulling and saving whenever there is cause. */
 export class ShopSync {
-  private readonly base: string;
-  /** A download and a send never overlap, so the download can say which writes it holds. */
-  private readonly line = new Mutex();
+  private readonly shopApi: ShopApi;
+  private readonly sender: Sender;
+  private readonly receiver: Receiver;
   private readonly sendPause = new Pause();
   private readonly pullPause = new Pause();
-  private readonly stopping = new AbortController();
-  private saveTimer: ReturnType<typeof setTimeout> | undefined;
-  private downloads = 0;
+  private readonly timers = new Map<string, ReturnType<typeof setTimeout>>();
   private running: Promise<unknown> | undefined;
 
   constructor(
     readonly replica: Replica,
     readonly api: Api,
-    private readonly onNotice: (notice: Notice) => void = () => undefined,
+    onNotice: (notice: Notice) => void = () => undefined,
   ) {
-    this.base = `/shops/${replica.options.scope.shopId}`;
+    this.shopApi = new ShopApi(replica, api);
+    this.sender = new Sender(replica, this.shopApi, onNotice);
+    this.receiver = new Receiver(replica, this.shopApi);
   }
 
   start(): void {
-    const unsubscribe = this.replica.store.subscribe((state, before) => {
-      const hasNew = firstFree(state)?.key !== firstFree(before)?.key || state.waiting.length > before.waiting.length;
-      const resumed =
-        (state.connection === 'online' && before.connection !== 'online') ||
-        (before.paused !== null && state.paused === null);
-      if (hasNew || resumed) this.sendPause.wake();
-      if (
-        state.cursor !== before.cursor ||
-        state.whole !== before.whole ||
-        state.waiting.length < before.waiting.length
-      )
-        this.saveSoon();
-    });
+    if (this.running || this.isStopped) return;
+    const unsubscribe = this.replica.store.subscribe((state, before) => this.react(state, before));
     this.running = Promise.all([this.keepSending(), this.keepPulling()]).finally(unsubscribe);
+    this.watchUnsent();
+    this.saveSoon();
   }
 
   async stop(): Promise<void> {
-    this.stopping.abort();
-    this.sendPause.wake();
-    this.pullPause.wake();
+    this.shopApi.stopping.abort();
+    this.wake();
+    for (const timer of this.timers.values()) clearTimeout(timer);
+    this.timers.clear();
     await this.running;
-    clearTimeout(this.saveTimer);
+    this.running = undefined;
+  }
+
+  /** Starts again after `stop`, as when its member has signed in afresh. */
+  resume(): void {
+    this.shopApi.stopping = new AbortController();
+    this.replica.store.setState({ paused: null, connection: 'connecting' });
+    this.start();
   }
 
   /** Tries again now, as when the app comes to the front. */
@@ -90,171 +69,66 @@ export class ShopSync {
     this.pullPause.wake();
   }
 
-  /** Calls a route under the shop, and notes what the outcome says about the connection. */
-  async call<T>(call: Call): Promise<T> {
-    const { store } = this.replica;
-    try {
-      const reply = await this.api.call<T>({
-        signal: this.stopping.signal,
-        ...call,
-        url: call.url?.startsWith(this.base) ? call.url : this.base + call.url,
-      });
-      const paused = this.isStillExpired() ? 'trial_expired' : null;
-      if (store.getState().connection !== 'online' || store.getState().paused !== paused)
-        store.setState({ connection: 'online', paused });
-      return reply;
-    } catch (error) {
-      // A call that its screen gave up on says nothing about the connection.
-      if (call.signal?.aborted) throw error;
-      const paused = error instanceof Refusal && PAUSING.find((code) => code === error.code);
-      if (paused) store.setState({ paused });
-      else if (error instanceof Unreachable || (error instanceof Refusal && error.code === 'server_error'))
-        store.setState({ connection: 'offline' });
-      throw error;
-    }
+  /** Calls a route under the shop. */
+  call<T>(call: Call): Promise<T> {
+    return this.shopApi.call(call);
   }
 
-  /** Sends the next write that is free to go. False if there is none; throws if it must be tried again later. */
-  sendNext(): Promise<boolean> {
-    return this.line.runExclusive(async () => {
-      const { replica } = this;
-      const write = await replica.nextToSend();
-      if (!write) return false;
-      const passcodeNote = write.carriesPasscode && write.repairId ? await replica.passcodes.get(write.repairId) : null;
-      const { method, url, body } = requestFor(
-        actions[write.action],
-        replica.options.scope.shopId,
-        { ...write.input, ...(passcodeNote && { passcodeNote }) },
-        write.at,
-      );
-      const headers = { 'Idempotency-Key': write.key, 'X-Device-Id': replica.options.deviceId };
-      try {
-        const { cursor, conflict, lostValues } = await this.call<WriteReply>({
-          method,
-          url,
-          data: body,
-          headers,
-          expect: 'cursor',
-          once: true,
-        });
-        if (replica.store.getState().paused) replica.store.setState({ paused: null });
-        await replica.markAnswered(write.key, cursor);
-        if (conflict) this.onNotice({ kind: 'conflict', write, lostValues });
-      } catch (error) {
-        if (!(error instanceof Refusal) || [...PAUSING, 'too_fast', 'server_error'].includes(error.code)) throw error;
-        await replica.markRefused(write.key, error.problems);
-        this.onNotice({ kind: 'refused', write, problem: error.problems[0] });
-      }
-      return true;
-    });
+  sendNext(most?: number): Promise<boolean> {
+    return this.sender.sendNext(most);
   }
 
-  /** Catches up with the server. With `wait`, it first waits that many seconds for news. */
-  async pull(wait = 0): Promise<void> {
-    const { replica } = this;
-    const answeredBefore = replica.answeredKeys;
-    const entries: FeedEntry[] = [];
-    let since = replica.cache.cursor;
-    for (let page = 0; since && page < MOST_PAGES; page++) {
-      const params = { since, limit: LIMITS.page, tallies: true, wait: page === 0 ? wait : 0 };
-      const reply: FeedReply | null = await this.call<FeedReply>({
-        url: '/changes',
-        params,
-        expect: 'nextCursor',
-        once: true,
-      }).catch((error: unknown) =>
-        error instanceof Refusal && error.code === 'bad_cursor' ? null : Promise.reject(error),
-      );
-      if (reply?.role !== replica.cache.role) break;
-      entries.push(...reply.items);
-      since = reply.nextCursor;
-      if (reply.more) continue;
-      // Records in the feed are as they are now, so only its end is a moment at which they all agree.
-      await replica.clock.correct(reply.serverTime);
-      await replica.reloadQueue();
-      await replica.confirm((cache) => {
-        const tallies =
-          JSON.stringify(reply.tallies) === JSON.stringify(cache.tallies) ? cache.tallies : (reply.tallies ?? {});
-        const queued = new Set(replica.writes.map(({ key }) => key));
-        return {
-          ...withChanges(cache, entries, queued),
-          cursor: reply.nextCursor,
-          tallies,
-          figuresAt: reply.serverTime,
-        };
-      }, answeredBefore);
-      if (replica.store.getState().paused === 'trial_expired' && !this.isStillExpired())
-        replica.store.setState({ paused: null });
-      return;
-    }
-    return this.download();
+  pull(wait = 0): Promise<void> {
+    return this.receiver.pull(wait);
   }
 
-  /** Fetches an order, sale or customer that the cache does not hold whole. */
-  async loadWhole(type: 'repair' | 'sale' | 'customer', id: string): Promise<void> {
-    const [started, downloads] = [this.replica.cache.cursor, this.downloads];
-    const { records, cursor } = await this.call<Bundle>({ url: `/${type}s/${id}/bundle`, expect: 'records' });
-    // A download skips the feed, so it could leave these records behind for good.
-    if (downloads !== this.downloads) return this.loadWhole(type, id);
-    // The feed keeps every record that it brings, so whatever changed since `started` is here already.
-    await this.replica.confirm((cache) =>
-      !started || cursorCovers(cursor, started) ? withRecords(cache, records) : cache,
-    );
+  /** Fetches an order, sale, customer or item that the cache does not hold whole. */
+  async loadWhole(type: BundleType, id: string): Promise<void> {
+    await this.replica.keeper.noteOpened(type, id);
+    await this.receiver.fetchWhole({ type, id });
+    this.saveSoon();
   }
 
-  /** The note as the server has it, unless this device has a newer one to send. A copy is kept for offline use. */
+  /** The note as the server has it, unless this device has a newer one to send. A phone keeps a copy for offline use. */
   async fetchPasscode(repairId: string): Promise<string | null> {
-    const { replica } = this;
-    const isQueued = (): boolean =>
-      replica.writes.some((write) => write.carriesPasscode && write.repairId === repairId);
-    if (isQueued()) return replica.passcodes.get(repairId);
+    const { store, passcodes, options } = this.replica;
+    const isUnsent = ({ waiting, refused }: ShopState): boolean =>
+      [...waiting, ...refused].some((write) => write.carriesPasscode && write.repairId === repairId);
+    if (isUnsent(store.getState())) return passcodes.get(repairId);
     const { passcodeNote } = await this.call<{ passcodeNote: string | null }>({
       url: `/repairs/${repairId}/passcode`,
       expect: 'passcodeNote',
     });
-    if (passcodeNote && !isQueued()) await replica.passcodes.set(repairId, passcodeNote);
+    if (passcodeNote && options.secrets.isSecure && !isUnsent(store.getState()))
+      await passcodes.set(repairId, passcodeNote).catch(() => undefined);
     return passcodeNote;
   }
 
-  /** Reading works after expiry, so only a renewed plan ends that pause. */
-  private isStillExpired(): boolean {
-    const { store, cache, clock, options } = this.replica;
-    const shop = cache.tables.shop.get(options.scope.shopId);
-    return store.getState().paused === 'trial_expired' && (!shop || planStatusAt(shop, clock.now()) === 'expired');
+  private get isStopped(): boolean {
+    return this.shopApi.stopping.signal.aborted;
   }
 
-  private download(): Promise<void> {
-    return this.line.runExclusive(async () => {
-      const { replica } = this;
-      await replica.reloadQueue();
-      const { waiting, refused, held } = replica.store.getState();
-      const pending = [...waiting.filter(({ key }) => !held.has(key)), ...refused]
-        .slice(0, PENDING_KEYS_ASKED)
-        .map(({ key }) => key)
-        .join();
-      const { records, cursor, role, tallies, appliedKeys, serverTime } = await this.call<SnapshotReply>({
-        url: '/snapshot',
-        params: { pending },
-        expect: 'records',
-        once: true,
-      });
-      await replica.clock.correct(serverTime);
-      const before = replica.cache.cursor;
-      const restored = before !== null && readCursor(before).epoch !== readCursor(cursor).epoch;
-      if (restored) replica.forgetAnswers();
-      this.downloads++;
-      await replica.confirm(
-        () => ({ ...withRecords(emptyCache(role), records), cursor, tallies, figuresAt: serverTime }),
-        restored ? appliedKeys : [...replica.answeredKeys, ...replica.cache.applied, ...appliedKeys],
-      );
-    });
+  private react(state: ShopState, before: ShopState): void {
+    const hasNew = firstFree(state) !== firstFree(before) || state.waiting.length > before.waiting.length;
+    const resumed =
+      (state.connection === 'online' && before.connection !== 'online') ||
+      (before.paused !== null && state.paused === null);
+    if (hasNew || resumed) this.sendPause.wake();
+    if (state.waiting !== before.waiting) this.watchUnsent();
+    if (
+      state.cursor !== before.cursor ||
+      state.download !== before.download ||
+      state.waiting.length < before.waiting.length
+    )
+      this.saveSoon();
   }
 
   private async keepSending(): Promise<void> {
-    for (let failures = 0; !this.stopping.signal.aborted;) {
+    for (let failures = 0; !this.isStopped;) {
       try {
         const sent = await this.sendNext();
         failures = 0;
+        if (sent && !firstFree(this.replica.store.getState())) this.pullPause.wake();
         if (!sent) await this.sendPause.for();
       } catch {
         await this.sendPause.for(backOff(++failures, SEND_BACK_OFF_MS));
@@ -264,22 +138,42 @@ export class ShopSync {
 
   private async keepPulling(): Promise<void> {
     const { store } = this.replica;
-    for (let failures = 0; !this.stopping.signal.aborted;) {
+    for (let failures = 0; !this.isStopped;) {
       try {
         await this.pull(store.getState().connection === 'online' && failures === 0 ? WAIT_SECONDS : 0);
         failures = 0;
-        if (store.getState().waiting.length > LONG_QUEUE) await this.pullPause.for(LONG_QUEUE_PULL_MS);
+        const queued = store.getState().waiting.length;
+        if (queued > LONG_QUEUE) await this.pullPause.for(queued);
       } catch {
         await this.pullPause.for(backOff(++failures, PULL_BACK_OFF_MS));
       }
     }
   }
 
-  private saveSoon(): void {
-    this.saveTimer ??= setTimeout(() => {
-      this.saveTimer = undefined;
+  /** A write becomes unsent by time alone. */
+  private watchUnsent(): void {
+    const { waiting, unsent } = this.replica.store.getState();
+    if (waiting.length === unsent.length) return;
+    this.once('unsent', UNSENT_CHECK_MS, () => {
+      this.replica.show();
+      this.watchUnsent();
+    });
+  }
+
+  private saveSoon(afterMs = SAVE_AFTER_MS): void {
+    this.once('save', afterMs, async () => {
       // A failed save is made good by the next one, and the queue is on disk regardless.
-      this.replica.save().catch(() => undefined);
-    }, SAVE_AFTER_MS);
+      if (!(await this.replica.save(true).catch(() => true))) this.saveSoon(OTHER_TAB_MS);
+    });
+  }
+
+  /** Does the work after a time, unless work of that name is waiting already. */
+  private once(name: string, afterMs: number, work: () => unknown): void {
+    if (!this.running || this.isStopped || this.timers.has(name)) return;
+    const run = (): void => {
+      this.timers.delete(name);
+      work();
+    };
+    this.timers.set(name, setTimeout(run, afterMs));
   }
 }

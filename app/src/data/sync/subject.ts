@@ -1,4 +1,4 @@
-import { leftToRight, RECORD_TYPES, type AnyRecord, type Repair, type Tables } from '@repair-shop/core';
+import { leftToRight, type Records, type RecordType, type Repair, type Tables } from '@repair-shop/core';
 
 /** An order's number, or its reference until the server has given it one. */
 export function orderCode({ number, reference }: Repair): string {
@@ -9,33 +9,23 @@ export function deviceName({ brand, model }: Repair): string {
   return `${brand} ${model}`;
 }
 
-function nameOf(record: AnyRecord): string {
-  if ('reference' in record) return `${leftToRight(orderCode(record))} ${deviceName(record)}`;
-  if ('summary' in record) return record.summary;
-  if ('category' in record) return record.category;
-  return 'name' in record ? record.name : '';
-}
+const named = ({ name }: { name: string }): string => name;
 
-/** The order that a write belongs to, if any. */
-export function repairIdOf(action: string, input: Record<string, unknown>, tables: Tables): string | null {
-  const payment = action === 'voidPayment' ? tables.payment.get(input.id as string) : input;
-  const id =
-    action === 'createRepair'
-      ? input.id
-      : (input.repairId ?? (payment?.targetType === 'repair' ? payment.targetId : null));
-  return (id as string | undefined) ?? null;
-}
+/** The kinds that a person knows by a name, the most telling first. */
+const NAMES: { [T in RecordType]?: (record: Records[T]) => string } = {
+  repair: (repair) => `${leftToRight(orderCode(repair))} ${deviceName(repair)}`,
+  sale: ({ summary }) => summary,
+  expense: ({ category }) => category,
+  item: named,
+  category: named,
+  customer: named,
+};
 
-/** Names the record that a write is about, so that a notice can say which. */
-export function subjectOf(input: Record<string, unknown>, repairId: string | null, ...views: Tables[]): string {
-  const customerOfPayment = views[0]?.payment.get(input.id as string)?.customerId;
-  for (const id of [repairId, input.saleId, input.id, input.itemId, input.customerId, customerOfPayment]) {
-    for (const tables of views) {
-      for (const type of RECORD_TYPES) {
-        const record = tables[type].get(id as string);
-        if (record && nameOf(record)) return nameOf(record);
-      }
-    }
+/** Names the record that a write is about, among those with these ids, so that a notice can say which. */
+export function subjectOf(ids: readonly string[], ...views: Tables[]): string {
+  for (const [type, nameOf] of Object.entries(NAMES)) {
+    const [record] = ids.flatMap((id) => views.flatMap((tables) => tables[type as RecordType].get(id) ?? []));
+    if (record) return nameOf(record as never);
   }
   return '';
 }

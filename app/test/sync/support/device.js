@@ -7,7 +7,10 @@ import { ShopSync } from '../../../src/data/sync/shop-sync';
 
 export const SERVER_URL = 'https://shop.test';
 
-/** AsyncStorage over a map. `beforeChange(key, value)` runs before each row is written or removed, and may throw. */
+/**
+ * A device's storage over a map. `beforeChange(key, value)` runs before each row is written or removed, and may throw.
+ * Like AsyncStorage on iOS, it writes several rows one by one.
+ */
 export function storageOver(rows, beforeChange) {
   const change = (key, value) => {
     beforeChange(key, value);
@@ -15,13 +18,17 @@ export function storageOver(rows, beforeChange) {
     else rows.set(key, value);
   };
   return {
-    getItem: async (key) => rows.get(key) ?? null,
-    setItem: async (key, value) => change(key, value),
-    removeItem: async (key) => change(key, null),
-    getAllKeys: async () => [...rows.keys()],
-    multiGet: async (keys) => keys.map((key) => [key, rows.get(key) ?? null]),
-    multiSet: async (pairs) => pairs.forEach(([key, value]) => change(key, value)),
-    multiRemove: async (keys) => keys.forEach((key) => change(key, null)),
+    get: async (key) => rows.get(key) ?? null,
+    getMany: async (keys) => keys.map((key) => rows.get(key) ?? null),
+    keys: async (prefix) => [...rows.keys()].filter((key) => key.startsWith(prefix)),
+    set: async (pairs) => pairs.forEach(([key, value]) => change(key, value)),
+    remove: async (keys) => keys.forEach((key) => change(key, null)),
+    async commit({ removed, rows: pairs, head }) {
+      if ((rows.get(head.key) ?? null) !== head.was) return false;
+      for (const key of removed) change(key, null);
+      for (const [key, value] of [...pairs, [head.key, head.value]]) change(key, value);
+      return true;
+    },
   };
 }
 
@@ -42,8 +49,19 @@ export class Device {
   clockError = 0;
   notices = [];
 
-  constructor(server, session, { rows = new Map(), secrets = new Map(), deviceId = randomUUID() } = {}) {
-    Object.assign(this, { server, session, rows, secrets, deviceId });
+  constructor(
+    server,
+    session,
+    {
+      rows = new Map(),
+      secrets = new Map(),
+      deviceId = randomUUID(),
+      storage,
+      isBrowser = false,
+      capacity = Infinity,
+    } = {},
+  ) {
+    Object.assign(this, { server, session, rows, secrets, deviceId, storage, isBrowser, capacity });
   }
 
   /** Signs in and downloads the shop. */
@@ -63,15 +81,31 @@ export class Device {
     return [...this.state.tables[type].values()];
   }
 
-  /** Starts the app from what is on disk. */
+  /** In characters, as `capacity` is. */
+  get storedSize() {
+    return [...this.rows.values()].reduce((size, row) => size + row.length, 0);
+  }
+
+  /** Starts the app from what is on disk, and waits until all of that has been read. */
   async restart(signedIn) {
+    await this.open(signedIn);
+    await this.replica.loaded;
+  }
+
+  /** Starts the app, as far as its first screen. */
+  async open(signedIn) {
     const { shop, member, token, refreshToken } = this.session;
     const secrets = storageOver(this.secrets, (key, value) => this.beforeChange(key, value));
     this.replica = await Replica.open({
       scope: { serverUrl: SERVER_URL, shopId: shop.id, memberId: member.id },
       deviceId: this.deviceId,
-      storage: storageOver(this.rows, (key, value) => this.beforeChange(key, value)),
-      secrets: { get: secrets.getItem, set: secrets.setItem, remove: secrets.removeItem },
+      storage: this.storage ?? storageOver(this.rows, (key, value) => this.#beforeStoring(key, value)),
+      secrets: {
+        isSecure: !this.isBrowser,
+        get: secrets.get,
+        set: (key, value) => secrets.set([[key, value]]),
+        remove: (key) => secrets.remove([key]),
+      },
       deviceTime: () => this.server.now() + this.clockError,
       signedIn,
     });
@@ -91,6 +125,13 @@ export class Device {
     while (await this.sync.sendNext());
     await this.sync.pull();
     await this.replica.save();
+  }
+
+  #beforeStoring(key, value) {
+    this.beforeChange(key, value);
+    const growth = (value?.length ?? 0) - (this.rows.get(key)?.length ?? 0);
+    if (growth > 0 && this.capacity < Infinity && this.storedSize + growth > this.capacity)
+      throw new Error('Disk full');
   }
 
   #adapter = async (config) => {
