@@ -5,18 +5,13 @@ import { openTrade } from '../../../server/test/api/trade';
 import { stagedServer, START } from '../../../server/test/support/stage';
 import { Unreachable } from '../../src/data/sync/api';
 import { StorageFull } from '../../src/data/sync/ports';
-import { Device, htmlPage, LOSES_REPLY, noAnswer, OFFLINE, ONLINE } from './support/device';
+import { Device, htmlPage, LOSES_REPLY, noAnswer, OFFLINE, ONLINE, refusing } from './support/device';
 
 const server = stagedServer();
 let owner, phone;
 const actionsOf = (writes) => writes.map(({ action }) => action);
 const addPart = (repairId, qty, key) => phone.write('addPart', { repairId, itemId: owner.item.id, qty }, key);
 const addCustomer = (device = phone) => device.write('createCustomer', { name: 'Sara' });
-const refusing = (status, code) => () => ({
-  status,
-  headers: {},
-  data: JSON.stringify({ code, problems: [{ code }] }),
-});
 const fillStorage = () =>
   (phone.beforeChange = (_key, value) => {
     if (value !== null) throw new Error('Quota exceeded');

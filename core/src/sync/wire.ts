@@ -33,8 +33,8 @@ export interface WriteReply {
   cursor: string;
 }
 
-/** The most that one request may hold. */
-export const SYNC_LIMITS = { batchWrites: 100, askedKeys: 1000 };
+/** The most that one request or reply may hold. */
+export const SYNC_LIMITS = { batchWrites: 100, askedKeys: 1000, pageRecords: 1500 };
 
 export interface BatchedWrite {
   key: string;

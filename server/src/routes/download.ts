@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { maySee, type DownloadPage } from '@repair-shop/core';
+import { maySee, SYNC_LIMITS, type DownloadPage } from '@repair-shop/core';
 import * as z from 'zod';
 import { route, SHOP } from '../http/route';
 import { cursorAt, rangeAround, readCounter } from '../store/counter';
@@ -8,9 +8,6 @@ import { markAt } from '../store/feed';
 import { ShopReader } from '../store/reader';
 import { deviceTallies } from '../store/tallies';
 import { readSlice, sizeOf, STAGES } from '../store/working-shop';
-
-/** In records: about a second's worth on a poor line, once compressed. */
-const PAGE_SIZE = 1500;
 
 let lastTurn: Promise<unknown> = Promise.resolve();
 
@@ -49,8 +46,9 @@ export const download = route({
       .string()
       .regex(/^\d{1,2}\.\d{1,16}$/, 'bad_cursor')
       .optional(),
+    size: z.coerce.number().int().min(1).max(SYNC_LIMITS.pageRecords).default(SYNC_LIMITS.pageRecords),
   }),
-  async handle({ database, caller, query: { from }, now, clock, reply }) {
+  async handle({ database, caller, query: { from, size: wanted }, now, clock, reply }) {
     const { shopId, role } = caller;
     const read = <T>(work: (reader: ShopReader) => Promise<T>): Promise<T> => inTurn(database, shopId, work);
     const stages = STAGES.filter(({ type }) => maySee(role, type));
@@ -69,11 +67,11 @@ export const download = route({
     const json = new RecordsJson();
     let [index = 0, after = 0] = from?.split('.').map(Number) ?? [];
     let size = 0;
-    while (size < PAGE_SIZE) {
+    while (size < wanted) {
       const stage = stages[index];
       if (!stage) break;
       const slice = await read((reader) =>
-        readSlice(reader, stage, { ...range, after: Math.max(after, range.after) }, now),
+        readSlice(reader, stage, { ...range, after: Math.max(after, range.after) }, wanted - size, now),
       );
       json.add(slice.records);
       size += slice.size;

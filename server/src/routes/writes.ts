@@ -70,8 +70,37 @@ function carryOut(
   return applyWrite(database, { action, input, context, fingerprint, currency, number }, now);
 }
 
+export function answerSchema({ returns }: Action): z.ZodType {
+  return z.object({
+    record: returns === 'alert' ? alertSchema : recordSchemas[returns],
+    conflict: z.boolean(),
+    lostValues: z.array(z.object({ field: z.string(), lost: z.unknown(), kept: z.unknown() })),
+    cursor: z.string(),
+  });
+}
+
+/** Carries out the one write of a request. Its input is what was sent and the ids in the path. */
+export async function answerWrite(
+  call: MemberCall,
+  action: Action,
+  { updatedAt, ...sent }: { updatedAt: string } & Record<string, unknown>,
+): Promise<string> {
+  const { changeSignal, caller, params, request, reply } = call;
+  const headers = headersOf(writeHeaders, request);
+  const write = {
+    key: headers['Idempotency-Key'],
+    input: { ...sent, ...params },
+    updatedAt,
+    currency: headers['X-Currency'],
+  };
+  const answer = await carryOut(call, action, write, { deviceId: headers['X-Device-Id'] });
+  changeSignal.notify(caller.shopId);
+  reply.code(action.method === 'POST' && 'id' in write.input ? 201 : 200).type('application/json');
+  return answer;
+}
+
 function writeRoute(action: Action): Route {
-  const { summary, method, path, returns } = action;
+  const { summary, method, path } = action;
   const inPath = pathFields(path);
   const sent = z.strictObject({
     ...Object.fromEntries(Object.entries(action.input.shape).filter(([name]) => !inPath.includes(name))),
@@ -84,27 +113,8 @@ function writeRoute(action: Action): Route {
     access: action.ownerOnly ? 'owner' : 'member',
     keyed: true,
     ...(method === 'DELETE' ? { query: sent } : { body: sent }),
-    answers: () =>
-      z.object({
-        record: returns === 'alert' ? alertSchema : recordSchemas[returns],
-        conflict: z.boolean(),
-        lostValues: z.array(z.object({ field: z.string(), lost: z.unknown(), kept: z.unknown() })),
-        cursor: z.string(),
-      }),
-    async handle(call) {
-      const { changeSignal, caller, params, query, body, request, reply } = call;
-      const {
-        'Idempotency-Key': key,
-        'X-Device-Id': deviceId,
-        'X-Currency': currency,
-      } = headersOf(writeHeaders, request);
-      const { updatedAt, ...given } = method === 'DELETE' ? query : body;
-      const input = { ...given, ...params };
-      const answer = await carryOut(call, action, { key, input, updatedAt, currency }, { deviceId });
-      changeSignal.notify(caller.shopId);
-      reply.code(method === 'POST' && 'id' in input ? 201 : 200).type('application/json');
-      return answer;
-    },
+    answers: () => answerSchema(action),
+    handle: (call) => answerWrite(call, action, method === 'DELETE' ? call.query : call.body),
   });
 }
 

@@ -68,15 +68,15 @@ export interface Slice {
   reached: number | null;
 }
 
-/** The next few wholes of a stage, between two positions. */
+/** The next few wholes of a stage, between two positions, with about `room` records at most. */
 export async function readSlice(
   reader: ShopReader,
   stage: Stage,
   range: { after: number; before: number },
+  room: number,
   now: string,
 ): Promise<Slice> {
-  const limit = Math.ceil(SLICE_SIZE / stage.weight);
-  const found = await reader.select(
+  const next = await reader.select(
     stage.type,
     `slice ${nameOf(stage)}`,
     { ...range, since: historyStart(now) },
@@ -86,9 +86,11 @@ export async function readSlice(
         .$if(stage.dense === true, (walk) => walk.where('r.position', '<', $('before')))
         // The plus keeps SQLite from walking years of rows in order, to find the few that an index has at hand.
         .orderBy(stage.dense || stage.recent ? sql`r.position` : sql`+r.position`)
-        .limit(sql.lit(limit)),
+        .limit(sql.lit(Math.ceil(SLICE_SIZE / stage.weight))),
     { byPosition: stage.dense ?? stage.recent },
   );
+  const limit = Math.ceil(Math.min(room, SLICE_SIZE) / stage.weight);
+  const found = next.slice(0, limit);
   const gathering = new Gathering(reader);
   await gathering.addWhole(stage.type, found);
   await gathering.addArchivedItems();

@@ -61,7 +61,7 @@ export class StoredCache {
     const cache = { ...emptyCache(head.role), ...rest, partial: new Set(partial), applied: new Set(applied) };
     if (RECORD_TYPES.every((type) => hasOurColumns(head, type))) return cache;
     const complete = (head.download?.complete ?? HELD_TYPES).filter((type) => type in kinds);
-    return { ...cache, download: { done: 0, total: 0, complete } };
+    return { ...cache, download: { done: 0, total: 0, complete }, trimmedOn: undefined };
   }
 
   /** It throws if a row is torn, or if another tab has replaced it since `open`. */

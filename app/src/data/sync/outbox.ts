@@ -1,6 +1,6 @@
-import type { Problem, Tables } from '@repair-shop/core';
+import { isoTime, type Problem, type Tables } from '@repair-shop/core';
 import { heldWrites } from './dependencies';
-import { scopePrefix, type DeviceStorage, type Scope } from './ports';
+import { scopePrefix, StorageFull, type DeviceStorage, type Scope } from './ports';
 import { StoredQueue, type QueuedWrite } from './queue';
 import { SentWrites } from './sent-writes';
 import type { WriteLists } from './state';
@@ -42,7 +42,7 @@ export class Outbox {
     const open = this.queue.writes.filter(({ key }) => !this.answered.has(key) && !applied.has(key));
     const lost = this.lost.writes.filter(({ key }) => !this.queue.get(key));
     const waiting = open.filter(({ problems }) => !problems);
-    const due = new Date(Date.parse(now) - UNSENT_AFTER_MS).toISOString();
+    const due = isoTime(Date.parse(now) - UNSENT_AFTER_MS);
     return {
       waiting,
       // One from the future was made before the clock was put right.
@@ -94,9 +94,18 @@ export class Outbox {
     if (keys.size === 0) return;
     for (const key of keys) this.answered.delete(key);
     const isLost = ({ key }: QueuedWrite): boolean => keys.has(key);
-    await this.queue.store(this.queue.writes.filter(isLost).map((write) => numbered(write, tables)));
-    await this.lost.add((await this.sent.all()).filter((write) => isLost(write) && !this.queue.get(write.key)));
-    await this.sent.remove(keys);
+    const queued = this.queue.writes.filter(isLost).map((write) => numbered(write, tables));
+    const lost = (await this.sent.all()).filter((write) => isLost(write) && !this.queue.get(write.key));
+    try {
+      await this.queue.store(queued);
+      await this.lost.add(lost);
+      await this.sent.remove(keys);
+    } catch (error) {
+      if (!(error instanceof StorageFull)) throw error;
+      // Full storage must not hide them.
+      this.queue.remember(queued);
+      this.lost.remember(lost);
+    }
   }
 
   /** Lost writes go back to their old places. Writes that were refused for want of their records get another try. */

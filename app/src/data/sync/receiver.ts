@@ -2,6 +2,7 @@ import {
   cursorCovers,
   DESCRIPTIONS,
   Refusal,
+  SYNC_LIMITS,
   type AnyRecord,
   type Bundle,
   type DownloadPage,
@@ -15,13 +16,13 @@ import type { Replica } from './replica';
 import type { ShopApi } from './shop-api';
 import { holdsWhole, lackingWhole } from './wholes';
 
-/** A page is small, but a line that is slower still must not time out on it for ever. */
-const PAGE_TIMEOUT_MS = 60_000;
+const SMALLEST_PAGE = 100;
 
 /** Brings a replica's cache up to date: by the change feed, by a download, and by fetching single wholes. */
 export class Receiver {
   private readonly feed: FeedReader;
   private readonly pulling = new Mutex();
+  private pageSize = SYNC_LIMITS.pageRecords;
   private mayLackWholes = true;
 
   constructor(
@@ -81,15 +82,19 @@ export class Receiver {
     );
   }
 
-  private page(from?: string): Promise<DownloadPage> {
-    this.mayLackWholes = true;
-    return this.api.call({
+  /** After a failure it asks for less, so that a slow line does not time out on the same page for ever. */
+  private async page(from?: string): Promise<DownloadPage> {
+    const size = this.pageSize;
+    this.pageSize = Math.max(SMALLEST_PAGE, Math.floor(size / 2));
+    const page = await this.api.call<DownloadPage>({
       url: '/download',
-      params: { from },
-      timeout: PAGE_TIMEOUT_MS,
+      params: { from, size },
       expect: 'records',
       once: true,
     });
+    this.pageSize = Math.min(SYNC_LIMITS.pageRecords, size + SMALLEST_PAGE);
+    this.mayLackWholes = true;
+    return page;
   }
 
   private async downloadMore(): Promise<void> {

@@ -2,6 +2,7 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { backUp } from '../../../../server/src/backup/backup';
+import { restore } from '../../../../server/src/backup/restore';
 import { openSqlite } from '../../../../server/src/store/sqlite';
 import { startServer } from '../../../../server/test/support/server';
 
@@ -15,17 +16,12 @@ export async function backupOf({ database }) {
   return bytes;
 }
 
-/** Does the work with a server of its own on the backup's data, at the time that `now` gives. */
-export async function withServerOn(backup, now, work) {
+/** A server of its own on the backup's data: by the `restore` command, or with the file copied into place. */
+export async function serverOn(backup, now, way = 'copy') {
   const folder = newFolder();
-  writeFileSync(join(folder, 'shop.sqlite'), backup);
-  const server = Object.assign(await startServer({ database: openSqlite(join(folder, 'shop.sqlite')), clock: now }), {
-    now,
-  });
-  try {
-    await work(server);
-  } finally {
-    await server.close();
-    rmSync(folder, { recursive: true });
-  }
+  const file = join(folder, 'shop.sqlite');
+  writeFileSync(file, backup);
+  const server = await startServer({ database: openSqlite(way === 'copy' ? file : ':memory:'), clock: now });
+  if (way === 'restore') await restore(server.database, file);
+  return { ...server, now, close: () => server.close().finally(() => rmSync(folder, { recursive: true })) };
 }

@@ -38,6 +38,11 @@ export const htmlPage = (status) => ({
   headers: { 'content-type': 'text/html' },
   data: '<html>Wi-Fi login</html>',
 });
+export const refusing = (status, code) => () => ({
+  status,
+  headers: {},
+  data: JSON.stringify({ code, problems: [{ code }] }),
+});
 export const OFFLINE = () => noAnswer();
 export const ONLINE = (send) => send();
 export const LOSES_REPLY = (send) => send().then(() => noAnswer());
