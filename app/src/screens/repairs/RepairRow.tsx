@@ -14,6 +14,7 @@ import {
 } from '@repair-shop/core';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useAppearance } from '../../../context/AppearanceContext';
 import Pill, { type PillTone } from '../../components/Pill';
 import Tappable from '../../components/Tappable';
 import Text from '../../components/Text';
@@ -28,6 +29,7 @@ import MoveSheet from './moves/MoveSheet';
 import { useDebt, useStuckDelivery, useWants } from './order-records';
 import { contactText, promiseText, QUOTE_TONES, statusText, waitText } from './order-text';
 
+const MOVE_WIDTH = 104;
 const STATUS_TONES: Record<RepairStatus, PillTone> = {
   received: 'primary',
   diagnosing: 'primary',
@@ -87,6 +89,7 @@ function balanceText({ kind, cents }: Balance, currency: string): string | null 
 
 function RepairRow({ repair, now, edit, flush, showsPromise }: Props): ReactElement {
   const { currency, timeZone } = useShop();
+  const moveWidth = MOVE_WIDTH * useAppearance().fontScale;
   const customer = useRecord('customer', repair.customerId);
   const technician = useRecord('member', repair.technicianId);
   const balance = likelyBalance(repair, useDebt(repair.id));
@@ -124,7 +127,10 @@ function RepairRow({ repair, now, edit, flush, showsPromise }: Props): ReactElem
         <Text size="secondary" tone="muted" numberOfLines={1}>
           {joined(customer?.name ?? repair.customerName, repair.reportedFault)}
         </Text>
-        <View className={`min-h-8 flex-row flex-wrap content-center items-center gap-x-1 ${next ? 'pe-28' : ''}`}>
+        <View
+          className="min-h-8 flex-row flex-wrap content-center items-center gap-x-1"
+          style={next ? { paddingEnd: moveWidth } : undefined}
+        >
           {marks.map((mark) => (
             <Pill key={mark.label} {...mark} />
           ))}
@@ -138,7 +144,8 @@ function RepairRow({ repair, now, edit, flush, showsPromise }: Props): ReactElem
           role="button"
           aria-label={`${t(`move.${next}`)} ${orderCode(repair)}`}
           onPress={() => edit(<MoveSheet id={repair.id} to={next} />)}
-          className="absolute bottom-0 end-4 min-h-11 w-[104px] justify-center active:opacity-60"
+          style={{ width: moveWidth }}
+          className="absolute bottom-0 end-4 min-h-11 justify-center active:opacity-60"
         >
           <Text
             size="caption"
