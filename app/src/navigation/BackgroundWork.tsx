@@ -4,42 +4,25 @@ import { useEffect } from 'react';
 import { useSync } from '../../context/ShopContext';
 import { showNotice } from '../components/Toasts';
 import { useLogoCopy } from '../data/logo';
-import { useShop, useTable } from '../data/records';
+import { useShop, useShopState } from '../data/records';
 import { remember, useNotices, useSession } from '../data/session';
 import { scheduleReminders, type LocalReminder } from '../device/reminders';
 import { t } from '../i18n';
-import { fieldLabel, valueText } from '../i18n/fields';
-import { isolated, joined } from '../i18n/format';
+import { isolated } from '../i18n/format';
 import { problemText } from '../i18n/problems';
 import { usePhotoWork } from '../screens/repairs/photos/usePhotoWork';
 
+/** Draws the eye. What lasts is the notice on the record and under Unsent. */
 function useNoticeToasts(): void {
-  const { replica } = useSync();
-  const shop = useShop();
-  const unseen = useNotices((state) => state.unseen);
+  const notice = useNotices(({ unseen }) => unseen.find(({ kind }) => kind === 'refused') ?? unseen.at(-1));
   useEffect(() => {
-    const last = unseen.at(-1);
-    if (!last) return;
-    const { tables } = replica.store.getState();
-    const lines = unseen.flatMap((notice) => {
-      const about = unseen.length > 1 && notice.write.subject;
-      if (notice.kind === 'refused') return joined(about, problemText(notice.problem));
-      if (notice.lostValues.length === 0) return joined(about, t('bothKept'));
-      return notice.lostValues.map(({ field, kept, lost }) =>
-        joined(
-          about,
-          t('valueLost', {
-            field: fieldLabel(field),
-            kept: valueText(field, kept, tables, shop),
-            lost: valueText(field, lost, tables, shop),
-          }),
-        ),
-      );
-    });
-    const subject = isolated(last.write.subject || t(`action.${last.write.action}`));
-    showNotice(t(`notice.${last.kind}`, { subject }), lines.join('\n'));
+    if (!notice) return;
+    const subject = isolated(notice.write.subject || t(`action.${notice.write.action}`));
+    const detail =
+      notice.kind === 'refused' ? problemText(notice.problem) : t(notice.lostValues[0] ? 'laterKept' : 'bothKept');
+    showNotice(t(`notice.${notice.kind}`, { subject }), detail);
     useNotices.setState({ unseen: [] });
-  }, [unseen, replica, shop]);
+  }, [notice]);
 }
 
 /** Lets the screen be drawn first. */
@@ -59,8 +42,10 @@ useSession.subscribe(({ sync }, before) => before.sync && !sync && remind([]));
 function useReminders(): void {
   const { replica } = useSync();
   const { timeZone } = useShop();
-  const installments = useTable('installment');
+  // Rebuilt from a part of the installments, the reminders would lose the rest.
+  const installments = useShopState(({ complete, tables }) => complete.has('installment') && tables.installment);
   useEffect(() => {
+    if (!installments) return;
     const timer = setTimeout(() => {
       const due = remindersAfter(installments.values(), replica.clock.now(), timeZone);
       remind(due.map(({ at, count }) => ({ at, title: t('dueToday'), body: t('installmentsDue', { count }) })));

@@ -15,6 +15,53 @@ export const sync = {
       other: '{{count}} تغيير يحتاج مراجعة',
     },
   ],
+  unsentCount: ['{{count}} not sent yet', 'لم يُرسل بعد: {{count}}'],
+  photosWaiting: [
+    { one: '{{count}} photo to send', other: '{{count}} photos to send' },
+    {
+      zero: 'لا صور للإرسال',
+      one: 'صورة للإرسال',
+      two: 'صورتان للإرسال',
+      few: '{{count}} صور للإرسال',
+      many: '{{count}} صورة للإرسال',
+      other: '{{count}} صورة للإرسال',
+    },
+  ],
+  offlineDetail: [
+    'The server cannot be reached. Keep working: changes are stored on this device and sent when it answers.',
+    'لا يمكن الوصول إلى الخادم. تابع عملك: تُحفظ التغييرات على هذا الجهاز وتُرسل عند عودة الاتصال.',
+  ],
+  downloadProgress: ['Downloading the shop: {{percent}}%', 'جارٍ تنزيل بيانات المحل: {{percent}}%'],
+  downloadStopped: ['Only {{percent}}% of the shop is here', 'نُزّل {{percent}}% فقط من بيانات المحل'],
+  downloadDetail: [
+    'You can work meanwhile. If the connection drops, it goes on from where it stopped.',
+    'يمكنك العمل أثناء ذلك. وإن انقطع الاتصال يُستكمل التنزيل من حيث توقف.',
+  ],
+  storageTooSmall: ['The shop does not fit on this device', 'لا تتسع ذاكرة هذا الجهاز لبيانات المحل'],
+  storageTooSmallDetail: [
+    'Its records are read from the server, so after a restart they need a connection. Free some space to work offline.',
+    'تُقرأ السجلات من الخادم، لذا تحتاج إلى اتصال بعد إعادة التشغيل. حرّر بعض المساحة لتعمل دون اتصال.',
+  ],
+  serverRestored: ['The server went back to an older copy', 'عاد الخادم إلى نسخة أقدم'],
+  serverRestoredDetail: [
+    {
+      one: 'It no longer has {{count}} change that this device sent.',
+      other: 'It no longer has {{count}} changes that this device sent.',
+    },
+    {
+      zero: 'لم يفقد شيئًا مما أرسله هذا الجهاز.',
+      one: 'فقدَ تغييرًا واحدًا أرسله هذا الجهاز.',
+      two: 'فقدَ تغييرين أرسلهما هذا الجهاز.',
+      few: 'فقدَ {{count}} تغييرات أرسلها هذا الجهاز.',
+      many: 'فقدَ {{count}} تغييرًا أرسلها هذا الجهاز.',
+      other: 'فقدَ {{count}} تغيير أرسلها هذا الجهاز.',
+    },
+  ],
+  lostByRestore: ['No longer on the server', 'لم يعد على الخادم'],
+  discardLost: [
+    'These changes will stay missing from the shop’s records, with any money that they took.',
+    'ستبقى هذه التغييرات ناقصة من سجلات المحل، مع ما قُبض فيها من مبالغ.',
+  ],
   unsentKept: [
     {
       one: '{{count}} change has not been sent. It stays on this device until you sign in again.',
@@ -42,7 +89,7 @@ export const sync = {
   'notice.conflict': ['{{subject}} was also edited on another device', 'عُدّل {{subject}} من جهاز آخر أيضًا'],
   'notice.refused': ['Needs attention: {{subject}}', 'يحتاج مراجعة: {{subject}}'],
   bothKept: ['Both edits were kept.', 'حُفظ التعديلان.'],
-  valueLost: ['{{field}}: kept {{kept}}, not {{lost}}', '{{field}}: اعتُمد {{kept}} بدل {{lost}}'],
+  laterKept: ['The later edit was kept. The record shows both.', 'اعتُمد التعديل الأحدث، والقيمتان ظاهرتان في السجل.'],
   editedTwice: ['Edited on two devices at once', 'عُدّل من جهازين في الوقت نفسه'],
   valueKept: ['Kept', 'القيمة المعتمدة'],
   valueNotKept: ['Not kept', 'القيمة غير المعتمدة'],

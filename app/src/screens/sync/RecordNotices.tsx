@@ -1,20 +1,21 @@
 import type { EditableType } from '@repair-shop/core';
-import { memo, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Button from '../../components/Button';
 import Text from '../../components/Text';
-import { useMe, useRecord, useRecords, useShop, useShopState, useTable } from '../../data/records';
+import { useShopState } from '../../data/records';
 import type { QueuedWrite } from '../../data/sync/queue';
 import { t } from '../../i18n';
 import { joined } from '../../i18n/format';
 import { go } from '../../navigation/go';
 import { concerns } from './concerns';
-import { lossesIn, type Loss } from './losses';
 import LossNotice from './LossNotice';
 import Notice from './Notice';
 import RefusalNotice from './RefusalNotice';
+import RestoreNotice from './RestoreNotice';
+import { useLossesOf } from './useLosses';
 import { useWriteFigures } from './useWriteFigures';
-import { writeFigures, writeTitle } from './write-text';
+import { movesMoney, writeTitle } from './write-text';
 
 /** Of each kind of notice. The rest are under Unsent, so that the record itself stays in view. */
 const MOST_SHOWN = 3;
@@ -24,43 +25,34 @@ interface Props {
   id: string;
 }
 
-/** An order answers for its findings too, and Settings for the team. */
-function useLossesOf({ type, id }: Props): Loss[] {
-  const me = useMe();
-  const record = useRecord(type, id);
-  const findings = useRecords('repairFinding', { repairId: id });
-  const members = useTable('member');
-  return [
-    ...(type !== 'sale' && record && 'edits' in record ? lossesIn(type, [record], me.id) : []),
-    ...lossesIn('repairFinding', findings, me.id),
-    ...(type === 'shop' ? lossesIn('member', members.values(), me.id) : []),
-  ];
+function WriteLine({ write }: { write: QueuedWrite }): ReactElement {
+  const figures = useWriteFigures(write);
+  return <Text size="secondary">{joined(writeTitle(write), figures)}</Text>;
 }
 
-function WaitingLine({ write }: { write: QueuedWrite }): ReactElement {
-  return <Text size="secondary">{joined(writeTitle(write), useWriteFigures(write))}</Text>;
+/** Money first, and then the latest; in the order they were made. */
+function mostTelling(writes: QueuedWrite[]): QueuedWrite[] {
+  const chosen = [...writes.filter((write) => !movesMoney(write)), ...writes.filter(movesMoney)].slice(-MOST_SHOWN);
+  return writes.filter((write) => chosen.includes(write));
 }
 
 /** What the server lacks of a record, and what a conflict cost it. It draws nothing when all is well. */
-function RecordNotices({ type, id }: Props): ReactElement | null {
-  const { currency } = useShop();
-  const losses = useLossesOf({ type, id });
-  const { tables, waiting, refused, held, connection, paused } = useShopState((state) => state);
-  const isBehind = connection === 'offline' || paused !== null;
-  const own = useMemo(
-    () => [...refused, ...waiting].filter((write) => concerns(write, type, id, tables)),
-    [refused, waiting, type, id, tables],
-  );
-  const refusals = own.filter(({ problems }) => problems);
-  const unsent = own.filter(({ key, problems }) => !problems && (isBehind || held.has(key)));
-  if (refusals.length + unsent.length + losses.length === 0) return null;
+export default function RecordNotices({ type, id }: Props): ReactElement | null {
+  const isOwn = (write: QueuedWrite): boolean => concerns(write, type, id);
+  const losses = useLossesOf(type, id);
+  const refused = useShopState((state) => state.refused).filter(isOwn);
+  const lost = useShopState((state) => state.lost).filter(isOwn);
+  // Offline it comes with the save, and does not push the page down under a thumb some seconds later.
+  const unsent = useShopState((state) => (state.connection === 'offline' ? state.waiting : state.unsent)).filter(isOwn);
+  if (refused.length + lost.length + unsent.length + losses.length === 0) return null;
 
-  const rank = (write: QueuedWrite): number => (writeFigures(write, tables, currency) ? 1 : 0);
-  const worthShowing = new Set([...unsent].sort((a, b) => rank(a) - rank(b)).slice(-MOST_SHOWN));
-  const hiddenCount = unsent.length - worthShowing.size + Math.max(0, refusals.length - MOST_SHOWN);
+  const lines = (writes: QueuedWrite[]): ReactElement[] =>
+    mostTelling(writes).map((write) => <WriteLine key={write.key} write={write} />);
+  const hiddenCount = [refused, lost, unsent].flatMap((writes) => writes.slice(MOST_SHOWN)).length;
   return (
     <View className="gap-2">
-      {refusals.slice(0, MOST_SHOWN).map((write) => (
+      {lost.length > 0 && <RestoreNotice>{lines(lost)}</RestoreNotice>}
+      {refused.slice(0, MOST_SHOWN).map((write) => (
         <RefusalNotice key={write.key} write={write} named={type !== 'repair'} />
       ))}
       {losses.map((loss) => (
@@ -68,7 +60,7 @@ function RecordNotices({ type, id }: Props): ReactElement | null {
       ))}
       {unsent.length > 0 && (
         <Notice tone="muted" icon="cloud-upload-outline" title={t('notSentYet')}>
-          {unsent.map((write) => worthShowing.has(write) && <WaitingLine key={write.key} write={write} />)}
+          {lines(unsent)}
         </Notice>
       )}
       {hiddenCount > 0 && (
@@ -77,5 +69,3 @@ function RecordNotices({ type, id }: Props): ReactElement | null {
     </View>
   );
 }
-
-export default memo(RecordNotices);

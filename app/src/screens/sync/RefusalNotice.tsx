@@ -1,18 +1,18 @@
+import type { RefusalCode } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import { useSync } from '../../../context/ShopContext';
 import Button from '../../components/Button';
 import ConfirmSheet from '../../components/ConfirmSheet';
 import { openSheet } from '../../components/sheets';
 import Text from '../../components/Text';
-import { showNotice } from '../../components/Toasts';
 import type { QueuedWrite } from '../../data/sync/queue';
 import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
 import { joined } from '../../i18n/format';
-import { failureText, problemText } from '../../i18n/problems';
-import { correctable } from './correctable';
-import CorrectSheet from './CorrectSheet';
+import { problemText } from '../../i18n/problems';
 import Notice from './Notice';
+import { showFailure } from './showFailure';
+import { useCorrection } from './useCorrection';
 import { useWriteFigures } from './useWriteFigures';
 import { writeTitle } from './write-text';
 
@@ -22,15 +22,17 @@ interface Props {
   named?: boolean;
 }
 
-function showFailure(error: unknown): void {
-  showNotice(failureText(error));
-}
+/** An order never opens again, so no correction or second try can get past these. */
+const FINAL: readonly RefusalCode[] = ['order_closed', 'already_delivered'];
 
 export default function RefusalNotice({ write, named }: Props): ReactElement {
   const { replica } = useSync();
   const { moment } = useFormat();
   const figures = useWriteFigures(write);
-  const correct = correctable(write.input).length > 0 && (() => openSheet(<CorrectSheet write={write} />));
+  const correct = useCorrection(write);
+  const problems = write.problems ?? [];
+  const isFinal = problems.some(({ code }) => FINAL.includes(code));
+  const mayPassUnchanged = !isFinal && problems.every(({ code }) => code !== 'currency_changed');
   const retry = (): void => void replica.retry(write.key).catch(showFailure);
   const discard = (): void =>
     openSheet(
@@ -48,8 +50,8 @@ export default function RefusalNotice({ write, named }: Props): ReactElement {
       title={t('needsAttention')}
       actions={
         <>
-          {correct && <Button small look="outlined" label={t('correct')} onPress={correct} />}
-          <Button small look="outlined" label={t('retry')} onPress={retry} />
+          {correct && !isFinal && <Button small look="outlined" label={t('correct')} onPress={correct} />}
+          {mayPassUnchanged && <Button small look="outlined" label={t('retry')} onPress={retry} />}
           <Button small look="quietDanger" label={t('discard')} onPress={discard} />
         </>
       }
@@ -58,7 +60,7 @@ export default function RefusalNotice({ write, named }: Props): ReactElement {
       {figures ? <Text size="secondary">{figures}</Text> : null}
       <Text size="secondary">{moment(write.at)}</Text>
       <Text size="secondary" weight="medium" tone="danger">
-        {[...new Set(write.problems?.map(problemText))].join('\n')}
+        {[...new Set(problems.map(problemText))].join('\n')}
       </Text>
     </Notice>
   );

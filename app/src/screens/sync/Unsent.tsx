@@ -1,86 +1,84 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSync } from '../../../context/ShopContext';
-import Banner from '../../components/Banner';
-import Button from '../../components/Button';
-import ConfirmSheet from '../../components/ConfirmSheet';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import Page from '../../components/Page';
 import Pill from '../../components/Pill';
 import RecordList from '../../components/RecordList';
 import Row from '../../components/Row';
-import { openSheet } from '../../components/sheets';
 import Text from '../../components/Text';
-import { showNotice } from '../../components/Toasts';
+import { useUnsentPhotos } from '../../data/photos/hooks';
 import { useShopState } from '../../data/records';
 import type { QueuedWrite } from '../../data/sync/queue';
 import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
 import { joined } from '../../i18n/format';
-import { failureText, problemText } from '../../i18n/problems';
-import { correctable } from './correctable';
-import CorrectSheet from './CorrectSheet';
+import DeviceNotices from './DeviceNotices';
+import type { Loss } from './losses';
+import LossNotice from './LossNotice';
+import RefusalNotice from './RefusalNotice';
+import { useLosses } from './useLosses';
+import { useWriteFigures } from './useWriteFigures';
+import { writeTitle } from './write-text';
+
+interface Listed {
+  id: string;
+  write: QueuedWrite;
+  lostByRestore: boolean;
+}
+
+function listed(writes: QueuedWrite[], lostByRestore = false): Listed[] {
+  return writes.map((write) => ({ id: write.key, write, lostByRestore }));
+}
+
+function WriteRow({ write, lostByRestore }: Listed): ReactElement {
+  const { moment } = useFormat();
+  const figures = useWriteFigures(write);
+  const isHeld = useShopState(({ held }) => held.has(write.key));
+  return (
+    <Row title={writeTitle(write)} detail={joined(write.subject, moment(write.at))}>
+      {figures ? <Text size="secondary">{figures}</Text> : null}
+      <View className="mt-1">
+        {lostByRestore ? (
+          <Pill tone="danger" label={t('lostByRestore')} />
+        ) : (
+          <Pill tone={isHeld ? 'warn' : 'muted'} label={t(isHeld ? 'heldBack' : 'waitingToSend')} />
+        )}
+      </View>
+    </Row>
+  );
+}
+
+function renderRow(row: Listed | Loss): ReactElement {
+  if ('write' in row && !row.write.problems) return <WriteRow {...row} />;
+  return (
+    <View className="px-4 pb-1 pt-3">
+      {'write' in row ? <RefusalNotice named write={row.write} /> : <LossNotice named loss={row} />}
+    </View>
+  );
+}
 
 export default function Unsent(): ReactElement {
   const sync = useSync();
-  const { refused, waiting, held, paused } = useShopState((state) => state);
-  const { moment } = useFormat();
-  const rows = useMemo(() => [...refused, ...waiting].map((write) => ({ id: write.key, write })), [refused, waiting]);
-  const report = (work: Promise<void>): void => void work.catch((error: unknown) => showNotice(failureText(error)));
-  const renderRow = ({ write }: { write: QueuedWrite }): ReactElement => {
-    const { key, problems } = write;
-    const discard = (): void =>
-      openSheet(
-        <ConfirmSheet
-          title={t('discard')}
-          detail={t('discardWrite')}
-          confirm={t('discard')}
-          onConfirm={() => report(sync.replica.discard(key))}
-        />,
-      );
-    return (
-      <Row title={t(`action.${write.action}`)} detail={joined(write.subject, moment(write.at))}>
-        <Pill
-          tone={problems ? 'danger' : 'muted'}
-          label={t(problems ? 'needsAttention' : held.has(key) ? 'heldBack' : 'waitingToSend')}
-        />
-        {problems?.[0] && (
-          <>
-            <Text size="secondary" tone="danger">
-              {problemText(problems[0])}
-            </Text>
-            <View className="mt-2 flex-row flex-wrap gap-2">
-              <Button small look="outlined" label={t('retry')} onPress={() => report(sync.replica.retry(key))} />
-              {correctable(write.input).length > 0 && (
-                <Button
-                  small
-                  look="outlined"
-                  label={t('correct')}
-                  onPress={() => openSheet(<CorrectSheet write={write} />)}
-                />
-              )}
-              <Button small look="quietDanger" label={t('discard')} onPress={discard} />
-            </View>
-          </>
-        )}
-      </Row>
-    );
-  };
+  const lost = useShopState((state) => state.lost);
+  const refused = useShopState((state) => state.refused);
+  const waiting = useShopState((state) => state.waiting);
+  const loading = useShopState((state) => state.loading);
+  const losses = useLosses();
+  const hasPhotos = useUnsentPhotos().length > 0;
   return (
     <Page
       title={t('unsent')}
       body="list"
       actions={<IconButton icon="refresh" label={t('sendNow')} onPress={() => sync.wake()} />}
     >
-      {paused && (
-        <View className="p-4">
-          <Banner tone="warn" text={t(`refusal.${paused}`)} />
-        </View>
-      )}
       <RecordList
-        rows={rows}
+        rows={[...listed(lost, true), ...listed(refused), ...losses, ...listed(waiting)]}
         renderRow={renderRow}
+        header={<DeviceNotices />}
+        status={loading ? 'loading' : 'ready'}
+        whole={!hasPhotos}
         empty={<EmptyState icon="cloud-done-outline" title={t('allSent')} />}
       />
     </Page>

@@ -12,6 +12,8 @@ const TEXTS = [
   'sku',
   'reason',
   'category',
+  'shelf',
+  'leftWith',
 ];
 
 export interface Correctable {

@@ -4,12 +4,17 @@ import { hasString, t } from '../../i18n';
 import { fieldLabel } from '../../i18n/fields';
 import { formatPrice, isolated, joined, latin } from '../../i18n/format';
 
-type Described = Pick<QueuedWrite, 'action' | 'input'> & { currency?: string | null };
+type Described = Pick<QueuedWrite, 'action' | 'input' | 'currency'>;
 type Goods = { itemId?: string; qty?: number; qtyDelta?: number };
 
 /** The currency that a write's amounts were typed in, which the shop may since have changed. */
 export function currencyOf(write: Described, shopCurrency: string): string {
   return write.currency ?? shopCurrency;
+}
+
+export function movesMoney({ action, input }: Described): boolean {
+  const { amountCents, depositCents, paidCents } = input;
+  return action === 'createSale' || action === 'returnSale' || [amountCents, depositCents, paidCents].some(Boolean);
 }
 
 export function writeTitle({ action, input }: Described): string {
