@@ -9,8 +9,12 @@ jest.useFakeTimers();
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 
 // Each row of the Repairs list has one of these, and draws it whenever the row is drawn.
-const mockStatusPill = jest.fn(() => null);
-jest.mock('../../src/screens/repairs/StatusPill', () => (props) => mockStatusPill(props));
+const mockPill = jest.fn(() => null);
+jest.mock('../../src/components/Pill', () => ({
+  ...jest.requireActual('../../src/components/Pill'),
+  __esModule: true,
+  default: ({ label }) => mockPill(label),
+}));
 
 async function stockedShop(locale) {
   const shop = new TestShop();
@@ -82,9 +86,9 @@ test('a change to one order redraws its row alone', async () => {
   const { shop, repairs } = await stockedShop('en');
   const replica = await openShop(shop);
   await press('Repairs', 'tab');
-  mockStatusPill.mockClear();
+  mockPill.mockClear();
   const input = { repairId: repairs[1].id, status: 'diagnosing' };
   await act(() => replica.submit({ action: 'moveRepair', input, key: newId() }));
   await settle();
-  expect(mockStatusPill.mock.calls).toEqual([[{ status: 'diagnosing' }]]);
+  expect(mockPill.mock.calls).toEqual([['Diagnosing']]);
 });

@@ -22,7 +22,7 @@ interface Props {
   named?: boolean;
 }
 
-/** An order never opens again, so no correction or second try can get past these. */
+/** An order never opens again, so these will be the answer every time. */
 const FINAL: readonly RefusalCode[] = ['order_closed', 'already_delivered'];
 
 export default function RefusalNotice({ write, named }: Props): ReactElement {
@@ -32,6 +32,8 @@ export default function RefusalNotice({ write, named }: Props): ReactElement {
   const correct = useCorrection(write);
   const problems = write.problems ?? [];
   const isFinal = problems.some(({ code }) => FINAL.includes(code));
+  // Money taken for a closed order can still go to what its customer owes.
+  const mayPassCorrected = !isFinal || write.action === 'recordPayment';
   const mayPassUnchanged = !isFinal && problems.every(({ code }) => code !== 'currency_changed');
   const retry = (): void => void replica.retry(write.key).catch(showFailure);
   const discard = (): void =>
@@ -50,7 +52,7 @@ export default function RefusalNotice({ write, named }: Props): ReactElement {
       title={t('needsAttention')}
       actions={
         <>
-          {correct && !isFinal && <Button small look="outlined" label={t('correct')} onPress={correct} />}
+          {correct && mayPassCorrected && <Button small look="outlined" label={t('correct')} onPress={correct} />}
           {mayPassUnchanged && <Button small look="outlined" label={t('retry')} onPress={retry} />}
           <Button small look="quietDanger" label={t('discard')} onPress={discard} />
         </>

@@ -7,6 +7,7 @@ import { withRecords } from '../../../src/data/sync/cache';
 import { Replica } from '../../../src/data/sync/replica';
 import { ShopSync } from '../../../src/data/sync/shop-sync';
 import { secrets } from '../../../src/device/secrets';
+import { storage } from '../../../src/device/storage';
 import ShopRoutes from '../../../src/navigation/ShopRoutes';
 
 export const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
@@ -17,7 +18,7 @@ export async function openShop(shop) {
   const [member] = shop.all('member');
   const scope = { serverUrl: 'https://shop.example', shopId: member.shopId, memberId: member.id };
   const signedIn = { shop: shop.settings, member, serverTime: shop.now };
-  const replica = await Replica.open({ scope, deviceId: member.id, storage: AsyncStorage, secrets, signedIn });
+  const replica = await Replica.open({ scope, deviceId: member.id, storage, secrets, signedIn });
   await replica.confirm((cache) => ({ ...withRecords(cache, shop.records), cursor: 'downloaded' }));
   replica.store.setState({ connection: 'offline' });
   const noNetwork = () => Promise.reject(new Error('Offline'));

@@ -7,7 +7,7 @@ const unboxed = () => ({
   forcesRtl: false,
   reloads: 0,
   notifications: { userAllows: true, isGranted: false, questions: 0, channels: new Set(), pending: [] },
-  printer: { userCancels: false, pdfs: new Map(), printed: [] },
+  printer: { userCancels: false, dialogs: 0, pdfs: new Map(), printed: [] },
   shared: [],
 });
 

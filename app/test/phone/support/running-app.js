@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { realFetch } from './native/networking';
 import { phone, resetPhone } from './phone';
 
-const PATIENCE = { timeout: 60_000, interval: 25 };
+const PATIENCE = { timeout: 30_000, interval: 25 };
 const realTimers = { setTimeout, setInterval };
 const timers = new Set();
 /** The testing library, as loaded with the app that is now running. */
@@ -35,7 +35,7 @@ export function launch() {
 }
 
 /** Gives each test of the file a new phone, and all of them one real server, in a process of its own. */
-export function withPhoneAndServer() {
+export function withPhoneAndServer({ dataOfRelease = '' } = {}) {
   const server = {};
   let child;
   beforeAll(async () => {
@@ -47,15 +47,15 @@ export function withPhoneAndServer() {
         return timer;
       };
     phone.onReload = () => {
-      phone.processId++;
+      kill();
       setTimeout(launch);
     };
-    child = fork(require.resolve('./serve.mjs'), { execArgv: ['--import', 'tsx'] });
+    child = fork(require.resolve('./serve.mjs'), [dataOfRelease], { execArgv: ['--import', 'tsx'] });
     [server.url] = await once(child, 'message');
   });
   beforeEach(resetPhone);
   afterEach(kill);
-  afterAll(() => child.kill());
+  afterAll(() => child.disconnect());
   return server;
 }
 
@@ -84,10 +84,13 @@ function find(what, query) {
   });
 }
 
-export const see = (words) => find(`text ${words}`, (screen) => screen.queryAllByText(words));
+export const see = (words, role) =>
+  find(`${role ?? 'text'} ${words}`, (screen) =>
+    role ? screen.queryAllByRole(role, { name: words, disabled: false }) : screen.queryAllByText(words),
+  );
 
 export async function tap(name, role = 'button') {
-  const control = await find(`${role} ${name}`, (screen) => screen.queryAllByRole(role, { name, disabled: false }));
+  const control = await see(name, role);
   library.fireEvent.press(control);
 }
 
