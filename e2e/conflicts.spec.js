@@ -198,7 +198,7 @@ test('a sale with a line out of stock is corrected in its own form, while its pa
     await tap(page, 'Add to cart');
     await press(sheet(page).getByText(name));
   }
-  await tap(page, 'On debt', 'radio');
+  await tap(page, 'Debt', 'radio');
   await fill(page, { Customer: 'Ahmed' });
   await press(text(page, 'Ahmed Ali'));
   await tap(page, 'Complete sale');
@@ -214,7 +214,7 @@ test('a sale with a line out of stock is corrected in its own form, while its pa
   await expect(text(page, 'Waits for an earlier change')).toBeVisible();
   expect(await owner.list('/payments')).toEqual([]);
   await tap(page, 'Correct');
-  await tap(page, 'Remove A52 screen');
+  await tap(page, 'Remove');
   await tap(page, 'Complete sale');
   await expect.poll(() => owner.list('/debts')).toMatchObject([{ amountCents: 15_00, paidCents: 10_00 }]);
 });
