@@ -12,6 +12,7 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useList } from '../../data/lists';
 import { useRecord } from '../../data/records';
+import { useBundle } from '../../data/remote';
 import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
 import { joined, latin } from '../../i18n/format';
@@ -30,13 +31,14 @@ export default function ItemDetail({
     params: { id },
   },
 }: ScreenProps<'ItemDetail'>): ReactElement {
+  const bundle = useBundle('item', id);
   const item = useRecord('item', id);
   const { edit } = useEditing();
   const { money, moment } = useFormat();
   const remove = useDelete();
   const write = useWrite();
   const movements = useList('stockMovement', { filters: { itemId: id } });
-  if (!item) return <LoadingPage title={t('tab.Inventory')} {...movements} />;
+  if (!item) return <LoadingPage title={t('tab.Inventory')} {...bundle} />;
   const header = (
     <View className="gap-3 p-4 pb-1">
       <RecordNotices type="item" id={id} />
