@@ -2,10 +2,10 @@ import * as z from 'zod';
 import * as field from '../input/fields';
 import { LIMITS } from '../input/limits';
 import { validPhone } from '../input/phone';
-import { REPAIR_STATUSES } from '../records/choices';
+import { REPAIR_STATUSES, type RepairStatus } from '../records/choices';
 import type { Records, RecordType } from '../records/schemas';
 import { cleanImei } from '../repairs/imei';
-import { END_OF_DAY } from '../repairs/stages';
+import { END_OF_DAY, isOpenStage } from '../repairs/stages';
 import type { Condition } from './conditions';
 
 export const NO_TECHNICIAN = 'none';
@@ -69,6 +69,12 @@ const late: Filter<keyof Records['repair'], boolean> = {
   },
 };
 
+/** Open and closed orders are indexed apart. */
+const status: Filter<'status' | 'closedDay', RepairStatus> = {
+  schema: z.enum(REPAIR_STATUSES),
+  where: (stage) => [['status', '=', stage], isOpenStage(stage) ? OPEN : ['closedDay', '!=', null]],
+};
+
 const technicianId: Filter<'technicianId', string> = {
   schema: z.union([field.id, z.literal(NO_TECHNICIAN)]),
   where: (id) => [['technicianId', '=', id === NO_TECHNICIAN ? null : id]],
@@ -99,12 +105,12 @@ export const LISTS = {
       lowStock: only(['archived', '=', false], ['oneOff', '=', false], ['qty', '<=', { field: 'minQty' }]),
     },
   },
-  stockMovement: { path: 'stock-movements', filters: ids('itemId') },
+  stockMovement: { path: 'stock-movements', filters: ids('itemId'), unindexed: true },
   repair: {
     path: 'repairs',
     filters: {
       ...ids('customerId', 'comebackOf'),
-      status: equal('status', z.enum(REPAIR_STATUSES)),
+      status,
       imei: equal('imei', field.text(LIMITS.name).transform(cleanImei)),
       technicianId,
       open: only(OPEN),

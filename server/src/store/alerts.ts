@@ -6,7 +6,7 @@ const cursorOf = (alert: Alert): string => `${alert.createdAt}_${alert.id}`;
 
 export async function readAlerts(reader: ShopReader, shop: Pick<Shop, 'timeZone'>, now: string): Promise<Alert[]> {
   const items = await reader.select('item', 'low', {}, (query) => query.where('r.lowSince', 'is not', null));
-  const repairs = await reader.find('repair', { status: 'ready' });
+  const repairs = await reader.find('repair', { closedDay: null, status: 'ready' });
   const installments = await reader.select('installment', 'due by', { today: dayOf(now, shop.timeZone) }, (query, $) =>
     query.where('r.status', '=', 'due').where('r.dueDate', '<=', $('today')),
   );

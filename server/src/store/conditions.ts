@@ -10,8 +10,11 @@ export interface Clause {
   sql($: Bind): RawBuilder<boolean>;
 }
 
-/** Texts are bound. Numbers and flags are written out, so that a partial index can be seen to apply. */
-export function clauseOf(conditions: readonly Condition[]): Clause {
+/**
+ * Texts are bound. Numbers and flags are written out, so that a partial index can be seen to apply.
+ * The `unindexed` fields get a plus, which keeps SQLite from going by their index.
+ */
+export function clauseOf(conditions: readonly Condition[], unindexed: readonly string[] = []): Clause {
   const values: Row = {};
   let bound = 0;
   function read(condition: Condition): Omit<Clause, 'values'> {
@@ -25,9 +28,11 @@ export function clauseOf(conditions: readonly Condition[]): Clause {
       };
     }
     const [field, operator, value] = condition;
+    const column = (): RawBuilder<unknown> =>
+      sql`${sql.raw(unindexed.includes(field) ? '+' : '')}${sql.id('r', field)}`;
     const compared = (name: string, to: ($: Bind) => unknown, by: string = operator): Omit<Clause, 'values'> => ({
       name: field + operator + name,
-      sql: ($) => sql`${sql.id('r', field)} ${sql.raw(by)} ${to($)}`,
+      sql: ($) => sql`${column()} ${sql.raw(by)} ${to($)}`,
     });
     if (value === null) return compared('null', () => sql`null`, operator === '=' ? 'is' : 'is not');
     if (typeof value === 'object') return compared(value.field, () => sql.id('r', value.field));
@@ -36,5 +41,6 @@ export function clauseOf(conditions: readonly Condition[]): Clause {
     values[slot] = value;
     return compared('?', ($) => $(slot));
   }
-  return { ...read({ all: conditions }), values };
+  const all = read({ all: conditions });
+  return { name: `${all.name} ${unindexed.join()}`, values, sql: all.sql };
 }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Compilable, CompiledQuery, Kysely } from 'kysely';
 
 export type Row = Record<string, unknown>;
@@ -21,6 +22,11 @@ export interface Result<T = Row> {
 export type Execute = (text: string, parameters: unknown[]) => Result | Promise<Result>;
 
 type Statement = Pick<CompiledQuery, 'sql' | 'parameters'>;
+
+/** Filters, sorts and words combine in more ways than are worth keeping. */
+export const MOST_STATEMENTS = 1000;
+/** Tests build a query each time that it runs, and so catch two under one name. */
+const CHECKS_NAMES = process.env.NODE_ENV === 'test';
 
 const bind = ((name: string) => new Slot(name)) as Bind;
 const compiled: Record<DatabaseKind, Map<string, Statement>> = { sqlite: new Map(), postgres: new Map() };
@@ -65,10 +71,14 @@ export class Connection {
   }
 
   private start(name: string, values: Row, build: Build): Result | Promise<Result> {
-    let query = compiled[this.kind].get(name);
-    if (!query) {
+    const known = compiled[this.kind];
+    let query = known.get(name);
+    if (!query || CHECKS_NAMES) {
       const { sql, parameters } = build(this.sql, bind).compile();
-      compiled[this.kind].set(name, (query = { sql, parameters }));
+      if (query && !isDeepStrictEqual(query, { sql, parameters }))
+        throw new Error(`Two queries are named "${name}":\n${query.sql}\n${sql}`);
+      if (known.size >= MOST_STATEMENTS) known.clear();
+      known.set(name, (query = { sql, parameters }));
     }
     const parameters = query.parameters.map((value) => (value instanceof Slot ? values[value.name] : value));
     return this.execute(query.sql, parameters);

@@ -125,6 +125,9 @@ function leavesFew(type: ListedType, request: ListRequest<'repair'>): boolean {
   return Boolean(customerId || imei || comebackOf) || (type === 'repair' && listsOnlyOpen(request));
 }
 
+/** SQLite does not know that these leave many. */
+const BROAD_FIELDS = ['status', 'technicianId'];
+
 function ranksOf({ words, orderNumber }: Query): Rank[] {
   return [...(orderNumber ? [RANKS.numbered] : []), ...(words.length > 0 ? [RANKS.exact, RANKS.partial] : [])];
 }
@@ -137,7 +140,8 @@ function waysToRead(
   request: ListRequest<'repair'>,
   { where, sort, query: typed }: ListPlan,
 ): Pick<Stretch, 'rank' | 'clauses' | 'through'>[] {
-  const filter = clauseOf(where);
+  const few = leavesFew(type, request);
+  const filter = clauseOf(where, few && connection.kind === 'sqlite' ? BROAD_FIELDS : []);
   if (!typed || !isSearched(type)) {
     const through = where.length === 0 && sort.by.length === 0 ? 'positions' : 'filter';
     return [{ rank: RANKS.partial, clauses: [filter], through }];
@@ -148,7 +152,7 @@ function waysToRead(
     rank,
     clauses: [filter, rankClause(connection.kind, query, rank)],
     through:
-      rank === RANKS.numbered || leavesFew(type, request)
+      rank === RANKS.numbered || few
         ? 'filter'
         : index.lookUp(connection, type, query, { exact: rank === RANKS.exact, cancelled }),
   }));

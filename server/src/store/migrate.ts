@@ -6,6 +6,7 @@ import * as quickerSearch from './migrations/002-quicker-search';
 import * as offPlan from './migrations/003-off-plan';
 import * as photos from './migrations/004-photos';
 import * as wordSearch from './migrations/005-word-search';
+import * as leanerIndexes from './migrations/006-leaner-indexes';
 
 /** A database's version is how many of these it has had. Released ones never change. */
 export const MIGRATIONS: { up(connection: Connection): Promise<void> }[] = [
@@ -14,6 +15,7 @@ export const MIGRATIONS: { up(connection: Connection): Promise<void> }[] = [
   offPlan,
   photos,
   wordSearch,
+  leanerIndexes,
 ];
 const SERVER_WIDE_LOCK = 7_261_001;
 

@@ -1,11 +1,9 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
-import { Connection, type Execute, type Result, type Row, type Sql } from './connection';
+import { Connection, MOST_STATEMENTS, type Execute, type Result, type Row, type Sql } from './connection';
 import { transactions, type Database, type Hold } from './database';
-import { emptyLog, reserveLog } from './sqlite-log';
 import { sqliteSearch } from './sqlite-search';
 
-const MOST_STATEMENTS = 2000;
 // The system's file cache stands behind these.
 const CACHE_KILOBYTES = { direct: 4000, longRead: 1000 };
 const PAGES_A_PIECE = 500;
@@ -50,6 +48,18 @@ function connect(handle: Sqlite.Database, cacheKilobytes: number): { direct: Con
   return { direct: new Connection('sqlite', sql, inTurn), hold };
 }
 
+/** Empties the write-ahead log, which holds earlier versions of pages. Fails at once while something else reads it. */
+function emptyLog(handle: Sqlite.Database): boolean {
+  handle.pragma('busy_timeout = 0');
+  try {
+    return handle.pragma('wal_checkpoint(TRUNCATE)', { simple: true }) === 0;
+  } catch {
+    return false;
+  } finally {
+    handle.pragma(`busy_timeout = ${BUSY_TIMEOUT_MS}`);
+  }
+}
+
 /** `file` may be `:memory:`. */
 export function openSqlite(file: string): Database {
   const handle = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
@@ -64,8 +74,7 @@ export function openSqlite(file: string): Database {
   function wipeErased(): void {
     wiping ??= setTimeout(() => {
       wiping = undefined;
-      if (emptyLog(handle)) reserveLog(handle);
-      else wipeErased();
+      if (!emptyLog(handle)) wipeErased();
     }, WIPE_AFTER_MS).unref();
   }
   async function withReader<T>(work: (reader: Sqlite.Database) => Promise<T>): Promise<T> {
@@ -74,7 +83,6 @@ export function openSqlite(file: string): Database {
   }
   // A server that was killed may have left something in the log.
   wipeErased();
-  reserveLog(handle);
   return {
     direct,
     search: sqliteSearch,

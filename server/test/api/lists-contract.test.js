@@ -147,8 +147,8 @@ async function onServer(type, { filters, ...rest }, limit) {
 
 function valuesOf(type, name) {
   if (LISTS[type].filters[name].schema.type === 'boolean') return [true, false];
-  const held = new Set(tables[type].values().map((record) => record[name]));
-  const values = [...held].filter(Boolean).sort();
+  const held = new Set(onDevice(type, {}).map((id) => tables[type].get(id)[name]));
+  const values = [...held].filter(Boolean);
   return name === 'status' ? values : [values[0], ...(name === 'technicianId' ? [NO_TECHNICIAN] : [])];
 }
 

@@ -28,7 +28,7 @@ async function unmigrated(file) {
 
 async function restored(file) {
   const server = await startServer();
-  await restore(server.database, file);
+  await restore(server.database, file, { keepNumbers: true });
   return server;
 }
 
