@@ -3,7 +3,6 @@ import {
   comparerOf,
   emptyTables,
   listsOnlyOpen,
-  matches,
   planList,
   rankIn,
   RANKS,
@@ -14,7 +13,6 @@ import {
   type ListFilters,
   type ListPlan,
   type ListRequest,
-  type Match,
   type Rank,
   type Records,
   type RecordType,
@@ -37,14 +35,6 @@ interface ListOptions<T extends ListedType> extends ListRequest<T> {
   /** How many rows to give at first, and to add with each `loadMore`. */
   pageSize?: number;
   enabled?: boolean;
-  /** @deprecated Use `filters`. */
-  match?: Match<T>;
-  /** @deprecated Use `filters`. */
-  keep?: (record: Records[T]) => boolean;
-  /** @deprecated Has no effect. */
-  params?: Record<string, unknown>;
-  /** @deprecated Use `enabled`. */
-  cachedOnly?: boolean;
 }
 
 export interface List<T extends RecordType> extends Omit<Remote<never>, 'data'> {
@@ -120,13 +110,12 @@ function useRows<T extends ListedType>(
 
 /** Shows what the device has at once. If that may not be all, it adds what only the server has as it arrives. */
 export function useList<T extends ListedType>(type: T, options: ListOptions<T> = {}): List<T> {
-  const { q, sort, order, pageSize = Infinity, enabled = true, match, keep, cachedOnly } = options;
-  const filters = (options.filters ?? match) as ListFilters<T> | undefined;
+  const { q, filters, sort, order, pageSize = Infinity, enabled = true } = options;
   const request = { q: q?.trim() || undefined, filters, sort };
   const params = { ...filters, q: request.q, sort };
   const held = useIsHeld(type, request);
   const opening = useShopState((state) => state.loading) && enabled && !held;
-  const pages = useServerPages(type, enabled && !held && !opening && !cachedOnly ? params : null);
+  const pages = useServerPages(type, enabled && !held && !opening ? params : null);
   const found = useRows(type, options, usePlan(type, request), pages.fetched);
   useSearchWarmUp(type, q !== undefined && !opening);
 
@@ -135,10 +124,10 @@ export function useList<T extends ListedType>(type: T, options: ListOptions<T> =
   const size = grown.asked === asked ? grown.size : pageSize;
   // What the device has beyond the server's last page would leave gaps above it.
   const lastId = pages.hasMore && pages.status !== 'unreachable' && !order ? pages.fetched.items.at(-1)?.id : undefined;
-  const known = useMemo(() => {
-    const upToLast = lastId ? found.slice(0, found.findIndex(({ id }) => id === lastId) + 1 || undefined) : found;
-    return match || keep ? upToLast.filter((row) => matches(row, match ?? {}) && (keep?.(row) ?? true)) : upToLast;
-  }, [found, lastId, match, keep]);
+  const known = useMemo(
+    () => (lastId ? found.slice(0, found.findIndex(({ id }) => id === lastId) + 1 || undefined) : found),
+    [found, lastId],
+  );
   const rows = useMemo(() => (known.length > size ? known.slice(0, size) : known), [known, size]);
   const fetchMore = pages.loadMore;
   const loadMore = useCallback(() => {

@@ -60,7 +60,7 @@ export class Connection {
   }
 
   insert(table: string, row: Row): void {
-    this.send(`insert ${table}`, row, (sql, $) => sql.insertInto(table).values(slots(Object.keys(row), $)));
+    this.send(`insert ${table}`, row, (sql, $) => sql.insertInto(table).values(slots(Object.keys(row).sort(), $)));
   }
 
   follow(result: Result | Promise<Result>, check?: (result: Result) => void): void {
