@@ -79,7 +79,11 @@ test.each(CASES)('a database of release %s opens %s', async (release, way) => {
 test.each(Object.keys(WAYS_IN))('an order cancelled under release 0.1.0 is found when it opens %s', async (way) => {
   const file = releasedFile('0.1.0');
   const released = openSqlite(file);
-  await released.direct.sql.updateTable('repair').set({ status: 'cancelled' }).where('number', '=', 1).execute();
+  await released.direct.sql
+    .updateTable('repair')
+    .set({ status: 'cancelled', closedDay: '2027-01-06' })
+    .where('number', '=', 1)
+    .execute();
   await released.close();
   const owner = await ownerOn(await WAYS_IN[way](file));
   expect(await owner.list('/repairs?q=احمد&status=cancelled')).toMatchObject([{ number: 1 }]);
