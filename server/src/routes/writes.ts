@@ -140,8 +140,9 @@ const batch = route({
     const answers: string[] = [];
     try {
       for (const write of body.writes) {
-        // Each write counts as a request, and other requests get their turn between them.
-        if (answers.length > 0) await setImmediate(await throttle.spend('memberRequests', caller.memberId));
+        await throttle.spend('batchedWrites', caller.memberId);
+        // Other requests get their turn between writes.
+        if (answers.length > 0) await setImmediate();
         const action = ROUTED.get(write.action) ?? refuse('invalid', 'action');
         if (action.ownerOnly && caller.role !== 'owner') refuse('owner_only');
         const input = checked(action.input, write.input);

@@ -49,7 +49,7 @@ test('X-Currency refuses an amount typed in another currency, and nothing else',
 test('a download comes compressed, in pages that hold whole orders, and gives staff no expenses', async () => {
   const open = await owner.takeIn({ depositCents: 10_00 });
   const owed = await owner.deliver((await owner.takeIn({ laborCents: 100_00 })).id, 100_00, 0);
-  const plan = { downCents: 0, ratePct: 0, count: 3, period: 'monthly' };
+  const plan = { downCents: 0, ratePct: 0, count: 3, period: 'month' };
   await owner.write('createSale', { ...owner.cart(1), customerId: owner.customer.id, payType: 'installment', plan });
   await owner.write('createExpense', { category: 'Rent', amountCents: 900_00 });
   const { headers, body: whole } = await owner.tryGet('/download');

@@ -67,7 +67,7 @@ export async function fillShop(database, { shop, member }, counts, now = Date.no
         return repairId;
       }
       await times(openOrders, (index) => readyOrder(200 * (1 - index / openOrders)));
-      const plan = { downCents: 10_00, ratePct: 10, count: 6, period: 'monthly' };
+      const plan = { downCents: 10_00, ratePct: 10, count: 6, period: 'month' };
       await times(plans, () =>
         make('createSale', { customerId: dice.pick(customerIds), payType: 'installment', plan, lines: lines() }, 25),
       );
