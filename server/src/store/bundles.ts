@@ -36,7 +36,8 @@ export class Gathering {
     const ids = (POINTERS.get(kind) ?? []).flatMap(({ type, field }) =>
       [...(this.found.get(type)?.values() ?? [])].flatMap((record) => record[field as 'id'] ?? []),
     );
-    this.add(kind, (await this.reader.findAny(kind, 'id', ids)).filter(wanted));
+    const named = (await this.reader.findAny(kind, 'id', ids)).filter(wanted);
+    if (named.length > 0) this.add(kind, named);
   }
 
   /** A return puts stock back on an archived item, which a device has no other reason to hold. */

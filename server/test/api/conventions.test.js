@@ -147,13 +147,13 @@ describe('the change feed', () => {
   test('small pages give the same changes as one, each naming its write, deletions included', async () => {
     const key = randomUUID();
     await owner.takeIn({ depositCents: 10_00 });
-    const { id } = await owner.write('createCustomer', { name: 'Mistake' });
-    await owner.write('deleteCustomer', { id }, { key });
+    const { id } = await owner.addItem({ name: 'Mistake', qty: 0 });
+    await owner.write('deleteItem', { id }, { key });
     const paged = [];
     for (let page = { more: true }; page.more; paged.push(...page.items))
       page = await owner.get(`/changes?limit=2${page.nextCursor ? `&since=${page.nextCursor}` : ''}`);
     expect(paged).toEqual(await owner.list('/changes'));
-    expect(paged.at(-1)).toMatchObject({ type: 'customer', id, deleted: true, record: null, writeKey: key });
+    expect(paged.at(-1)).toMatchObject({ type: 'item', id, deleted: true, record: null, writeKey: key });
   });
 
   test('a wait ends with the news, or with the same cursor if there is none', async () => {

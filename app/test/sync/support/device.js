@@ -153,10 +153,11 @@ export class Device {
       });
       return { status: statusCode, headers, data: body };
     };
-    const stopped = new Promise(
-      (_resolve, reject) => config.signal && (config.signal.onabort = () => reject(new axios.CanceledError())),
-    );
-    const response = { ...(await Promise.race([this.network(send, request), stopped])), config };
+    let stop;
+    const stopped = new Promise((_resolve, reject) => (stop = () => reject(new axios.CanceledError())));
+    config.signal?.addEventListener('abort', stop);
+    const answered = Promise.race([this.network(send, request), stopped]);
+    const response = { ...(await answered.finally(() => config.signal?.removeEventListener('abort', stop))), config };
     if (response.status >= 300) throw new AxiosError('Refused', AxiosError.ERR_BAD_RESPONSE, config, null, response);
     return response;
   };
