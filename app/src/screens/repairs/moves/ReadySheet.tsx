@@ -6,7 +6,7 @@ import Choices from '../../../components/Choices';
 import Field from '../../../components/Field';
 import FormSheet from '../../../components/FormSheet';
 import { replaceSheet } from '../../../components/sheets';
-import { changedFields, useWriteForm, type Write } from '../../../hooks/useWriteForm';
+import { useWriteForm, type Write } from '../../../hooks/useWriteForm';
 import { isolated, orderTitle } from '../../../i18n/format';
 import { t } from '../../../i18n/index';
 import { findingText } from '../../../slips/message';
@@ -24,7 +24,8 @@ interface Values {
   totalCents: string | null;
   outcomes: Record<string, FindingOutcome>;
   keptIds: string[];
-  shelf: string;
+  /** Null until it is typed, so that a colleague's change meanwhile stands. */
+  shelf: string | null;
   note: string;
 }
 
@@ -46,17 +47,17 @@ export default function ReadySheet({ repair }: { repair: Repair }): ReactElement
       values.keptIds,
     );
   const form = useWriteForm<Values>({
-    initial: { totalCents: null, outcomes: {}, keptIds: [], shelf: repair.shelf ?? '', note: '' },
+    initial: { totalCents: null, outcomes: {}, keptIds: [], shelf: null, note: '' },
     writes(values, typed) {
       const fates = fatesBy(values);
-      const shelved = changedFields(repair, { shelf: values.shelf });
+      const { shelf } = values;
       return [
         ...open.map((finding): Write | false => {
           const input = { repairId, id: finding.id, outcome: outcomeOf(finding, values), baseVersion: finding.version };
           return input.outcome !== 'open' && { action: 'editFinding', input };
         }),
         ...fates.writes,
-        'shelf' in shelved && { action: 'editRepair', input: { repairId, ...shelved, baseVersion: repair.version } },
+        shelf !== null && { action: 'editRepair', input: { repairId, shelf, baseVersion: repair.version } },
         priceWrite(fates.after, values.totalCents, typed),
         repair.status === 'ready' && { action: 'liftHold', input: { repairId } },
         { action: 'moveRepair', input: { repairId, status: 'ready', note: values.note } },
@@ -97,7 +98,7 @@ export default function ReadySheet({ repair }: { repair: Repair }): ReactElement
       ))}
       <PartFateChoices parts={asked} {...form.field('keptIds')} />
       <FinalPriceField repair={after} {...form.field('totalCents')} />
-      <ShelfField {...form.field('shelf')} />
+      <ShelfField {...form.field('shelf')} value={values.shelf ?? repair.shelf ?? ''} />
       <Field label={t('field.note')} {...form.field('note')} />
     </FormSheet>
   );

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import Choices from '../../../components/Choices';
 import { useRecords } from '../../../data/records';
 import type { Bound } from '../../../hooks/useForm';
-import { t } from '../../../i18n';
-import { joined } from '../../../i18n/format';
+import { t } from '../../../i18n/index';
+import { findingText } from '../../../slips/message';
 
 export default function FindingChoice({
   repairId,
@@ -13,7 +13,7 @@ export default function FindingChoice({
   if (findings.length === 0) return null;
   const labelOf = (id: string): string => {
     const finding = findings.find((other) => other.id === id);
-    return finding ? joined(t(`area.${finding.area}`), finding.note) : t('none');
+    return finding ? findingText(finding) : t('none');
   };
   return (
     <Choices
