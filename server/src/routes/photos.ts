@@ -1,11 +1,11 @@
-import { actions, checked, fields, LIMITS, recordSchemas, refuse, type Action } from '@repair-shop/core';
+import { actions, fields, LIMITS, refuse, type Action } from '@repair-shop/core';
 import * as z from 'zod';
 import { sha256 } from '../auth/secrets';
 import { route, SHOP, type Route } from '../http/route';
 import { readPhoto } from '../store/photos';
 import { ShopReader } from '../store/reader';
-import { applyWrite } from '../store/writes';
 import { isWholeJpeg } from './jpeg';
+import { answerSchema, answerWrite } from './writes';
 
 const { addPhoto } = actions;
 const JPEG = 'image/jpeg';
@@ -32,20 +32,13 @@ export const photoRoutes: Route[] = [
     query: z.strictObject({ updatedAt: fields.time, findingId: fields.id.optional() }),
     upload: JPEG,
     bodyLimit: LIMITS.photoBytes,
-    answers: () => z.object({ record: recordSchemas.repairPhoto, conflict: z.boolean(), cursor: z.string() }),
-    async handle({ database, changeSignal, caller: { shopId, memberId }, params, query, now, request, reply }) {
-      const bytes = request.body;
+    answers: () => answerSchema(addPhoto),
+    async handle(call) {
+      const bytes = call.request.body;
       if (!Buffer.isBuffer(bytes) || !isWholeJpeg(bytes)) refuse('bad_photo', 'body');
-      const { 'Idempotency-Key': key } = checked(z.object({ 'Idempotency-Key': fields.id }), {
-        'Idempotency-Key': request.headers['idempotency-key'],
-      });
-      const { updatedAt, findingId } = query;
-      const input = { ...params, findingId };
-      const fingerprint = sha256(JSON.stringify([memberId, updatedAt, input, sha256(bytes)]));
-      const context = { key, shopId, memberId, at: updatedAt < now ? updatedAt : now };
-      const answer = await applyWrite(database, { action: addingPhoto(bytes), input, context, fingerprint }, now);
-      changeSignal.notify(shopId);
-      reply.code(201).type('application/json');
+      // The hash tells a repeat from another picture under the same key.
+      const answer = await answerWrite(call, addingPhoto(bytes), { ...call.query, picture: sha256(bytes) });
+      call.reply.code(201);
       return answer;
     },
   }),
