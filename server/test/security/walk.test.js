@@ -15,6 +15,8 @@ const OWNERS_ONLY = [
   /^PATCH \/shops\/{shopId}(\/members\/{id})?$/,
   /^(PUT|DELETE) .*\/logo$/,
   /^DELETE .*\/(payments|debts)\//,
+  // The sample is a photo that the owner took.
+  /^DELETE .*\/photos\//,
 ];
 const WRITES_AFTER_EXPIRY = /^POST \/auth\/|^DELETE \/members\/invites\/|\/writes\/applied$/;
 const ID = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
@@ -32,17 +34,15 @@ const [ours, theirs, lapsing] = [await filledShop(), await filledShop(), await f
 const [staff, formerOwner] = [await ours.client.invite('staff'), await ours.client.invite('owner')];
 await ours.client.write('editMember', { id: formerOwner.member.id, active: false });
 
-async function refused(request, status, code) {
+async function refused(requests, status, code) {
   const before = await everyRow(server.database);
-  const { body, ...answer } = await send(server, request);
-  // A batch that is let in answers 200, and refuses its writes one by one.
-  const [got, expected] = body.answers
-    ? [body.answers[0].problems?.[0].code, code]
-    : [
-        [answer.status, body.code],
-        [status, code],
-      ];
-  expect(got, JSON.stringify(request)).toEqual(expected);
+  for (const request of [requests].flat()) {
+    const { body, ...answer } = await send(server, request);
+    const asked = JSON.stringify(request);
+    // A batch that is let in answers 200, and refuses its writes one by one.
+    if (body.answers) expect(body.answers, asked).toMatchObject([{ problems: [{ code }] }]);
+    else expect([answer.status, body.code], asked).toEqual([status, code]);
+  }
   expect(JSON.stringify(await everyRow(server.database)) === JSON.stringify(before), 'nothing changed').toBe(true);
 }
 
@@ -68,8 +68,8 @@ describe.each(operations.filter(({ name }) => !OPEN.test(name)).map((it) => [it.
 
   test('serves the owner, and no stranger or deactivated member', async () => {
     const request = await sample();
-    for (const token of [undefined, 'made-up', ours.client.refreshToken])
-      await refused({ ...request, token }, 401, 'signed_out');
+    const byStrangers = [undefined, 'made-up', ours.client.refreshToken].map((token) => ({ ...request, token }));
+    await refused(byStrangers, 401, 'signed_out');
     await refused({ ...request, token: formerOwner.token }, 401, 'deactivated');
     expect((await send(server, request)).status).toBeLessThan(300);
   });
@@ -103,14 +103,13 @@ describe.each(operations.filter(({ name }) => !OPEN.test(name)).map((it) => [it.
 
   test("gives another shop's owner nothing, whichever of our ids they use", async () => {
     const [ourRequest, theirRequest] = [await sample(ours), await sample(theirs)];
-    await refused({ ...ourRequest, token: theirs.client.token }, 404, 'not_found');
     const [ourIds, stored] = [idsIn(ourRequest), await storedIds()];
-    for (const [index, theirId] of idsIn(theirRequest).entries()) {
+    const withOurIds = idsIn(theirRequest).flatMap((theirId, index) => {
       const namesNewRecord =
         !stored.has(theirId) && (operation.method === 'PUT' || !theirRequest.url.includes(theirId));
-      if (namesNewRecord) continue;
-      await refused(withId(theirRequest, theirId, ourIds[index]), 404, 'not_found');
-    }
+      return namesNewRecord ? [] : withId(theirRequest, theirId, ourIds[index]);
+    });
+    await refused([{ ...ourRequest, token: theirs.client.token }, ...withOurIds], 404, 'not_found');
   });
 
   if (operation.method !== 'GET') return;
