@@ -146,7 +146,7 @@ test('a first download shows its progress, is usable early, and goes on from whe
   await expect.poll(() => storedText(page)).toContain('Nokia');
 
   await cutOff(page, server);
-  await expect(text(page, /^Offline · Only [1-9]\d?% of the shop is here$/)).toBeVisible();
+  await expect(text(page, 'Offline · Part of the shop is not here yet')).toBeVisible();
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await waitForStoredShop(page);
   await expect(text(page, /the shop/)).toHaveCount(0);
@@ -210,7 +210,7 @@ test('what release 0.1.1 stored in a browser opens offline, still signed in, and
   );
   const reconnect = await cutOff(page, server);
   await page.goto(`${server.url}/customers`);
-  await expect(text(page, 'Offline · 4 waiting · 1 needs attention')).toBeVisible();
+  await expect(text(page, 'Offline · Part of the shop is not here yet · 4 waiting · 1 needs attention')).toBeVisible();
   await page.reload();
   await expect(text(page, '60.00 SAR')).toBeVisible();
 

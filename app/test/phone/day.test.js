@@ -25,7 +25,7 @@ async function signUpAndSetUp() {
 
 async function stock(values) {
   await tap('Add item');
-  await tap('Part', 'radio');
+  await tap('Parts', 'radio');
   await fill(values);
   await tap('Save');
 }

@@ -11,7 +11,7 @@ test('what release 0.1.1 stored on a phone opens offline, still signed in, and d
   const { rows, secrets } = storedByRelease(recorded, server.url, owner);
   Object.assign(phone, { storage: new Map(rows), secureStore: new Map(secrets), isOnline: false });
   launch();
-  await see('Offline · 4 waiting · 1 needs attention');
+  await see('Offline · Part of the shop is not here yet · 4 waiting · 1 needs attention');
   await tap('Customers', 'tab');
   await see('60.00 SAR');
 

@@ -52,7 +52,7 @@ test.each(['en', 'ar'])('every signed-in screen draws in %s', async (locale) => 
     ['RepairDetail', t('timeline'), repairs[0]],
     ['ItemDetail', t('movements'), item],
     ['SaleDetail', t('stillOwed'), sale],
-    ['CustomerDetail', t('payments'), customer],
+    ['CustomerDetail', t('action.recordPayment'), customer],
     ['NewRepair', t('saveRepair')],
     ['NewSale', t('completeSale')],
     ['Categories', t('action.createCategory')],

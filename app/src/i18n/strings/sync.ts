@@ -32,7 +32,7 @@ export const sync = {
     'لا يمكن الوصول إلى الخادم. تابع عملك: تُحفظ التغييرات على هذا الجهاز وتُرسل عند عودة الاتصال.',
   ],
   downloadProgress: ['Downloading the shop: {{percent}}%', 'جارٍ تنزيل بيانات المحل: {{percent}}%'],
-  downloadStopped: ['Only {{percent}}% of the shop is here', 'نُزّل {{percent}}% فقط من بيانات المحل'],
+  downloadStopped: ['Part of the shop is not here yet', 'لم يكتمل تنزيل بيانات المحل'],
   downloadDetail: [
     'You can work meanwhile. If the connection drops, it goes on from where it stopped.',
     'يمكنك العمل أثناء ذلك. وإن انقطع الاتصال يُستكمل التنزيل من حيث توقف.',

@@ -25,7 +25,7 @@ export default function DeviceNotices(): ReactElement | null {
       {paused && <Banner tone="warn" text={t(`refusal.${paused}`)} />}
       {offline && <Banner tone="muted" text={t('offlineDetail')} />}
       {percent !== null && (
-        <Notice tone="primary" icon="cloud-download-outline" title={t('downloadProgress', { percent })}>
+        <Notice tone="primary" icon="cloud-download-outline" title={offline ? t('downloadStopped') : t('downloadProgress', { percent })}>
           <Meter label={t('downloadProgress', { percent })} filled={percent / 100} />
           <Text size="secondary">{t('downloadDetail')}</Text>
         </Notice>

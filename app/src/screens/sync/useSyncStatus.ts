@@ -60,7 +60,7 @@ export function useSyncStatus(): SyncStatus {
   const failures = failedWrites + photos.refused;
   const text = joined(
     offline && t('offline'),
-    percent !== null && t(offline ? 'downloadStopped' : 'downloadProgress', { percent }),
+    percent !== null && (offline ? t('downloadStopped') : t('downloadProgress', { percent })),
     queue,
     photos.waiting > 0 && (offline || photosAreSlow) && t('photosWaiting', { count: photos.waiting }),
     failures + lossCount > 0 && t('attentionCount', { count: failures + lossCount }),

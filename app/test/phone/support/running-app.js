@@ -3,7 +3,9 @@ import { once } from 'node:events';
 import { realFetch } from './native/networking';
 import { phone, resetPhone } from './phone';
 
-const PATIENCE = { timeout: 30_000, interval: 25 };
+const FRAME_MS = 25;
+/** Counted in frames, not seconds: a cold run stands still while Jest transpiles. */
+const MOST_FRAMES = 600;
 const realTimers = { setTimeout, setInterval };
 const timers = new Set();
 /** The testing library, as loaded with the app that is now running. */
@@ -64,14 +66,16 @@ function textOnScreen() {
   return texts.map(({ props }) => props.children).join(' | ');
 }
 
+const nextFrame = () => new Promise((resolve) => realTimers.setTimeout(resolve, FRAME_MS));
+
 /** Tries until `check` stops throwing. Unlike the library's `waitFor`, it outlasts a reload. */
 export async function eventually(check) {
-  for (const deadline = Date.now() + PATIENCE.timeout; ;) {
+  for (let frames = 1; ; frames++) {
     try {
       return await check();
     } catch (error) {
-      if (Date.now() > deadline) throw new Error(`${error.message}\nOn screen: ${textOnScreen()}`);
-      await new Promise((resolve) => realTimers.setTimeout(resolve, PATIENCE.interval));
+      if (frames === MOST_FRAMES) throw new Error(`${error.message}\nOn screen: ${textOnScreen()}`);
+      await nextFrame();
     }
   }
 }
@@ -90,6 +94,9 @@ export const see = (words, role) =>
   );
 
 export async function tap(name, role = 'button') {
+  await see(name, role);
+  // No finger is quicker than the effects of the screen that it taps.
+  await nextFrame();
   const control = await see(name, role);
   library.fireEvent.press(control);
 }
