@@ -15,7 +15,8 @@ const addresses = new Map<string, string>();
 
 export const photoFiles: PhotoFiles = {
   async write(folder, id, bytes) {
-    await (await database).put(folder, { id, savedAt: Date.now(), blob: new Blob([bytes], { type: 'image/jpeg' }) });
+    const { store, done } = (await database).transaction(folder, 'readwrite', { durability: 'strict' });
+    await Promise.all([store.put({ id, savedAt: Date.now(), blob: new Blob([bytes], { type: 'image/jpeg' }) }), done]);
   },
   read: async (folder, id) => (await (await database).get(folder, id))?.blob.arrayBuffer() ?? null,
   async address(folder, id) {

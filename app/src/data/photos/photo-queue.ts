@@ -1,9 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { compareText, DAY_MS, Refusal, type Problem, type RefusalCode } from '@repair-shop/core';
 import { createStore } from 'zustand/vanilla';
 import { photoFiles } from '../../device/photo-files';
+import { storage } from '../../device/storage';
 import { backOff, Pause } from '../sync/pause';
 import { scopePrefix, StorageFull } from '../sync/ports';
+import { PAUSING } from '../sync/shop-api';
 import type { ShopSync } from '../sync/shop-sync';
 import { keepCopy, PHOTO_TIMEOUT_MS, photoPath, type PhotoRef } from './pictures';
 
@@ -11,7 +12,7 @@ const BACK_OFF_MS = 30_000;
 /** After this, a picture that was never queued belongs to a form that was given up. */
 const STRAY_AFTER_MS = DAY_MS;
 /** These are no fault of the photo, so it stays in line. */
-const PASSING: RefusalCode[] = ['signed_out', 'deactivated', 'trial_expired', 'too_fast', 'server_error'];
+const PASSING: RefusalCode[] = [...PAUSING, 'too_fast', 'server_error'];
 
 export interface PhotoTarget {
   repairId: string;
@@ -85,7 +86,7 @@ export class PhotoQueue {
 
   private async load(): Promise<void> {
     for (const { id, savedAt } of await photoFiles.list('unsent')) {
-      const photo = JSON.parse((await AsyncStorage.getItem(keyOf(id))) ?? 'null') as QueuedPhoto | null;
+      const photo = JSON.parse((await storage.get(keyOf(id))) ?? 'null') as QueuedPhoto | null;
       if (photo?.scope === this.scope) this.show(photo);
       else if (!photo && Date.now() - savedAt > STRAY_AFTER_MS) await photoFiles.remove('unsent', id);
     }
@@ -127,12 +128,12 @@ export class PhotoQueue {
   }
 
   private async save(photo: QueuedPhoto): Promise<void> {
-    await AsyncStorage.setItem(keyOf(photo.id), JSON.stringify(photo)).catch(() => Promise.reject(new StorageFull()));
+    await storage.set([[keyOf(photo.id), JSON.stringify(photo)]]).catch(() => Promise.reject(new StorageFull()));
     this.show(photo);
   }
 
   private async erase(id: string): Promise<void> {
-    await AsyncStorage.removeItem(keyOf(id));
+    await storage.remove([keyOf(id)]);
     await photoFiles.remove('unsent', id);
   }
 

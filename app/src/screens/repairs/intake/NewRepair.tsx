@@ -72,6 +72,10 @@ export default function NewRepair({ navigation, route }: ScreenProps<'NewRepair'
       ...comebackValues(earlier),
       ...((values.customerId || values.adding) && { customerId: values.customerId }),
     });
+  // After a browser's reload, the first order is read only once the form has opened.
+  const fillDevice = useEffectEvent(() => first && values.comebackOf && !values.model && linkComeback(first));
+  useEffect(() => void fillDevice(), [first?.id]);
+
   // A quick hand saves the order while its last picture is still being shrunk.
   const addPhotos = (ids: string[]): Promise<void> | void =>
     savedAs.current

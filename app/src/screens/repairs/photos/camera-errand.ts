@@ -1,6 +1,6 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import type { PhotoTarget } from '../../../data/photos/photo-queue';
+import { storage } from '../../../device/storage';
 import type { IntakeValues } from '../intake/values';
 
 /** What the camera was opened for: an order, or an intake that is not saved yet. */
@@ -15,13 +15,14 @@ const keyOf = (memberId: string): string => `camera-errand:${memberId}`;
 export async function onErrand<T>(memberId: string, errand: CameraErrand, pick: () => Promise<T>): Promise<T> {
   // A passcode may only lie in the secure store.
   const stored = JSON.stringify(errand, (name, value: unknown) => (name === 'passcodeNote' ? '' : value));
-  await AsyncStorage.setItem(keyOf(memberId), stored);
-  return pick().finally(() => AsyncStorage.removeItem(keyOf(memberId)));
+  // Full storage is reported when the picture is stored.
+  await storage.set([[keyOf(memberId), stored]]).catch(() => undefined);
+  return pick().finally(() => storage.remove([keyOf(memberId)]));
 }
 
 export async function takeUnfinishedErrand(memberId: string): Promise<CameraErrand | null> {
-  const stored = await AsyncStorage.getItem(keyOf(memberId));
+  const stored = await storage.get(keyOf(memberId));
   if (!stored) return null;
-  await AsyncStorage.removeItem(keyOf(memberId));
+  await storage.remove([keyOf(memberId)]);
   return JSON.parse(stored) as CameraErrand;
 }
