@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+import type { IconName } from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import { openSheet } from '../../components/sheets';
 import { t } from '../../i18n';
@@ -6,10 +7,13 @@ import ScanSheet from './ScanSheet';
 
 interface Props extends Omit<ComponentProps<typeof ScanSheet>, 'title'> {
   label?: string;
+  icon?: IconName;
 }
 
-export default function ScanButton({ label = t('scan.barcode'), ...scan }: Props): ReactElement {
-  return (
-    <IconButton icon="scan-outline" label={label} onPress={() => openSheet(<ScanSheet title={label} {...scan} />)} />
-  );
+export default function ScanButton({
+  label = t('scan.barcode'),
+  icon = 'barcode-outline',
+  ...scan
+}: Props): ReactElement {
+  return <IconButton icon={icon} label={label} onPress={() => openSheet(<ScanSheet title={label} {...scan} />)} />;
 }

@@ -20,5 +20,12 @@ export default function ScanOrderButton(): ReactElement {
       () => ({ problem: t('scan.notHeld', named) }),
     );
   };
-  return <ScanButton label={t('scan.order')} interpret={findOrder} onScan={(id) => go('RepairDetail', { id })} />;
+  return (
+    <ScanButton
+      icon="qr-code-outline"
+      label={t('scan.order')}
+      interpret={findOrder}
+      onScan={(id) => go('RepairDetail', { id })}
+    />
+  );
 }

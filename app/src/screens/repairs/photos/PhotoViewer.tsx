@@ -8,9 +8,10 @@ import { closeSheet } from '../../../components/sheets';
 import Text from '../../../components/Text';
 import { usePhotos } from '../../../data/photos/hooks';
 import { useRecord } from '../../../data/records';
+import { orderCode } from '../../../data/sync/subject';
 import { useFormat } from '../../../hooks/useFormat';
 import { t } from '../../../i18n';
-import { joined, orderTitle } from '../../../i18n/format';
+import { joined, latin } from '../../../i18n/format';
 import PhotoActions from './PhotoActions';
 import { unsentText } from './unsent-text';
 import ZoomablePicture from './ZoomablePicture';
@@ -56,7 +57,12 @@ export default function PhotoViewer({ repairId, firstId }: { repairId: string; f
       <SheetPanel onDismiss={closeSheet} header={header}>
         <View className="gap-3 px-6" style={{ paddingBottom: bottom + 16 }}>
           <Text size="secondary" tone="muted">
-            {joined(repair && orderTitle(repair), finding && t(`area.${finding.area}`), moment(photo.at), author?.name)}
+            {joined(
+              repair && latin(orderCode(repair)),
+              finding && t(`area.${finding.area}`),
+              moment(photo.at),
+              author?.name,
+            )}
           </Text>
           {whyUnsent && <Banner tone={photo.unsent?.problem ? 'danger' : 'muted'} text={whyUnsent} />}
           <PhotoActions photo={photo} repair={repair} />
