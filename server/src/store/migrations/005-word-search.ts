@@ -55,6 +55,8 @@ export async function up(connection: Connection): Promise<void> {
     await run(
       `drop table if exists "${index}"`,
       `create virtual table "${index}" using fts5(windows, content='', contentless_delete=1, detail=none, tokenize='ascii', prefix='2 3')`,
+      // A search looks in each of the index's segments, so they are merged in twos, not fours.
+      `insert into "${index}" ("${index}", rank) values ('automerge', 2)`,
     );
   }
 
@@ -70,7 +72,7 @@ export async function up(connection: Connection): Promise<void> {
     return saleSearchText(lines, sale.customerText);
   });
 
-  if (sqlite) return;
+  if (sqlite) return run(...SQLITE_INDEXES.map((index) => `insert into "${index}" ("${index}") values ('optimize')`));
   await run(
     'alter table sale alter search set statistics 1000',
     'create index "saleSearch" on sale using gin (search gin_trgm_ops) with (gin_pending_list_limit = 256)',
