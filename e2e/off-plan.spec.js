@@ -393,3 +393,39 @@ test('a second delivery is refused, naming the first', async ({ page, server, ow
   await at.tap('move.delivered');
   await expect(sheet(page)).toContainText('Noura has already delivered this order, and took 100.00 SAR');
 });
+
+test('a want is changed and dropped, a withdrawn finding gives its part back, and the refund is by choice', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const at = counter(page);
+  const repair = await addRepair(owner, { depositCents: 2000, method: 'transfer' });
+  const { item } = await addFoundPart(owner, repair);
+  await signIn(page, server, owner, `/repairs/${repair.id}`);
+  await at.tap('action.addPart');
+  await sheet(page).getByRole('searchbox').fill('Flex cable');
+  await at.pick('New item');
+  await at.confirm('markWanted');
+  await press(at.card('parts').getByText('Flex cable'));
+  await at.type('field.qty', '2');
+  await at.tick('want.ordered');
+  await at.confirm();
+  await expect(at.card('parts')).toContainText(/Flex cable × 2.*Ordered/);
+  await press(at.card('parts').getByText('Flex cable'));
+  await at.tap('action.dropWantedPart');
+  await at.confirm('remove');
+
+  await press(at.card('findings').getByText('Dead touch'));
+  await at.choose('outcome.withdrawn');
+  await expect(control(page, 'Back to stock', 'radio')).toBeChecked();
+  await at.confirm();
+  await stored(owner, repair).toMatchObject({ parts: [], wantedParts: [] });
+  expect((await owner.get(`/items/${item.id}`)).qty).toBe(3);
+
+  await at.tap('otherMoves', 'move.cancelled');
+  await expect(control(page, 'Transfer', 'radio')).toBeChecked();
+  await at.choose('method.cash');
+  await at.confirm('move.cancelled');
+  await payments(owner).toEqual(['cash -20', 'transfer 20']);
+});
