@@ -125,7 +125,7 @@ test('150.00 SAR queued before a change to JOD needs attention, and is corrected
   await owner.write('editShop', { currency: 'JOD' });
   await reconnect();
   await tap(page, '1 needs attention');
-  await expect(refusalNotice(page)).toContainText(/Amount 150\.00 SAR.*typed in SAR, but the shop now uses JOD/);
+  await expect(refusalNotice(page)).toContainText(/Amount 150\.00\sSAR.*typed in SAR, but the shop now uses JOD/);
   expect(await owner.list('/expenses')).toEqual([]);
   await tap(page, 'Correct');
   await expect(control(page, 'Amount', 'textbox')).toHaveValue(/^150(\.00)?$/);
@@ -205,7 +205,7 @@ test('a phone handed over after a part that is then refused says so, and Correct
 
   await tap(page, 'Discard');
   await confirm(page, 'Discard');
-  await expect(refusalNotice(page)).toContainText(/Paid now 150\.00 SAR.*The total has changed/);
+  await expect(refusalNotice(page)).toContainText(/Paid now 150\.00\sSAR.*The total has changed/);
   await tap(page, 'Correct');
   await expect(line(page, 'Will be owed')).toContainText('30.00 SAR');
   await tap(page, 'Deliver');

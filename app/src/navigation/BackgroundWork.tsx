@@ -12,17 +12,18 @@ import { isolated } from '../i18n/format';
 import { problemText } from '../i18n/problems';
 import { usePhotoWork } from '../screens/repairs/photos/usePhotoWork';
 
-/** Draws the eye. What lasts is the notice on the record and under Unsent. */
+/** Draws the eye to a refusal, and tells of a conflict that cost nothing. A lost value has a notice that lasts. */
 function useNoticeToasts(): void {
-  const notice = useNotices(({ unseen }) => unseen.find(({ kind }) => kind === 'refused') ?? unseen.at(-1));
+  const unseen = useNotices((state) => state.unseen);
   useEffect(() => {
+    if (unseen.length === 0) return;
+    useNotices.setState({ unseen: [] });
+    const notice = unseen.find((one) => one.kind === 'refused' || one.lostValues.length === 0);
     if (!notice) return;
     const subject = isolated(notice.write.subject || t(`action.${notice.write.action}`));
-    const detail =
-      notice.kind === 'refused' ? problemText(notice.problem) : t(notice.lostValues[0] ? 'laterKept' : 'bothKept');
+    const detail = notice.kind === 'refused' ? problemText(notice.problem) : t('bothKept');
     showNotice(t(`notice.${notice.kind}`, { subject }), detail);
-    useNotices.setState({ unseen: [] });
-  }, [notice]);
+  }, [unseen]);
 }
 
 /** Lets the screen be drawn first. */

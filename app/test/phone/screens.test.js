@@ -56,7 +56,7 @@ test.each(['en', 'ar'])('every signed-in screen draws in %s', async (locale) => 
     ['NewRepair', t('saveRepair')],
     ['NewSale', t('completeSale')],
     ['Categories', t('action.createCategory')],
-    ['Expenses', t('noExpenses')],
+    ['Expenses', t('needsServer')],
     ['Alerts', t('alerts')],
     ['Unsent', t('allSent')],
     ['Settings', t('team')],

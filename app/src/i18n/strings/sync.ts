@@ -89,12 +89,11 @@ export const sync = {
   'notice.conflict': ['{{subject}} was also edited on another device', 'عُدّل {{subject}} من جهاز آخر أيضًا'],
   'notice.refused': ['Needs attention: {{subject}}', 'يحتاج مراجعة: {{subject}}'],
   bothKept: ['Both edits were kept.', 'حُفظ التعديلان.'],
-  laterKept: ['The later edit was kept. The record shows both.', 'اعتُمد التعديل الأحدث، والقيمتان ظاهرتان في السجل.'],
   editedTwice: ['Edited on two devices at once', 'عُدّل من جهازين في الوقت نفسه'],
   valueKept: ['Kept', 'القيمة المعتمدة'],
   valueNotKept: ['Not kept', 'القيمة غير المعتمدة'],
   useLostValue: ['Use it instead', 'اعتمادها بدلًا منها'],
-  dismissNotice: ['Dismiss', 'تجاهل'],
+  dismissNotice: ['Dismiss', 'إخفاء'],
   notSentYet: ['Not sent yet', 'لم يُرسل بعد'],
   moreUnsent: ['And {{count}} more', 'وتغييرات أخرى: {{count}}'],
   unreachable: [

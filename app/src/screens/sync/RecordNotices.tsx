@@ -6,7 +6,6 @@ import Text from '../../components/Text';
 import { useShopState } from '../../data/records';
 import type { QueuedWrite } from '../../data/sync/queue';
 import { t } from '../../i18n';
-import { joined } from '../../i18n/format';
 import { go } from '../../navigation/go';
 import { concerns } from './concerns';
 import LossNotice from './LossNotice';
@@ -27,7 +26,7 @@ interface Props {
 
 function WriteLine({ write }: { write: QueuedWrite }): ReactElement {
   const figures = useWriteFigures(write);
-  return <Text size="secondary">{joined(writeTitle(write), figures)}</Text>;
+  return <Text size="secondary">{figures ? `${writeTitle(write)} · ${figures}` : writeTitle(write)}</Text>;
 }
 
 /** Money first, and then the latest; in the order they were made. */

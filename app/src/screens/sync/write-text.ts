@@ -37,13 +37,18 @@ function goodsText({ itemId = '', qty, qtyDelta }: Goods, tables: Tables): strin
   return name ? `${qty} × ${isolated(name)}` : `${fieldLabel('qty')} ${qty}`;
 }
 
+function unbroken(amount: string): string {
+  return amount.replace(' ', '\u00A0');
+}
+
 /** The goods and money in a write, or '' if it has none. */
 export function writeFigures(write: Described, tables: Tables, shopCurrency: string): string {
   const { input } = write;
+  const currency = currencyOf(write, shopCurrency);
   const goods = ((input.lines ?? [input]) as Goods[]).map((line) => goodsText(line, tables));
   const amounts = Object.entries(amountsOf(write, tables))
     .filter(([name, cents]) => name.endsWith('Cents') && (cents || name === 'paidCents'))
-    .map(([name, cents]) => `${fieldLabel(name)} ${formatPrice(cents as number, currencyOf(write, shopCurrency))}`);
+    .map(([name, cents]) => `${fieldLabel(name)} ${unbroken(formatPrice(cents as number, currency))}`);
   const method = `method.${String(input.method)}`;
   return joined(...goods, ...amounts, amounts.length > 0 && !input.tenders && hasString(method) && t(method));
 }
