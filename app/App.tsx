@@ -30,7 +30,6 @@ export default function App(): ReactElement {
       onReturn: () => useSession.getState().sync?.wake(),
       onStoredElsewhere(key) {
         if (key === SESSION_KEY) void resumeSession();
-        else if (key.includes('|write|')) void useSession.getState().sync?.replica.reloadQueue();
       },
     });
   }, []);

@@ -4,6 +4,10 @@ const { withNativeWind } = require('nativewind/metro');
 const config = getDefaultConfig(__dirname);
 // The scanner's decoder, for browsers.
 config.resolver.assetExts.push('wasm');
+// A module runs when it is first used, so a start runs only what its first screen needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 /** Large parts of libraries that nothing here calls. Metro would bundle whatever a library's index names. */
 const UNUSED = [

@@ -1,8 +1,7 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import base from './playwright.config.js';
 
-const { SLOWDOWN = '4', PROFILES } = process.env;
+const { SLOWDOWN = '4', TRACES } = process.env;
 /** Long enough for a tap's reply, and the redrawing of covered screens, to be over. */
 const SETTLE_MS = 800;
 
@@ -12,7 +11,8 @@ function watchFor([selector, words = '']) {
     [...document.querySelectorAll(selector)].filter((node) => (node.value || node.textContent).includes(words)).length;
   const before = count();
   window.shown = new Promise((resolve) => {
-    const afterFrame = () => scheduler.postTask(() => resolve(performance.now()), { priority: 'user-blocking' });
+    const afterFrame = () =>
+      scheduler.postTask(() => resolve(performance.mark('shown').startTime), { priority: 'user-blocking' });
     const look = () => (count() === before ? requestAnimationFrame(look) : afterFrame());
     requestAnimationFrame(look);
   });
@@ -23,7 +23,13 @@ function watchFor([selector, words = '']) {
 /** A browser with a profile on disk, which keeps compiled scripts between loads as a user's does. */
 export function openBrowser(folder) {
   const { viewport, timezoneId, locale, launchOptions } = base.use;
-  return chromium.launchPersistentContext(folder, { viewport, timezoneId, locale, serviceWorkers: 'allow', ...launchOptions });
+  return chromium.launchPersistentContext(folder, {
+    viewport,
+    timezoneId,
+    locale,
+    serviceWorkers: 'allow',
+    ...launchOptions,
+  });
 }
 
 /**
@@ -40,25 +46,22 @@ export async function stopwatchFor(page, label) {
     await page.waitForTimeout(ms);
     await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));
   };
-  const profiled = async (name, work) => {
-    await session.send('Profiler.enable');
-    await session.send('Profiler.setSamplingInterval', { interval: 200 });
-    await session.send('Profiler.start');
-    const result = await work();
-    const { profile } = await session.send('Profiler.stop');
-    mkdirSync(`${PROFILES}/${label}`, { recursive: true });
-    writeFileSync(`${PROFILES}/${label}/${name} ${Date.now()}.cpuprofile`, JSON.stringify(profile));
-    return result;
-  };
   return async (name, act, result) => {
     const isStart = page.url() === 'about:blank';
     if (isStart) await page.addInitScript(watchFor, result);
     else await settle(SETTLE_MS / 4).then(() => page.evaluate(watchFor, result));
     await slowDown(Number(SLOWDOWN));
     const before = isStart ? 0 : await busy();
-    const work = () => act().then(() => page.evaluate(async () => (await window.shown) - (window.asked ?? 0)));
-    const shown = await (PROFILES ? profiled(name, work) : work());
+    const browser = page.context().browser();
+    if (TRACES)
+      await browser.startTracing(page, {
+        path: `${TRACES}/${label}/${name} ${Date.now()}.json`,
+        ...(process.env.CATS && { categories: process.env.CATS.split(',') }),
+      });
+    await act();
+    const shown = await page.evaluate(async () => (await window.shown) - (window.asked ?? 0));
     await settle(SETTLE_MS);
+    if (TRACES) await browser.stopTracing();
     const times = { shown, busy: (await busy()) - before };
     await slowDown(1);
     return times;

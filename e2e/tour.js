@@ -2,7 +2,8 @@ import { fileURLToPath } from 'node:url';
 import { buildSync } from 'esbuild';
 import { addDemoShop } from '../server/src/demo/demo';
 import { signIn as signInToApi, signUp } from '../server/test/support/client.js';
-import { addItem, control, cutOff, sheet, signIn, tap, text } from './shop.js';
+import { storedText } from './device-storage.js';
+import { addItem, control, cutOff, expect, sheet, signIn, tap, text } from './shop.js';
 import { demoStops, EMPTY_SHOP_STOPS, STAFF_STOPS } from './tour-stops.js';
 
 // Bundled, as Node takes the app's files for CommonJS.
@@ -74,7 +75,7 @@ async function tourNewShop({ open, show, take, showAll, enterAs }, server, look)
 async function tourOffline({ open, show, take }, page, server, owner) {
   const item = await addItem(owner, { name: '0 last unit', qty: 1 });
   await open('/inventory');
-  await page.waitForFunction((id) => Object.values(localStorage).join().includes(id), item.id);
+  await expect.poll(() => storedText(page)).toContain(item.id);
   const reconnect = await cutOff(page, server);
   await open('/new-sale');
   for (const step of ['addToCart', 'pick']) await take(step);

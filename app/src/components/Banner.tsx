@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import Box from './Box';
 import Icon, { type IconName } from './Icon';
 import { FILLS, type PillTone } from './Pill';
 import Text from './Text';
@@ -20,7 +20,7 @@ interface Props {
 
 export default function Banner({ text, tone, action }: Props): ReactElement {
   return (
-    <View
+    <Box
       role={tone === 'danger' ? 'alert' : undefined}
       className={`min-h-11 flex-row items-center gap-2 rounded-tile ps-3 ${action ? '' : 'pe-3'} ${FILLS[tone]}`}
     >
@@ -29,6 +29,6 @@ export default function Banner({ text, tone, action }: Props): ReactElement {
         {text}
       </Text>
       {action}
-    </View>
+    </Box>
   );
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native-paper';
 import { colors, type Tone } from '../theme';
 import Icon, { type IconName } from './Icon';
-import memoByLook from './memoByLook';
 import Tappable from './Tappable';
 import Text from './Text';
 
@@ -26,7 +25,7 @@ interface Props {
 }
 
 /** Not Paper's Button, whose label cannot wrap at large font sizes. */
-function Button({ label, onPress, look = 'primary', icon, small, busy, disabled }: Props): ReactElement {
+export default function Button({ label, onPress, look = 'primary', icon, small, busy, disabled }: Props): ReactElement {
   const { box, tone } = LOOKS[disabled ? 'disabled' : look];
   return (
     <Tappable
@@ -48,5 +47,3 @@ function Button({ label, onPress, look = 'primary', icon, small, busy, disabled 
     </Tappable>
   );
 }
-
-export default memoByLook(Button);

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from './Box';
 import memoByLook from './memoByLook';
 import Tappable from './Tappable';
 import Text from './Text';
@@ -22,7 +22,7 @@ function Chip({ label, chosen, onPress, count, role = 'radio' }: Props): ReactEl
       onPress={onPress}
       className="min-h-11 min-w-11 max-w-full justify-center py-1 active:opacity-60"
     >
-      <View
+      <Box
         className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-sheet border px-3.5 py-0.5 ${chosen ? 'border-warn-edge bg-warn-fill' : 'border-edge bg-page'}`}
       >
         <Text
@@ -39,7 +39,7 @@ function Chip({ label, chosen, onPress, count, role = 'radio' }: Props): ReactEl
             {count}
           </Text>
         )}
-      </View>
+      </Box>
     </Tappable>
   );
 }

@@ -1,5 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import Box from './Box';
 import Later from './Later';
 
 /** Wider than this is likely a counter PC, whose mouse cannot swipe. */
@@ -17,7 +18,7 @@ interface Props {
 export default function ChipRow({ scrolls, inset, children }: Props): ReactElement {
   const { width } = useWindowDimensions();
   if (!scrolls || width > WIDEST_PHONE)
-    return <View className={`flex-row flex-wrap gap-x-2 ${inset ? 'px-4' : ''}`}>{children}</View>;
+    return <Box className={`flex-row flex-wrap gap-x-2 ${inset ? 'px-4' : ''}`}>{children}</Box>;
   const chips = Children.toArray(children);
   return (
     <ScrollView

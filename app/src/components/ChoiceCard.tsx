@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from './Box';
 import Icon, { type IconName } from './Icon';
-import memoByLook from './memoByLook';
 import Tappable from './Tappable';
 import Text from './Text';
 
@@ -13,7 +12,7 @@ interface Props {
   onPress: () => void;
 }
 
-function ChoiceCard({ icon, title, detail, chosen, onPress }: Props): ReactElement {
+export default function ChoiceCard({ icon, title, detail, chosen, onPress }: Props): ReactElement {
   return (
     <Tappable
       role="radio"
@@ -22,18 +21,16 @@ function ChoiceCard({ icon, title, detail, chosen, onPress }: Props): ReactEleme
       onPress={onPress}
       className={`flex-row items-center gap-3 rounded-tile border p-3 active:bg-field ${chosen ? 'border-primary' : 'border-line'}`}
     >
-      <View className="h-11 w-11 items-center justify-center rounded-full bg-tint">
+      <Box className="h-11 w-11 items-center justify-center rounded-full bg-tint">
         <Icon name={icon} tone="primary" />
-      </View>
-      <View className="flex-1">
+      </Box>
+      <Box className="flex-1">
         <Text weight="bold">{title}</Text>
         <Text size="secondary" tone="muted">
           {detail}
         </Text>
-      </View>
+      </Box>
       <Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} tone={chosen ? 'primary' : 'muted'} />
     </Tappable>
   );
 }
-
-export default memoByLook(ChoiceCard);

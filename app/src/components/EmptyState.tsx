@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import Box from './Box';
 import Icon, { type IconName } from './Icon';
 import Text from './Text';
 
@@ -12,10 +12,10 @@ interface Props {
 
 export default function EmptyState({ icon, title, detail, children }: Props): ReactElement {
   return (
-    <View className="items-center gap-2 px-6 py-10">
-      <View className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-tint">
+    <Box className="items-center gap-2 px-6 py-10">
+      <Box className="mb-2 h-16 w-16 items-center justify-center rounded-full bg-tint">
         <Icon name={icon} size={30} tone="primary" />
-      </View>
+      </Box>
       <Text size="title" weight="bold" centered>
         {title}
       </Text>
@@ -24,7 +24,7 @@ export default function EmptyState({ icon, title, detail, children }: Props): Re
           {detail}
         </Text>
       )}
-      {children && <View className="mt-3">{children}</View>}
-    </View>
+      {children && <Box className="mt-3">{children}</Box>}
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { t } from '../i18n';
+import Box from './Box';
 import Button from './Button';
 import EmptyState from './EmptyState';
 
@@ -26,11 +26,11 @@ export default class ErrorBoundary extends Component<Props, { failed: boolean }>
   override render(): ReactNode {
     if (!this.state.failed) return this.props.children;
     return (
-      <View role="alert" className="flex-1 justify-center bg-page">
+      <Box role="alert" className="flex-1 justify-center bg-page">
         <EmptyState icon="alert-circle-outline" title={t('drawFailed')} detail={t('drawFailedDetail')}>
           <Button label={t('tryAgain')} onPress={this.retry} />
         </EmptyState>
-      </View>
+      </Box>
     );
   }
 }

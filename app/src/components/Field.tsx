@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import Box from './Box';
 import Input, { type InputProps } from './Input';
 import Labelled, { type LabelProps } from './Labelled';
 
@@ -22,18 +22,18 @@ export default function Field({
 }: FieldProps): ReactElement {
   const box = <Input label={label} required={required} invalid={Boolean(error)} {...input} />;
   return (
-    <View className="gap-1.5">
+    <Box className="gap-1.5">
       <Labelled {...{ label, required, error, hint, warning }}>
         {trailing ? (
-          <View className="flex-row items-center gap-2">
-            <View className="flex-1">{box}</View>
+          <Box className="flex-row items-center gap-2">
+            <Box className="flex-1">{box}</Box>
             {trailing}
-          </View>
+          </Box>
         ) : (
           box
         )}
       </Labelled>
       {children}
-    </View>
+    </Box>
   );
 }

@@ -1,12 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useAppearance } from '../../context/AppearanceContext';
-import { colors, type Tone } from '../theme';
+import type { Tone } from '../theme';
+import Glyph, { type GlyphProps } from './Glyph';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = GlyphProps['name'];
 
 const POINTS_ALONG = /^(arrow|chevron)-(back|forward)|^log-out/;
-const MIRRORED = { transform: [{ scaleX: -1 }] };
 
 // Asked for at once, or the first screen would be drawn without its icons and then again with them.
 Ionicons.loadFont().catch(() => undefined);
@@ -15,20 +15,9 @@ interface Props {
   name: IconName;
   size?: number;
   tone?: Tone;
-  color?: string;
 }
 
-function Icon({ name, size = 22, tone = 'ink', color = colors[tone] }: Props): ReactElement {
+export default function Icon({ name, size = 22, tone = 'ink' }: Props): ReactElement {
   const { rtl } = useAppearance();
-  return (
-    <Ionicons
-      aria-hidden
-      name={name}
-      size={size}
-      color={color}
-      style={rtl && POINTS_ALONG.test(name) ? MIRRORED : undefined}
-    />
-  );
+  return <Glyph name={name} size={size} tone={tone} mirrored={rtl && POINTS_ALONG.test(name)} />;
 }
-
-export default memo(Icon);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from './Box';
 import Icon, { type IconName } from './Icon';
-import memoByLook from './memoByLook';
 import Tappable from './Tappable';
 
 const FILLS = { plain: 'active:bg-line', tinted: 'bg-tint active:bg-line', filled: 'bg-primary active:opacity-70' };
@@ -18,7 +17,15 @@ interface Props {
   repeats?: boolean;
 }
 
-function IconButton({ icon, label, onPress, look = 'plain', dot, disabled, repeats }: Props): ReactElement {
+export default function IconButton({
+  icon,
+  label,
+  onPress,
+  look = 'plain',
+  dot,
+  disabled,
+  repeats,
+}: Props): ReactElement {
   return (
     <Tappable
       role="button"
@@ -29,9 +36,7 @@ function IconButton({ icon, label, onPress, look = 'plain', dot, disabled, repea
       className={`h-11 w-11 items-center justify-center rounded-full ${FILLS[look]} ${disabled ? 'opacity-30' : ''}`}
     >
       <Icon name={icon} tone={TONES[look]} />
-      {dot && <View className="absolute end-2.5 top-2 h-2.5 w-2.5 rounded-full border border-page bg-danger" />}
+      {dot && <Box className="absolute end-2.5 top-2 h-2.5 w-2.5 rounded-full border border-page bg-danger" />}
     </Tappable>
   );
 }
-
-export default memoByLook(IconButton);

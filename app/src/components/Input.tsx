@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { View, type TextInput as NativeInput, type TextInputProps } from 'react-native';
+import { type TextInput as NativeInput, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { useAppearance } from '../../context/AppearanceContext';
 import { inputAlignment } from '../device/direction';
 import { t } from '../i18n';
 import { typeSizes } from '../theme';
+import Box from './Box';
 import IconButton from './IconButton';
 import memoByLook from './memoByLook';
 import Text from './Text';
@@ -65,7 +66,7 @@ function Input({
   // Latin input keeps its own order in Arabic, but still starts from the right.
   const reversed = rtl && !WORDS.includes(kind);
   return (
-    <View>
+    <Box>
       <TextInput
         ref={ref}
         mode="outlined"
@@ -87,24 +88,23 @@ function Input({
           kind in TALL && { paddingTop: 12, paddingBottom: 12 },
         ]}
       />
-      <View
-        className="absolute bottom-0 end-1 top-0 justify-center"
-        style={{ pointerEvents: secret ? 'auto' : 'none' }}
-      >
-        {secret && (
+      {secret && (
+        <Box className="absolute end-1 top-0.5">
           <IconButton
             icon={revealed ? 'eye-off-outline' : 'eye-outline'}
             label={t(revealed ? 'hidePassword' : 'showPassword')}
             onPress={() => setRevealed(!revealed)}
           />
-        )}
-        {unit && (
-          <Text size="secondary" tone="muted" className="me-2">
+        </Box>
+      )}
+      {unit && (
+        <Box className="pointer-events-none absolute bottom-0 end-3 top-0 justify-center">
+          <Text size="secondary" tone="muted">
             {unit}
           </Text>
-        )}
-      </View>
-    </View>
+        </Box>
+      )}
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import Box from './Box';
 import Text from './Text';
 
 export interface LabelProps {
@@ -21,7 +21,7 @@ export default function Labelled({
 }: LabelProps & { children: ReactNode }): ReactElement {
   const message = error ?? warning ?? hint;
   return (
-    <View className="gap-1.5">
+    <Box className="gap-1.5">
       <Text weight="medium">
         {label}
         {required && <Text tone="danger"> *</Text>}
@@ -32,6 +32,6 @@ export default function Labelled({
           {message}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import type { Tone } from '../theme';
+import Box from './Box';
 import Text from './Text';
 
 interface Props {
@@ -12,9 +12,9 @@ interface Props {
 }
 
 /** A label at the start and its value at the end. */
-function Line({ label, value, strong, tone }: Props): ReactElement {
+export default function Line({ label, value, strong, tone }: Props): ReactElement {
   return (
-    <View role="group" aria-label={label} className="flex-row flex-wrap items-baseline justify-between gap-x-4">
+    <Box role="group" aria-label={label} className="flex-row flex-wrap items-baseline justify-between gap-x-4">
       <Text
         size={strong ? 'body' : 'secondary'}
         weight={strong ? 'bold' : 'regular'}
@@ -26,8 +26,6 @@ function Line({ label, value, strong, tone }: Props): ReactElement {
       <Text weight={strong ? 'bold' : 'regular'} tone={tone} className="max-w-full">
         {value}
       </Text>
-    </View>
+    </Box>
   );
 }
-
-export default memo(Line);

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import Box from './Box';
 import IconButton from './IconButton';
 
 interface Props {
@@ -11,9 +11,9 @@ interface Props {
 /** Heads a list: its search or title, and the button that adds to it. */
 export default function ListBar({ addLabel, onAdd, children }: Props): ReactElement {
   return (
-    <View className="flex-row items-center justify-between gap-2 px-4 pb-1 pt-2">
+    <Box className="flex-row items-center justify-between gap-2 px-4 pb-1 pt-2">
       {children}
       <IconButton icon="add" look="filled" label={addLabel} onPress={onAdd} />
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { t } from '../i18n';
 import Banner from './Banner';
+import Box from './Box';
 import Button from './Button';
 
 export interface Loading {
@@ -14,7 +14,7 @@ export interface Loading {
 export default function LoadState({ status, retry, partial }: Loading & { partial?: boolean }): ReactElement | null {
   if (status === 'ready') return null;
   return (
-    <View className="py-3">
+    <Box className="py-3">
       {status === 'loading' && <ActivityIndicator aria-label={t('loading')} />}
       {status === 'missing' && <Banner tone="warn" text={t('refusal.not_found')} />}
       {status === 'unreachable' && (
@@ -24,6 +24,6 @@ export default function LoadState({ status, retry, partial }: Loading & { partia
           action={<Button small look="quiet" label={t('retry')} onPress={retry} />}
         />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from './Box';
 
 interface Props {
   label: string;
@@ -11,13 +11,13 @@ interface Props {
 export default function Meter({ label, filled, urgent }: Props): ReactElement {
   const percent = Math.round(filled * 100);
   return (
-    <View
+    <Box
       role="progressbar"
       aria-label={label}
       aria-valuenow={percent}
       className="h-1.5 flex-row overflow-hidden rounded-full bg-line"
     >
-      <View className={`rounded-full ${urgent ? 'bg-danger' : 'bg-primary'}`} style={{ width: `${percent}%` }} />
-    </View>
+      <Box className={`rounded-full ${urgent ? 'bg-danger' : 'bg-primary'}`} style={{ width: `${percent}%` }} />
+    </Box>
   );
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import BarTitle from './BarTitle';
+import Box from './Box';
 import IconButton from './IconButton';
 
 const BODIES = { cards: 'gap-3 p-4', form: 'gap-5 px-6 py-5' };
@@ -29,27 +30,27 @@ export default function Page({ title, actions, body = 'cards', footer, onBack, c
   const strip = useContext(PageStrip);
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
+    <Box className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: bottom }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View
+        <Box
           className={`min-h-14 flex-row items-center gap-1 border-b border-line pe-2 ${onBack === null ? 'ps-6' : 'ps-2'}`}
         >
           {onBack !== null && <IconButton icon="arrow-back" label={t('back')} onPress={onBack ?? navigation.goBack} />}
           <BarTitle title={title} room={26} />
           {actions}
-        </View>
+        </Box>
         {strip}
         {body === 'list' ? (
-          <View className="flex-1">{children}</View>
+          <Box className="flex-1">{children}</Box>
         ) : (
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerClassName={BODIES[body]}>
             {children}
           </ScrollView>
         )}
         {footer ? (
-          <View className={`gap-2 border-t border-line py-3 ${body === 'form' ? 'px-6' : 'px-4'}`}>{footer}</View>
+          <Box className={`gap-2 border-t border-line py-3 ${body === 'form' ? 'px-6' : 'px-4'}`}>{footer}</Box>
         ) : null}
       </KeyboardAvoidingView>
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
+import Box from './Box';
 import Text from './Text';
 
 export const FILLS = {
@@ -16,14 +16,12 @@ interface Props {
   tone: PillTone;
 }
 
-function Pill({ label, tone }: Props): ReactElement {
+export default function Pill({ label, tone }: Props): ReactElement {
   return (
-    <View className={`self-start rounded-full px-2 py-0.5 ${FILLS[tone]}`}>
+    <Box className={`self-start rounded-full px-2 py-0.5 ${FILLS[tone]}`}>
       <Text size="caption" weight="bold" tone={tone}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
-
-export default memo(Pill);

@@ -1,5 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
-import { FlatList, Platform, View } from 'react-native';
+import { FlatList, Platform } from 'react-native';
+import Box from './Box';
 import LoadState, { type Loading } from './LoadState';
 import { useRowPlaces } from './useRowPlaces';
 
@@ -47,9 +48,9 @@ export default function RecordList<T extends { id: string }>({
       ListHeaderComponent={header}
       ListEmptyComponent={status === 'ready' && whole ? empty : null}
       ListFooterComponent={
-        <View className="px-4">
+        <Box className="px-4">
           <LoadState status={status} retry={retry} partial={rows.length > 0} />
-        </View>
+        </Box>
       }
     />
   );

@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Tone } from '../theme';
+import Box from './Box';
 import Icon, { type IconName } from './Icon';
-import memoByLook from './memoByLook';
 import Tappable from './Tappable';
 import Text from './Text';
 
@@ -22,16 +21,27 @@ interface Props {
   flush?: boolean;
 }
 
-function Row({ title, detail, children, value, valueNote, tone, icon, onPress, trailing, flush }: Props): ReactElement {
+export default function Row({
+  title,
+  detail,
+  children,
+  value,
+  valueNote,
+  tone,
+  icon,
+  onPress,
+  trailing,
+  flush,
+}: Props): ReactElement {
   const layout = `min-h-12 flex-1 flex-row items-center gap-3 py-2 ${flush ? '' : trailing ? 'ps-4' : 'px-4'}`;
   const content = (
     <>
       {icon && (
-        <View className="h-10 w-10 items-center justify-center rounded-tile bg-tint">
+        <Box className="h-10 w-10 items-center justify-center rounded-tile bg-tint">
           <Icon name={icon} size={20} tone={tone ?? 'primary'} />
-        </View>
+        </Box>
       )}
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text weight="medium" numberOfLines={2}>
           {title}
         </Text>
@@ -41,9 +51,9 @@ function Row({ title, detail, children, value, valueNote, tone, icon, onPress, t
           </Text>
         ) : null}
         {children}
-      </View>
+      </Box>
       {value || valueNote ? (
-        <View className="max-w-[50%] items-end">
+        <Box className="max-w-[50%] items-end">
           {value ? (
             <Text size="secondary" weight="bold" tone={tone}>
               {value}
@@ -54,22 +64,20 @@ function Row({ title, detail, children, value, valueNote, tone, icon, onPress, t
               {valueNote}
             </Text>
           ) : null}
-        </View>
+        </Box>
       ) : null}
     </>
   );
   return (
-    <View className={`flex-row items-center ${flush ? '' : 'border-b border-line'}`}>
+    <Box className={`flex-row items-center ${flush ? '' : 'border-b border-line'}`}>
       {onPress ? (
         <Tappable role="button" onPress={onPress} className={`${layout} active:bg-field`}>
           {content}
         </Tappable>
       ) : (
-        <View className={layout}>{content}</View>
+        <Box className={layout}>{content}</Box>
       )}
-      {trailing ? <View className={flush ? 'ps-2' : 'pe-4 ps-2'}>{trailing}</View> : null}
-    </View>
+      {trailing ? <Box className={flush ? 'ps-2' : 'pe-4 ps-2'}>{trailing}</Box> : null}
+    </Box>
   );
 }
-
-export default memoByLook(Row);

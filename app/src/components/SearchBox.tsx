@@ -1,10 +1,11 @@
 import { LIMITS } from '@repair-shop/core';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { inputAlignment } from '../device/direction';
 import { t } from '../i18n';
 import { colors, typeSizes } from '../theme';
+import Box from './Box';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
@@ -26,7 +27,7 @@ export default function SearchBox({ label, value, onChange, onSubmit, focusSigna
     if (focusSignal) ref.current?.focus();
   }, [focusSignal]);
   return (
-    <View className="h-11 min-w-0 shrink grow flex-row items-center gap-2 rounded-full border border-edge bg-field ps-3">
+    <Box className="h-11 min-w-0 shrink grow flex-row items-center gap-2 rounded-full border border-edge bg-field ps-3">
       <Icon name="search" size={18} tone="muted" />
       <TextInput
         ref={ref}
@@ -46,6 +47,6 @@ export default function SearchBox({ label, value, onChange, onSubmit, focusSigna
         style={[{ fontSize: Math.round(typeSizes.body * fontScale), color: colors.ink }, inputAlignment(rtl, false, 8)]}
       />
       {value ? <IconButton icon="close" label={t('clear')} onPress={() => onChange('')} /> : trailing}
-    </View>
+    </Box>
   );
 }

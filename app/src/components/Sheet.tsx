@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
+import Box from './Box';
 import IconButton from './IconButton';
 import SheetPanel from './SheetPanel';
 import { closeSheet } from './sheets';
@@ -19,21 +20,21 @@ interface Props {
 export default function Sheet({ title, footer, onDismiss = closeSheet, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const header = (
-    <View className="flex-row items-center gap-2 pe-3 ps-6 pt-3">
+    <Box className="flex-row items-center gap-2 pe-3 ps-6 pt-3">
       <Text role="heading" aria-level={2} size="title" weight="bold" className="flex-1">
         {title}
       </Text>
       <IconButton icon="close" label={t('close')} onPress={onDismiss} />
-    </View>
+    </Box>
   );
   return (
-    <View role="dialog" aria-modal aria-label={title} className="flex-1 bg-scrim">
+    <Box role="dialog" aria-modal aria-label={title} className="flex-1 bg-scrim">
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <Tappable
-          accessible={false}
+          aria-hidden
           tabIndex={-1}
           onPress={onDismiss}
-          className="grow"
+          className="grow cursor-default"
           style={{ minHeight: top + 12 }}
         />
         <SheetPanel onDismiss={onDismiss} header={header}>
@@ -47,14 +48,14 @@ export default function Sheet({ title, footer, onDismiss = closeSheet, children 
               {children}
             </ScrollView>
           ) : null}
-          <View
+          <Box
             className={`gap-2 px-6 ${children && footer ? 'border-t border-line pt-3' : 'pt-2'}`}
             style={{ paddingBottom: bottom + 16 }}
           >
             {footer}
-          </View>
+          </Box>
         </SheetPanel>
       </KeyboardAvoidingView>
-    </View>
+    </Box>
   );
 }

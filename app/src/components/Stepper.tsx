@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import { t } from '../i18n';
 import { colors, typeSizes } from '../theme';
 import { plainText } from '@repair-shop/core';
+import Box from './Box';
 import IconButton from './IconButton';
 
 interface Props {
@@ -18,7 +19,7 @@ export default function Stepper({ label, value, onChange, least = 1 }: Props): R
   const { fontScale } = useAppearance();
   const count = Number(plainText(value)) || 0;
   return (
-    <View className="flex-row items-center gap-1">
+    <Box className="flex-row items-center gap-1">
       <IconButton
         icon="remove"
         look="tinted"
@@ -43,6 +44,6 @@ export default function Stepper({ label, value, onChange, least = 1 }: Props): R
         label={t('more', { what: label })}
         onPress={() => onChange(String(count + 1))}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,18 +1,20 @@
 import type { ReactElement } from 'react';
-import { Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
+import { Pressable, type GestureResponderEvent } from 'react-native';
+import type { BoxProps } from './Box';
 import { acceptTap } from './lastTap';
 
-export interface TappableProps extends Omit<PressableProps, 'onPress'> {
+export interface TappableProps extends BoxProps {
   onPress: () => void;
+  disabled?: boolean;
   /** Meant to be tapped several times running, as a stepper is. */
   repeats?: boolean;
+  tabIndex?: -1;
 }
 
 /** Whatever can be tapped. A double tap acts once. */
 export default function Tappable({ onPress, repeats, ...rest }: TappableProps): ReactElement {
   const press = (event?: GestureResponderEvent): void => {
-    // A keyboard or a screen reader presses at no place, and does not bounce.
-    if (repeats || !event?.nativeEvent.pageX || acceptTap(event)) onPress();
+    if (repeats || acceptTap(event?.nativeEvent)) onPress();
   };
   return <Pressable {...rest} onPress={press} />;
 }

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from './Box';
 import Icon, { type IconName } from './Icon';
-import memoByLook from './memoByLook';
 import Tappable from './Tappable';
 import Text from './Text';
 
@@ -13,7 +12,7 @@ interface Props {
 }
 
 /** A quarter of a row. */
-function Tile({ icon, label, count, onPress }: Props): ReactElement {
+export default function Tile({ icon, label, count, onPress }: Props): ReactElement {
   return (
     <Tappable
       role="button"
@@ -21,21 +20,19 @@ function Tile({ icon, label, count, onPress }: Props): ReactElement {
       onPress={onPress}
       className="w-1/4 items-center gap-1.5 px-1 py-2 active:opacity-60"
     >
-      <View className="h-14 w-14 items-center justify-center rounded-tile bg-tint">
+      <Box className="h-14 w-14 items-center justify-center rounded-tile bg-tint">
         <Icon name={icon} size={24} tone="primary" />
         {count ? (
-          <View className="absolute -end-1.5 -top-1.5 min-w-5 rounded-full bg-danger px-1.5">
+          <Box className="absolute -end-1.5 -top-1.5 min-w-5 rounded-full bg-danger px-1.5">
             <Text size="caption" weight="bold" tone="page" centered>
               {count}
             </Text>
-          </View>
+          </Box>
         ) : null}
-      </View>
+      </Box>
       <Text size="caption" centered>
         {label}
       </Text>
     </Tappable>
   );
 }
-
-export default memoByLook(Tile);

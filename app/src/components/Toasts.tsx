@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import Icon from './Icon';
+import { useSheets } from './sheets';
 import Tappable from './Tappable';
 import Text from './Text';
 
@@ -9,6 +10,8 @@ const DONE_MS = 1800;
 const NOTICE_MS = 9000;
 /** Clear of the tabs, and of a page's main button. */
 const ABOVE_FOOTER = 88;
+/** Except on iOS, the library's spring keeps the script busy for a second after each save. */
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
 function ToastCard({ type, text1, text2, hide, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
   if (!isVisible) return null;
@@ -16,10 +19,9 @@ function ToastCard({ type, text1, text2, hide, isVisible }: ToastConfigParams<un
   return (
     <Tappable
       role="alert"
-      style={{ pointerEvents: done ? 'none' : 'auto' }}
       disabled={done}
       onPress={() => hide()}
-      className="mx-4 max-w-[92%] flex-row flex-wrap items-center gap-x-2 rounded-card bg-ink px-4 py-2.5"
+      className={`mx-4 max-w-[92%] flex-row flex-wrap items-center gap-x-2 rounded-card bg-ink px-4 py-2.5 ${done ? '!pointer-events-none' : ''}`}
     >
       <Icon name={done ? 'checkmark-circle' : 'alert-circle'} size={18} tone="page" />
       <Text size="secondary" weight="bold" tone="page" className="max-w-[88%]">
@@ -36,15 +38,23 @@ function ToastCard({ type, text1, text2, hide, isVisible }: ToastConfigParams<un
 
 const CARDS: ToastConfig = { done: (toast) => <ToastCard {...toast} />, notice: (toast) => <ToastCard {...toast} /> };
 
+let doneOnShow: string | null = null;
+
+/** Shown at the bottom, clear of the title, unless a sheet is there. */
 export function showDone(text: string): void {
-  Toast.show({ type: 'done', position: 'bottom', text1: text, visibilityTime: DONE_MS });
+  const position = useSheets.getState().open.length > 0 ? 'top' : 'bottom';
+  doneOnShow = text;
+  Toast.show({ type: 'done', text1: text, position, visibilityTime: DONE_MS, onHide: () => (doneOnShow = null) });
 }
 
+useSheets.subscribe(() => doneOnShow && showDone(doneOnShow));
+
 export function showNotice(title: string, detail?: string): void {
+  doneOnShow = null;
   Toast.show({ type: 'notice', text1: title, text2: detail, visibilityTime: NOTICE_MS });
 }
 
 export default function Toasts(): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  return <Toast config={CARDS} topOffset={top + 8} bottomOffset={bottom + ABOVE_FOOTER} />;
+  return <Toast config={CARDS} animationConfig={AT_ONCE} topOffset={top + 8} bottomOffset={bottom + ABOVE_FOOTER} />;
 }

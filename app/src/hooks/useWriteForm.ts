@@ -110,12 +110,7 @@ export function useWriteForm<V extends object>({
     async save(values, key) {
       const wanted = writesOf(values, key);
       const correction = wanted.find(({ action }) => action === correcting?.action);
-      // It keeps the id of the record that it makes, which the writes that wait for it name.
-      if (correcting && correction)
-        await replica.retry(correcting.key, {
-          ...correction.input,
-          ...('id' in correcting.input && { id: correcting.input.id }),
-        });
+      if (correcting && correction) await replica.retry(correcting.key, correction.input);
       await replica.submit(...wanted.filter((write) => write !== correction));
     },
   });

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Image, View } from 'react-native';
+import { Image } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BarTitle from '../components/BarTitle';
+import Box from '../components/Box';
 import IconButton from '../components/IconButton';
 import Sheet from '../components/Sheet';
 import { openSheet } from '../components/sheets';
@@ -10,6 +11,7 @@ import { useLogo } from '../data/logo';
 import { useIsOwner, useMe, useShop } from '../data/records';
 import { t } from '../i18n';
 import { go, goToTab } from './go';
+import ScanOrderButton from '../screens/scan/ScanOrderButton';
 import AccountButtons from '../screens/settings/AccountButtons';
 import SyncStrip from '../screens/sync/SyncStrip';
 
@@ -26,17 +28,21 @@ function AlertsBell(): ReactElement {
 }
 
 export default function ShopBar(): ReactElement {
-  const [shop, logo, me, isOwner] = [useShop(), useLogo(), useMe(), useIsOwner()];
+  const shop = useShop();
+  const logo = useLogo();
+  const me = useMe();
+  const isOwner = useIsOwner();
   return (
-    <View className="border-b border-line bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
-      <View className="min-h-14 flex-row items-center pe-2 ps-4">
+    <Box className="border-b border-line bg-page" style={{ paddingTop: useSafeAreaInsets().top }}>
+      <Box className="min-h-14 flex-row items-center pe-2 ps-4">
         {logo && (
-          <View className="me-2">
+          <Box className="me-2">
             <Image source={{ uri: logo }} alt={t('logo')} resizeMode="contain" style={{ width: 32, height: 32 }} />
-          </View>
+          </Box>
         )}
-        <BarTitle title={shop.name} room={16} />
+        <BarTitle title={shop.name} room={14} />
         <IconButton icon="search" label={t('search')} onPress={() => goToTab('Repairs', { search: Date.now() })} />
+        <ScanOrderButton />
         <AlertsBell />
         {isOwner ? (
           <IconButton icon="settings-outline" label={t('settings')} onPress={() => go('Settings')} />
@@ -47,8 +53,8 @@ export default function ShopBar(): ReactElement {
             onPress={() => openSheet(<Sheet title={me.name} footer={<AccountButtons />} />)}
           />
         )}
-      </View>
+      </Box>
       <SyncStrip />
-    </View>
+    </Box>
   );
 }

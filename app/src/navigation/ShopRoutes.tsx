@@ -1,32 +1,34 @@
 import { isSetUp } from '@repair-shop/core';
 import type { LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { afterPaint } from '../components/afterPaint';
 import deferred from '../components/deferred';
 import { PageStrip } from '../components/Page';
 import SheetHost from '../components/SheetHost';
-import { useIsOwner, useShop } from '../data/records';
+import { useIsOwner, useShop, useShopState } from '../data/records';
 import { useOpenForms } from '../hooks/openForms';
 import ShopSetup from '../screens/access/ShopSetup';
-import Alerts from '../screens/alerts/Alerts';
-import CustomerDetail from '../screens/customers/CustomerDetail';
-import Expenses from '../screens/expenses/Expenses';
-import Categories from '../screens/inventory/Categories';
-import ItemDetail from '../screens/inventory/ItemDetail';
-import RepairDetail from '../screens/repairs/detail/RepairDetail';
-import NewRepair from '../screens/repairs/intake/NewRepair';
-import ToOrder from '../screens/repairs/ToOrder';
-import NewSale from '../screens/sales/NewSale';
-import SaleDetail from '../screens/sales/SaleDetail';
-import Settings from '../screens/settings/Settings';
+import { fromRest, loadRest } from '../screens/fromRest';
 import BackgroundWork from './BackgroundWork';
 import SyncStrip from '../screens/sync/SyncStrip';
-import Unsent from '../screens/sync/Unsent';
 import Tabs from './Tabs';
 import Themed from './Themed';
 import type { AppRoutes } from './types';
 
 const Stack = createNativeStackNavigator<AppRoutes>();
+const Alerts = fromRest('Alerts');
+const CustomerDetail = fromRest('CustomerDetail');
+const Expenses = fromRest('Expenses');
+const Categories = fromRest('Categories');
+const ItemDetail = fromRest('ItemDetail');
+const RepairDetail = fromRest('RepairDetail');
+const NewRepair = fromRest('NewRepair');
+const ToOrder = fromRest('ToOrder');
+const NewSale = fromRest('NewSale');
+const SaleDetail = fromRest('SaleDetail');
+const Settings = fromRest('Settings');
+const Unsent = fromRest('Unsent');
 const Confetti = deferred(() => import('../components/Confetti'));
 
 const LINKING: LinkingOptions<AppRoutes> = {
@@ -67,6 +69,12 @@ function withSyncStrip({ route, children }: { route: { name: string }; children:
   return <PageStrip value={route.name === 'Unsent' ? null : SYNC_STRIP}>{children}</PageStrip>;
 }
 
+function RestLoader(): null {
+  const loading = useShopState((state) => state.loading);
+  useEffect(() => (loading ? undefined : afterPaint(loadRest)), [loading]);
+  return null;
+}
+
 export default function ShopRoutes(): ReactElement {
   const shop = useShop();
   const isOwner = useIsOwner();
@@ -101,6 +109,7 @@ export default function ShopRoutes(): ReactElement {
       </SheetHost>
       {celebrates && !settingUp && <Confetti onEnd={() => setCelebrates(false)} />}
       <BackgroundWork />
+      <RestLoader />
     </Themed>
   );
 }

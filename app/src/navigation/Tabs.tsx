@@ -1,23 +1,25 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
+import Box from '../components/Box';
 import Icon from '../components/Icon';
 import Tappable from '../components/Tappable';
 import Text from '../components/Text';
 import { useIsOwner } from '../data/records';
 import { t } from '../i18n';
-import Customers from '../screens/customers/Customers';
+import { fromRest } from '../screens/fromRest';
 import Dashboard from '../screens/dashboard/Dashboard';
-import Inventory from '../screens/inventory/Inventory';
 import Repairs from '../screens/repairs/Repairs';
-import Reports from '../screens/reports/Reports';
-import Sales from '../screens/sales/Sales';
 import ShopBar from './ShopBar';
 import { typeSizes } from '../theme';
 import type { TabRoutes } from './types';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+const Customers = fromRest('Customers');
+const Inventory = fromRest('Inventory');
+const Reports = fromRest('Reports');
+const Sales = fromRest('Sales');
 const ICONS = {
   Dashboard: 'home',
   Repairs: 'construct',
@@ -35,7 +37,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
     useWindowDimensions().width / state.routes.length / LABEL_EMS,
   );
   return (
-    <View role="tablist" className="flex-row border-t border-line bg-page" style={{ paddingBottom: insets.bottom }}>
+    <Box role="tablist" className="flex-row border-t border-line bg-page" style={{ paddingBottom: insets.bottom }}>
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
         const chosen = index === state.index;
@@ -50,21 +52,13 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             className="h-16 flex-1 items-center justify-center active:bg-field"
           >
             <Icon name={chosen ? ICONS[name] : `${ICONS[name]}-outline`} size={24} tone={tone} />
-            <Text
-              size="caption"
-              weight="medium"
-              tone={tone}
-              centered
-              numberOfLines={1}
-              allowFontScaling={false}
-              style={{ fontSize }}
-            >
+            <Text size="caption" weight="medium" tone={tone} centered numberOfLines={1} fixedSize={fontSize}>
               {t(`tab.${name}`)}
             </Text>
           </Tappable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,22 +1,16 @@
 import type { Locale } from '@repair-shop/core';
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { PaperProvider } from 'react-native-paper';
+import { type ReactElement, type ReactNode } from 'react';
+import { ThemeProvider } from 'react-native-paper';
 import { AppearanceContext } from '../../context/AppearanceContext';
 import AppFrame from '../components/AppFrame';
-import Icon, { type IconName } from '../components/Icon';
 import Toasts from '../components/Toasts';
+import { useSession } from '../data/session';
 import { setLanguage, t } from '../i18n';
 import { navigationTheme, paperTheme } from '../theme';
 import { navigator } from './go';
 import type { AppRoutes } from './types';
 import { useDirection } from './useDirection';
-
-const PAPER_SETTINGS = {
-  icon: ({ name, color, size }: { name: string; color?: string; size: number }) => (
-    <Icon name={name as IconName} color={color} size={size} />
-  ),
-};
 
 interface Props {
   locale: Locale;
@@ -27,13 +21,15 @@ interface Props {
 
 /** Gives the screens their language, direction, font size and theme. A change of language draws them all afresh. */
 export default function Themed({ locale, fontScale, linking, children }: Props): ReactElement {
+  // Sign-in may have changed the language while an expired shop lay hidden, so it is set again when that ends.
+  useSession((state) => state.ended);
   setLanguage(locale);
-  const appearance = useMemo(() => ({ rtl: locale === 'ar', fontScale }), [locale, fontScale]);
+  const appearance = { rtl: locale === 'ar', fontScale };
   useDirection(locale);
   return (
     <AppearanceContext.Provider value={appearance}>
       <AppFrame>
-        <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+        <ThemeProvider theme={paperTheme}>
           <NavigationContainer
             key={locale}
             ref={navigator}
@@ -45,7 +41,7 @@ export default function Themed({ locale, fontScale, linking, children }: Props):
             {children}
           </NavigationContainer>
           <Toasts />
-        </PaperProvider>
+        </ThemeProvider>
       </AppFrame>
     </AppearanceContext.Provider>
   );
