@@ -15,3 +15,5 @@ export const redrawAsJpeg: typeof phone.redrawAsJpeg = async (uri, side, quality
   upright.close();
   return (await canvas.convertToBlob({ type: 'image/jpeg', quality })).arrayBuffer();
 };
+
+export const releasePicture: typeof phone.releasePicture = async (uri) => URL.revokeObjectURL(uri);

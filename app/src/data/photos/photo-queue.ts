@@ -118,7 +118,8 @@ export class PhotoQueue {
       });
     } catch (error) {
       if (!(error instanceof Refusal) || PASSING.includes(error.code)) throw error;
-      return this.save({ ...photo, problem: error.problems[0] });
+      const wasDiscarded = !this.photos.some((queued) => queued.id === id);
+      return wasDiscarded ? undefined : this.save({ ...photo, problem: error.problems[0] });
     }
     // Without room for a copy, it is fetched when it is next shown.
     await keepCopy(id, bytes).catch(() => undefined);

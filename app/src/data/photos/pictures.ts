@@ -1,12 +1,12 @@
 import { LIMITS, refuse } from '@repair-shop/core';
 import { Semaphore } from 'async-mutex';
 import { newId } from '../../device/ids';
-import { redrawAsJpeg } from '../../device/jpeg';
+import { redrawAsJpeg, releasePicture } from '../../device/jpeg';
 import { photoFiles } from '../../device/photo-files';
 import { StorageFull } from '../sync/ports';
 import type { ShopSync } from '../sync/shop-sync';
 
-export const MOST_KEPT = 200;
+const MOST_KEPT = 200;
 /** Enough for the largest photo at 100 kbit/s. */
 export const PHOTO_TIMEOUT_MS = 90_000;
 /** Only a very grainy picture needs more than the first. */
@@ -33,6 +33,7 @@ async function shrunk(uri: string): Promise<ArrayBuffer> {
 export async function storePicture(uri: string): Promise<string> {
   const id = newId();
   await photoFiles.write('unsent', id, await shrunk(uri)).catch(() => Promise.reject(new StorageFull()));
+  releasePicture(uri).catch(() => undefined);
   return id;
 }
 

@@ -24,6 +24,7 @@ const mockMedia = (globalThis.media ??= {
   addPicture({ width = 3000, height = 4000, fullBytes = 0 } = {}) {
     const uri = `file:///cache/ImagePicker/${++mockMedia.ticks}.jpeg`;
     mockMedia.pictures.set(uri, { width, height, fullBytes });
+    mockMedia.files.set(uri, { bytes: mockMedia.JPEG });
     return uri;
   },
   /** Holds a code before the camera. Call it inside `act`. */
@@ -93,7 +94,9 @@ jest.mock('expo-image-manipulator', () => ({
           mockMedia.saved = { ...size, ...options };
           const grain = Buffer.alloc(Math.round(picture.fullBytes * (options.compress ?? 1)));
           const bytes = Buffer.concat([mockMedia.JPEG.subarray(0, -2), grain, mockMedia.JPEG.subarray(-2)]);
-          return { ...size, uri: 'file:///cache/ImageManipulator/small', base64: bytes.toString('base64') };
+          const saved = `file:///cache/ImageManipulator/${++mockMedia.ticks}`;
+          mockMedia.files.set(saved, { bytes });
+          return { ...size, uri: saved, base64: options.base64 ? bytes.toString('base64') : undefined };
         }
         return { ...size, saveAsync, release() {} };
       },
