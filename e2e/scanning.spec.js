@@ -59,7 +59,7 @@ test('a printed label opens its order, with a decoder that loads on first use', 
   await takeIn(page);
   await expect(sheet(page)).toContainText('#2');
   await holdUpLabel(page);
-  await page.goto(server.url);
+  await page.goto(`${server.url}/repairs`);
   expect(decoders).toEqual([]);
   await tap(page, SCAN);
   await expect(control(page, '#2 Samsung A52', 'heading')).toBeVisible();
@@ -71,12 +71,12 @@ test('a label printed offline opens its order, before and after it has a number'
   const reconnect = await cutOff(page, server);
   await takeIn(page);
   await holdUpLabel(page);
-  await page.goto(server.url);
+  await page.goto(`${server.url}/repairs`);
   await tap(page, SCAN);
   await expect(control(page, /^\w{4}-\w{4} Samsung A52/, 'heading')).toBeVisible();
   await reconnect();
   await expect(control(page, '#1 Samsung A52', 'heading')).toBeVisible();
-  await page.goto(`${server.url}/repairs`);
+  await page.goto(server.url);
   await tap(page, SCAN);
   await expect(control(page, '#1 Samsung A52', 'heading')).toBeVisible();
 });
@@ -102,7 +102,7 @@ test('the same scanner fills the IMEI and picks a part', async ({ page, server, 
 
 test('a code that is no order is named, and a number can be typed instead', async ({ page, server, owner }) => {
   await addRepair(owner);
-  await signIn(page, server, owner);
+  await signIn(page, server, owner, '/repairs');
   await holdUpCode(page, '77');
   await tap(page, SCAN);
   await expect(text(page, 'This shop has no order 77.')).toBeVisible();
@@ -116,7 +116,7 @@ test('with the camera denied, a hand scanner still opens the order', async ({ pa
   await holdUpCode(page, '77');
   await page.context().clearPermissions();
   await page.context().grantPermissions([]);
-  await signIn(page, server, owner);
+  await signIn(page, server, owner, '/repairs');
   await tap(page, SCAN);
   await expect(text(page, /The camera is not allowed/)).toBeVisible();
   await expect(control(page, 'Or type the code', 'textbox')).toBeFocused();

@@ -12,8 +12,13 @@ let repair;
 const photosOf = async ({ id }) => (await owner.get(`/repairs/${id}`)).photos;
 const expectPhotos = (order, count) => eventually(async () => expect(await photosOf(order)).toHaveLength(count));
 
-async function scan(code) {
+async function openScanner() {
+  await tap('Repairs', 'tab');
   await tap('Scan a slip or label');
+}
+
+async function scan(code) {
+  await openScanner();
   await eventually(() => media.show(code));
 }
 
@@ -62,7 +67,7 @@ test('a photo taken offline outlives a restart and a cleared cache folder, is se
 
 test('with the camera denied, a typed number finds the order and the library adds even a grainy picture', async () => {
   media.allowsCamera = false;
-  await tap('Scan a slip or label');
+  await openScanner();
   await see(/The camera is not allowed/);
   await fill({ 'Or type the code': '1' });
   await tap('Use this code');
