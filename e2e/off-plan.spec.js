@@ -1,3 +1,4 @@
+import { cameraPicture, choose } from './pictures.js';
 import {
   addItem,
   addRepair,
@@ -428,4 +429,20 @@ test('a want is changed and dropped, a withdrawn finding gives its part back, an
   await at.choose('method.cash');
   await at.confirm('move.cancelled');
   await payments(owner).toEqual(['cash -20', 'transfer 20']);
+});
+
+test('a photo of a finding shows on the finding and in the timeline', async ({ page, server, owner }) => {
+  const at = counter(page);
+  const repair = await addRepair(owner);
+  await addFoundPart(owner, repair);
+  await signIn(page, server, owner, `/repairs/${repair.id}`);
+  await press(at.card('findings').getByText('Dead touch'));
+  await at.tap('action.addPhoto');
+  await choose(page, await cameraPicture(page));
+  await stored(owner, repair).toMatchObject({ photos: [{ repairId: repair.id }] });
+  await at.tap('done');
+  await at.confirm('close');
+  await expect(at.card('timeline')).toContainText('Photo added · Screen');
+  for (const card of ['findings', 'timeline'])
+    await expect(at.card(card).getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
 });

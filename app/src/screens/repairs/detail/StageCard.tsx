@@ -88,7 +88,7 @@ export default function StageCard({ repair, events, stuckDelivery }: Props): Rea
             </View>
           )}
         </View>
-        <Text size="secondary" tone="muted" numberOfLines={3}>
+        <Text size="secondary" tone="muted" numberOfLines={2}>
           {stuckDelivery
             ? formatMoment(stuckDelivery.at, timeZone)
             : joined(sinceText(repair, now), repair.waitingFor, promiseText(repair, dayOf(now, timeZone)))}

@@ -24,7 +24,7 @@ export default function StageNotice({ icon, tone, title, detail, action, onActio
           {title}
         </Text>
         {detail ? (
-          <Text size="caption" tone={tone} numberOfLines={4}>
+          <Text size="caption" tone={tone} numberOfLines={2}>
             {detail}
           </Text>
         ) : null}
