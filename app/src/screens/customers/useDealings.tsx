@@ -1,4 +1,4 @@
-import { oldestDueFirst, outstanding, type Due, type ListFilters, type Records } from '@repair-shop/core';
+import { oldestDueFirst, outstanding, type Due, type Records } from '@repair-shop/core';
 import type { ReactElement } from 'react';
 import { useList, type List, type Listed } from '../../data/lists';
 import { useNow } from '../../data/records';
@@ -43,6 +43,7 @@ export interface Dealings<T extends DealingType> extends List<T> {
 export function useDealings<T extends DealingType>(type: T, customerId: string, { flush = true } = {}): Dealings<T> {
   const { title, order, row }: Kind<T> = KINDS[type];
   const now = useNow();
-  const list = useList(type, { filters: { customerId } as ListFilters<T>, order });
+  // Every kind here has this filter, which the compiler cannot see through the type parameter.
+  const list = useList(type, { filters: { customerId } as never, order });
   return { ...list, type, title: t(title), renderRow: (record) => row(record, flush, now) };
 }
