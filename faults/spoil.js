@@ -111,7 +111,7 @@ export function spoiledRequests({ parameters, requestBody, path }, valid) {
       );
     }
     if (place === 'query') {
-      const isFreeText = ['q', 'imei'].includes(name);
+      const isFreeText = ['q', 'imei', 'phone'].includes(name);
       const values = BAD_IN_QUERY.slice(0, isFreeText ? 2 : undefined).map((value) => `${name}=${value}`);
       if (schema.type === 'string') values.push(`${name}=a&${name}=b`);
       const others = (query?.split('&') ?? []).filter((pair) => !pair.startsWith(`${name}=`));

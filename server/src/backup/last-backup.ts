@@ -7,7 +7,7 @@ const OVERDUE_AFTER_MS = 2 * DAY_MS;
 /** Kept in the database, so that every server hears of a backup, whichever machine made it. */
 export async function noteBackup(database: Database, at: string): Promise<void> {
   await database.write(async ({ sql }) => {
-    await sql.deleteFrom('backup').where('at', '<=', at).execute();
+    await sql.deleteFrom('backup').execute();
     await sql.insertInto('backup').values({ at }).execute();
   });
 }
@@ -17,7 +17,7 @@ export async function backupHealth(connection: Connection, now: string): Promise
   const times = await connection.one<Record<string, string | null>>('last backup', {}, (sql) =>
     sql.selectNoFrom((eb) => [
       eb.selectFrom('backup').select('at').orderBy('at', 'desc').limit(1).as('backedUp'),
-      eb.selectFrom('shop').select('createdAt').orderBy('position').limit(1).as('founded'),
+      eb.selectFrom('write').select('arrivedAt').orderBy('position').limit(1).as('founded'),
     ]),
   );
   const lastBackupAt = times?.backedUp ?? null;

@@ -2,12 +2,18 @@ import type { Row, Sql } from '../store/connection';
 import type { Database } from '../store/database';
 import { inCopy } from './kept-copies';
 
+const ROWS_AN_INSERT = 500;
+
 const allPasscodes = (sql: Sql): Promise<Row[]> => sql.selectFrom('passcode').selectAll().execute();
 
 /** SQLite overwrites a deleted row, but not a trace that the row left when it moved page. Emptying the table does. */
 async function rewrite(sql: Sql, passcodes: Row[]): Promise<void> {
   await sql.deleteFrom('passcode').execute();
-  for (const passcode of passcodes) await sql.insertInto('passcode').values(passcode).execute();
+  for (let start = 0; start < passcodes.length; start += ROWS_AN_INSERT)
+    await sql
+      .insertInto('passcode')
+      .values(passcodes.slice(start, start + ROWS_AN_INSERT))
+      .execute();
 }
 
 export function wipePasscodeTraces(database: Database): Promise<void> {

@@ -16,9 +16,12 @@ export async function writeZip(
   const zip = new ZipFile();
   const gone = new AbortController();
   const sent = pipeline(zip.outputStream, out).catch((error) => gone.abort(error));
+  // The archive keeps every stream that it is given outright, which adds up over thousands of photos.
+  const waiting: PassThrough[] = [];
   for await (const { path, content } of entries) {
     const entry = new PassThrough();
-    zip.addReadStream(entry, path, { compressionLevel });
+    waiting.push(entry);
+    zip.addReadStreamLazy(path, { compressionLevel }, (give) => give(null, waiting.shift() as PassThrough));
     await pipeline(content, entry, { signal: gone.signal });
   }
   zip.end();

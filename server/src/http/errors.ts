@@ -27,6 +27,8 @@ export function sendError(error: FastifyError | Refusal, request: FastifyRequest
     request.log.error({ route: `${request.method} ${request.routeOptions.url}`, stack: error.stack }, error.message);
   }
   if (code === 'too_fast') reply.header('retry-after', problems[0].params?.seconds);
+  // Closed while a member is still sending, the connection would lose this answer, and look like a fault to retry.
+  if (code === 'too_large' && request.caller) reply.removeHeader('connection');
   const named = problems
     .flatMap((problem) => (problem.field ? [[problem.field, problemMessage(problem)]] : []))
     .reverse();

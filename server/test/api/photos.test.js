@@ -63,6 +63,9 @@ test.each([
 test('one that is too large and a thirteenth are refused, and leave nothing stored', async () => {
   const { add, stored } = await anOrder();
   expect(outcome(await add({ bytes: photoOfSize(LIMITS.photoBytes + 1) }))).toEqual([413, 'too_large']);
+  const straightFromCamera = await add({ bytes: photoOfSize(8_000_000) });
+  expect(outcome(straightFromCamera)).toEqual([413, 'too_large']);
+  expect(straightFromCamera.headers.get('connection')).not.toBe('close');
   const answers = await Promise.all(Array.from({ length: 13 }, () => add()));
   const refused = answers.filter(({ status }) => status !== 201);
   expect(refused).toMatchObject([{ status: 422, body: { message: 'An order holds at most 12 photos' } }]);
