@@ -1,11 +1,11 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import Box from '../../components/Box';
 
 /** Buttons of equal width, two to a line. */
 export default function ButtonGrid({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-2">
-      {Children.map(children, (button) => button && <View className="grow basis-2/5">{button}</View>)}
-    </View>
+    <Box className="flex-row flex-wrap gap-2">
+      {Children.map(children, (button) => button && <Box className="grow basis-2/5">{button}</Box>)}
+    </Box>
   );
 }

@@ -13,8 +13,8 @@ import {
   type RepairStatus,
 } from '@repair-shop/core';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useAppearance } from '../../../context/AppearanceContext';
+import Box from '../../components/Box';
 import Pill, { type PillTone } from '../../components/Pill';
 import Tappable from '../../components/Tappable';
 import Text from '../../components/Text';
@@ -25,10 +25,11 @@ import { formatDay, formatPrice, isolated, joined, latin, orderTitle } from '../
 import { t } from '../../i18n/index';
 import { go } from '../../navigation/go';
 import type { Tone } from '../../theme/index';
-import MoveSheet from './moves/MoveSheet';
+import { fromRest } from '../fromRest';
 import { useDebt, useStuckDelivery, useWants } from './order-records';
 import { contactText, promiseText, QUOTE_TONES, statusText, waitText } from './order-text';
 
+const MoveSheet = fromRest('MoveSheet');
 const MOVE_WIDTH = 104;
 const STATUS_TONES: Record<RepairStatus, PillTone> = {
   received: 'primary',
@@ -108,13 +109,13 @@ function RepairRow({ repair, now, edit, flush, showsPromise }: Props): ReactElem
     isCollectable(repair) && !isHandedOver && (isToldReady(repair) ? contactText(repair, now, 'short') : t('notTold')),
   );
   return (
-    <View className={flush ? '' : 'border-b border-line'}>
+    <Box className={flush ? '' : 'border-b border-line'}>
       <Tappable
         role="button"
         onPress={() => go('RepairDetail', { id: repair.id })}
         className={`pb-1.5 pt-2 active:bg-field ${flush ? '' : 'px-4'}`}
       >
-        <View className="flex-row items-center gap-3">
+        <Box className="flex-row items-center gap-3">
           <Text weight="medium" numberOfLines={1} className="flex-1">
             {orderTitle(repair)}
           </Text>
@@ -123,21 +124,21 @@ function RepairRow({ repair, now, edit, flush, showsPromise }: Props): ReactElem
               {amount}
             </Text>
           )}
-        </View>
+        </Box>
         <Text size="secondary" tone="muted" numberOfLines={1}>
           {joined(customer?.name ?? repair.customerName, repair.reportedFault)}
         </Text>
-        <View
-          className="min-h-8 flex-row flex-wrap content-center items-center gap-x-1"
-          style={next ? { paddingEnd: moveWidth } : undefined}
-        >
-          {marks.map((mark) => (
-            <Pill key={mark.label} {...mark} />
-          ))}
-          <Text size="caption" tone="muted" numberOfLines={1} className="max-w-full">
-            {facts}
-          </Text>
-        </View>
+        <Box className="min-h-8 flex-row">
+          <Box className="flex-1 flex-row flex-wrap content-center items-center gap-x-1">
+            {marks.map((mark) => (
+              <Pill key={mark.label} {...mark} />
+            ))}
+            <Text size="caption" tone="muted" numberOfLines={1} className="max-w-full">
+              {facts}
+            </Text>
+          </Box>
+          {next && <Box style={{ width: moveWidth }} />}
+        </Box>
       </Tappable>
       {next && (
         <Tappable
@@ -158,7 +159,7 @@ function RepairRow({ repair, now, edit, flush, showsPromise }: Props): ReactElem
           </Text>
         </Tappable>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { REPAIR_STATUSES } from '@repair-shop/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
@@ -56,7 +56,7 @@ export default function Repairs({
       <EmptyState icon="search" title={t('nothingFound')} detail={t('nothingFoundDetail')} />
     );
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <ListBar addLabel={t('newRepair')} onAdd={() => start('NewRepair')}>
         <SearchBox
           label={t('searchRepairs')}
@@ -79,6 +79,6 @@ export default function Repairs({
         empty={empty}
         header={<ListCaption view={view} onClear={() => setView(PLAIN_VIEW)} />}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import { isOpen, partsTotals, type FindingOutcome, type Repair } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Pill, { type PillTone } from '../../../components/Pill';
@@ -52,7 +52,7 @@ export default function FindingsCard({ repair }: { repair: Repair }): ReactEleme
         const tied = parts.filter(({ findingId }) => findingId === finding.id);
         const { partsCostCents, partsPriceCents } = partsTotals(tied);
         return (
-          <View key={finding.id}>
+          <Box key={finding.id}>
             <Row
               flush
               title={t(`area.${finding.area}`)}
@@ -66,7 +66,7 @@ export default function FindingsCard({ repair }: { repair: Repair }): ReactEleme
               <Pill label={t(`outcome.${finding.outcome}`)} tone={OUTCOME_TONES[finding.outcome]} />
             </Row>
             <PhotoStrip repairId={repair.id} findingId={finding.id} />
-          </View>
+          </Box>
         );
       })}
     </Card>

@@ -1,6 +1,6 @@
 import { isVoidableOn, type Repair } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Button from '../../../components/Button';
 import Text from '../../../components/Text';
 import { useIsOwner } from '../../../data/records';
@@ -20,20 +20,20 @@ export default function MoneyLines({ repair }: { repair: Repair }): ReactElement
     const voidIt = (): void =>
       remove(t('action.voidPayment'), t('voidDetail'), { action: 'voidPayment', input: { id: line.id } });
     return (
-      <View key={line.id} role="group" aria-label={label} className="flex-row items-center gap-1">
-        <View className="flex-1">
+      <Box key={line.id} role="group" aria-label={label} className="flex-row items-center gap-1">
+        <Box className="flex-1">
           <Text size="secondary" tone={line.voidedAt ? 'muted' : 'ink'}>
             {joined(label, t(`method.${line.method}`), line.voidedAt && t('voided'))}
           </Text>
           <Text size="caption" tone="muted">
             {moment(line.at)}
           </Text>
-        </View>
+        </Box>
         {isOwner && isVoidableOn(repair, line) && <Button small look="quiet" label={t('voidIt')} onPress={voidIt} />}
         <Text tone={line.voidedAt ? 'muted' : 'ink'} className={line.voidedAt ? 'line-through' : ''}>
           {money(line.amountCents)}
         </Text>
-      </View>
+      </Box>
     );
   });
 }

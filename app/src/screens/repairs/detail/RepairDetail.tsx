@@ -1,12 +1,12 @@
 import { nextMove, type Repair } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Button from '../../../components/Button';
-import deferred from '../../../components/deferred';
 import IconButton from '../../../components/IconButton';
 import Later from '../../../components/Later';
 import LoadingPage from '../../../components/LoadingPage';
 import Page from '../../../components/Page';
+import QrPicture from '../../../components/QrPicture';
 import { openSheet } from '../../../components/sheets';
 import Text from '../../../components/Text';
 import { useRecord, useRecords } from '../../../data/records';
@@ -34,7 +34,6 @@ import SummaryCard from './SummaryCard';
 import Timeline from './Timeline';
 import TotalsCard from './TotalsCard';
 
-const QrPicture = deferred(() => import('../../../components/QrPicture'));
 const QR_SIZE = 96;
 
 export default function RepairDetail({ route }: ScreenProps<'RepairDetail'>): ReactElement {
@@ -79,17 +78,17 @@ function Order({ repair }: { repair: Repair }): ReactElement {
     </>
   );
   const footer = next && (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
+    <Box className="flex-row items-center gap-2">
+      <Box className="flex-1">
         <Button label={t(`move.${next}`)} onPress={() => edit(<MoveSheet id={id} to={next} />)} />
-      </View>
+      </Box>
       <IconButton
         look="tinted"
         icon="ellipsis-horizontal"
         label={t('otherMoves')}
         onPress={() => edit(<OtherMoves repair={repair} />)}
       />
-    </View>
+    </Box>
   );
   return (
     <Page title={orderTitle(repair)} footer={footer} actions={actions}>
@@ -114,14 +113,14 @@ function Order({ repair }: { repair: Repair }): ReactElement {
         {repair.status === 'delivered' && printButton('delivery')}
         <Timeline repairId={id} events={events} />
         {repair.imei && <DeviceHistory imei={repair.imei} except={id} />}
-        <View className="items-center gap-2 py-2">
-          <View role="img" aria-label={t('qrCode')} style={{ height: QR_SIZE }}>
+        <Box className="items-center gap-2 py-2">
+          <Box role="img" aria-label={t('qrCode')} style={{ height: QR_SIZE }}>
             <QrPicture value={qrText(repair)} size={QR_SIZE} />
-          </View>
+          </Box>
           <Text size="secondary" tone="muted" centered>
             {joined(t('reference'), latin(repair.reference))}
           </Text>
-        </View>
+        </Box>
       </Later>
     </Page>
   );

@@ -10,7 +10,7 @@ import {
   type RepairEvent,
 } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Card from '../../../components/Card';
 import Pill from '../../../components/Pill';
 import { openSheet } from '../../../components/sheets';
@@ -72,28 +72,28 @@ export default function StageCard({ repair, events, stuckDelivery }: Props): Rea
   const contact = contactText(repair, now, 'long');
   return (
     <Card>
-      <View className="mb-1">
-        <View className="flex-row flex-wrap items-center gap-x-3">
+      <Box className="mb-1">
+        <Box className="flex-row flex-wrap items-center gap-x-3">
           <Text role="status" size="heading" weight="bold">
             {stuckDelivery ? t('handedOver') : statusText(repair)}
           </Text>
           {repair.hold && (
-            <View>
+            <Box>
               <Pill label={t('onHold')} tone="warn" />
-            </View>
+            </Box>
           )}
           {isLate(repair, now, timeZone) && (
-            <View>
+            <Box>
               <Pill label={t('late')} tone="danger" />
-            </View>
+            </Box>
           )}
-        </View>
+        </Box>
         <Text size="secondary" tone="muted" numberOfLines={2}>
           {stuckDelivery
             ? formatMoment(stuckDelivery.at, timeZone)
             : joined(sinceText(repair, now), repair.waitingFor, promiseText(repair, dayOf(now, timeZone)))}
         </Text>
-      </View>
+      </Box>
       <StageTracker repair={repair} events={events} now={now} />
       {stuckDelivery && <HandoverNotice delivery={stuckDelivery} />}
       {repair.hold && <HoldNotice repair={repair} hold={repair.hold} now={now} />}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Button from '../../../components/Button';
 import Icon, { type IconName } from '../../../components/Icon';
 import { FILLS, type PillTone } from '../../../components/Pill';
@@ -17,9 +17,9 @@ interface Props {
 /** Something that has turned an order off its straight path, with the one thing to do about it. */
 export default function StageNotice({ icon, tone, title, detail, action, onAction }: Props): ReactElement {
   return (
-    <View className={`flex-row items-center gap-2.5 rounded-tile ps-3 ${action ? '' : 'pe-3'} ${FILLS[tone]}`}>
+    <Box className={`flex-row items-center gap-2.5 rounded-tile ps-3 ${action ? '' : 'pe-3'} ${FILLS[tone]}`}>
       <Icon name={icon} size={20} tone={tone} />
-      <View className="flex-1 py-2">
+      <Box className="flex-1 py-2">
         <Text size="secondary" weight="bold" tone={tone}>
           {title}
         </Text>
@@ -28,8 +28,8 @@ export default function StageNotice({ icon, tone, title, detail, action, onActio
             {detail}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {action && onAction ? <Button small look="quiet" label={action} onPress={onAction} /> : null}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import { holdTimes, MINUTE_MS, OPEN_STAGES, stageTimes, type Repair, type RepairEvent } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Text from '../../../components/Text';
 import { formatSpan } from '../../../i18n/format';
 import { t } from '../../../i18n/index';
@@ -16,7 +16,7 @@ export default function StageTracker({ repair, events, now }: Props): ReactEleme
   const times = stageTimes(repair, events, now);
   const holds = holdTimes(repair, events, now);
   return (
-    <View className="flex-row gap-1">
+    <Box className="flex-row gap-1">
       {OPEN_STAGES.map((stage) => {
         const spent = times[stage];
         const held = holds[stage] ?? 0;
@@ -24,8 +24,8 @@ export default function StageTracker({ repair, events, now }: Props): ReactEleme
         const tone = !isCurrent ? 'muted' : repair.hold ? 'warn' : 'primary';
         const bar = spent === undefined ? 'bg-line' : tone === 'warn' ? 'bg-warn-edge' : 'bg-primary';
         return (
-          <View key={stage} className="flex-1">
-            <View className={`mb-1.5 h-1.5 rounded-full ${bar}`} />
+          <Box key={stage} className="flex-1">
+            <Box className={`mb-1.5 h-1.5 rounded-full ${bar}`} />
             <Text size="caption" weight="medium" tone={tone} centered numberOfLines={1}>
               {t(`stage.${stage}`)}
             </Text>
@@ -39,9 +39,9 @@ export default function StageTracker({ repair, events, now }: Props): ReactEleme
                 {t('heldShare', { time: formatSpan(held) })}
               </Text>
             )}
-          </View>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import { likelyBalance, quoteState, type Repair, type RepairEvent } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Card from '../../../components/Card';
 import IconButton from '../../../components/IconButton';
 import Line from '../../../components/Line';
@@ -30,14 +30,14 @@ function LatestNote({ event }: { event: RepairEvent }): ReactElement {
   const author = useRecord('member', event.byMemberId);
   const { moment } = useFormat();
   return (
-    <View role="group" aria-label={t('latestNote')} className="rounded-tile bg-field px-3 py-2">
+    <Box role="group" aria-label={t('latestNote')} className="rounded-tile bg-field px-3 py-2">
       <Text size="secondary" numberOfLines={2}>
         {isolated(event.note)}
       </Text>
       <Text size="caption" tone="muted">
         {joined(author?.name, moment(event.at))}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -50,7 +50,7 @@ export default function SummaryCard({ repair, events }: { repair: Repair; events
   const note = latestNote(repair, events);
   return (
     <Card>
-      <View className="-mt-2 border-b border-line pb-1">
+      <Box className="-mt-2 border-b border-line pb-1">
         <Row
           flush
           title={customer?.name ?? ''}
@@ -65,7 +65,7 @@ export default function SummaryCard({ repair, events }: { repair: Repair; events
             />
           }
         />
-      </View>
+      </Box>
       <Line label={t('field.reportedFault')} value={isolated(shortFault(repair))} />
       {quote && <QuoteStanding repair={repair} quote={quote} />}
       {!isHandedOver && <BalanceLine {...likelyBalance(repair, debt)} />}

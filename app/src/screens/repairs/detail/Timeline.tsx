@@ -1,6 +1,6 @@
 import type { EventDetail, RepairEvent } from '@repair-shop/core';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Text from '../../../components/Text';
@@ -39,12 +39,12 @@ const Entry = memo(function Entry({ event, isLast }: { event: RepairEvent; isLas
   const { money, moment } = useFormat();
   const { kind, detail } = event;
   return (
-    <View className="flex-row gap-3">
-      <View className="items-center pt-1.5">
-        <View className={`h-2.5 w-2.5 rounded-full ${DOTS[kind] ?? 'bg-edge'}`} />
-        {!isLast && <View className="mt-1 w-px flex-1 bg-line" />}
-      </View>
-      <View className="flex-1 pb-3">
+    <Box className="flex-row gap-3">
+      <Box className="items-center pt-1.5">
+        <Box className={`h-2.5 w-2.5 rounded-full ${DOTS[kind] ?? 'bg-edge'}`} />
+        {!isLast && <Box className="mt-1 w-px flex-1 bg-line" />}
+      </Box>
+      <Box className="flex-1 pb-3">
         <Text size="secondary" weight={kind === 'status' ? 'bold' : 'medium'}>
           {eventHeadline(event, money)}
         </Text>
@@ -56,8 +56,8 @@ const Entry = memo(function Entry({ event, isLast }: { event: RepairEvent; isLas
         <Text size="caption" tone="muted">
           {joined(author?.name, moment(event.at))}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 });
 
@@ -76,9 +76,9 @@ export default function Timeline({ repairId, events }: { repairId: string; event
         />
       }
     >
-      <View className="mt-1">
+      <Box className="mt-1">
         {events.map((event, index) => <Entry key={event.id} event={event} isLast={index === 0} />).reverse()}
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -9,8 +9,8 @@ import {
   type Repair,
 } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Banner from '../../../components/Banner';
+import Box from '../../../components/Box';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Line from '../../../components/Line';
@@ -34,7 +34,7 @@ function Charges({ repair }: { repair: Repair }): ReactElement {
   const { money } = useFormat();
   const adjustments = useRecords('repairAdjustment', { repairId: repair.id });
   return (
-    <View className="gap-2 border-b border-line pb-2">
+    <Box className="gap-2 border-b border-line pb-2">
       <Line label={t('parts')} value={money(repair.partsPriceCents)} />
       <Line label={t(repair.unrepaired ? 'field.feeCents' : 'field.laborCents')} value={money(repair.laborCents)} />
       {discountOf(repair) > 0 && <Line label={t('field.discountCents')} value={money(-discountOf(repair))} />}
@@ -42,7 +42,7 @@ function Charges({ repair }: { repair: Repair }): ReactElement {
         <Line key={id} label={joined(t('adjustment'), reason)} value={money(amountCents)} />
       ))}
       <Line strong label={t('total')} value={money(repairTotals(repair).totalCents)} />
-    </View>
+    </Box>
   );
 }
 
@@ -88,13 +88,13 @@ export default function TotalsCard({ repair }: { repair: Repair }): ReactElement
         debt &&
         stillOwed(repair, debt) > 0 &&
         button(t('action.recordPayment'), <PaymentSheet customer={customer} due={debt} />)}
-      <View className="mt-1 gap-1 rounded-tile bg-field p-3">
+      <Box className="mt-1 gap-1 rounded-tile bg-field p-3">
         <Text size="caption" weight="medium" tone="muted">
           {t('shopOnly')}
         </Text>
         <Line label={t('partsCostCents')} value={money(repair.partsCostCents)} />
         {isOwner && <Line label={t('marginCents')} value={money(margin)} tone={margin < 0 ? 'danger' : 'success'} />}
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { HOUR_MS, type Dashboard } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Button from '../../../components/Button';
 import Text from '../../../components/Text';
 import { useDashboard } from '../../../data/figures';
@@ -30,7 +30,7 @@ export default function ListCaption({ view, onClear }: { view: ListView; onClear
   );
   const caption = narrowed || paceText(repairPace);
   return (
-    <View className="flex-row items-center justify-end border-b border-line pe-1 ps-4">
+    <Box className="flex-row items-center justify-end border-b border-line pe-1 ps-4">
       {caption ? (
         <Text size="caption" tone={narrowed ? 'warn' : 'muted'} className="flex-1 py-1">
           {caption}
@@ -49,6 +49,6 @@ export default function ListCaption({ view, onClear }: { view: ListView; onClear
           />
         )
       )}
-    </View>
+    </Box>
   );
 }

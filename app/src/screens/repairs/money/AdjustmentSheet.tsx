@@ -1,6 +1,6 @@
 import { adjustmentOutcome, repairTotals, type Repair } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Choices from '../../../components/Choices';
 import Field from '../../../components/Field';
 import FormSheet from '../../../components/FormSheet';
@@ -37,13 +37,13 @@ export default function AdjustmentSheet({ repair }: { repair: Repair }): ReactEl
       <Choices options={WAYS} labelOf={(way) => t(`adjust.${way}`)} {...form.field('way')} />
       <AmountField label={t('field.amountCents')} required hint={t('adjustHint')} {...form.field('amountCents')} />
       <Field label={t('field.reason')} required {...form.field('reason')} />
-      <View className="gap-1 rounded-tile bg-field p-3">
+      <Box className="gap-1 rounded-tile bg-field p-3">
         <Line label={t('total')} value={money(repairTotals(repair).totalCents)} />
         {isPossible && <Line label={t('newTotal')} value={money(totalCents)} />}
         {isPossible && (
           <Line strong label={t(refundCents ? 'toRefund' : 'willBeOwed')} value={money(refundCents || owedCents)} />
         )}
-      </View>
+      </Box>
       {isPossible && refundCents > 0 && <RefundChoice methods={methods} {...form.field('method')} />}
     </FormSheet>
   );

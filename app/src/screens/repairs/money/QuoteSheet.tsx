@@ -1,6 +1,6 @@
 import { billOf, isCollectable, proposedPrice, type Repair } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Checkbox from '../../../components/Checkbox';
 import FormSheet from '../../../components/FormSheet';
 import { closeSheet, replaceSheet } from '../../../components/sheets';
@@ -38,13 +38,13 @@ export default function QuoteSheet({ repair }: { repair: Repair }): ReactElement
   return (
     <FormSheet title={t('giveQuote')} form={form} submitLabel={t(form.values.messages ? 'saveAndMessage' : 'save')}>
       {findings.length > 0 && (
-        <View className="gap-1 rounded-tile bg-field p-3">
+        <Box className="gap-1 rounded-tile bg-field p-3">
           {findings.map((finding) => (
             <Text key={finding.id} size="secondary">
               {findingText(finding)}
             </Text>
           ))}
-        </View>
+        </Box>
       )}
       <AmountField
         label={t('field.amountCents')}
@@ -53,10 +53,10 @@ export default function QuoteSheet({ repair }: { repair: Repair }): ReactElement
         onSubmitEditing={form.submit}
         {...form.field('amountCents')}
       />
-      <View>
+      <Box>
         <Checkbox label={t('quoteByWhatsApp')} {...form.field('messages')} />
         {repair.hold !== 'customer' && <Checkbox label={t('holdForAnswer')} {...form.field('holds')} />}
-      </View>
+      </Box>
     </FormSheet>
   );
 }

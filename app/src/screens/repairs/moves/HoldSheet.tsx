@@ -1,6 +1,6 @@
 import { HOLD_REASONS, type Repair } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import ChoiceCard from '../../../components/ChoiceCard';
 import Field from '../../../components/Field';
 import FormSheet from '../../../components/FormSheet';
@@ -23,7 +23,7 @@ export default function HoldSheet({ repair }: { repair: Repair }): ReactElement 
   });
   return (
     <FormSheet title={orderTitle(repair)} form={form} submitLabel={t('action.holdRepair')}>
-      <View role="radiogroup" aria-label={t('field.reason')} className="gap-2">
+      <Box role="radiogroup" aria-label={t('field.reason')} className="gap-2">
         {HOLD_REASONS.map((reason) => (
           <ChoiceCard
             key={reason}
@@ -34,7 +34,7 @@ export default function HoldSheet({ repair }: { repair: Repair }): ReactElement 
             onPress={() => form.set({ reason })}
           />
         ))}
-      </View>
+      </Box>
       {form.values.reason === 'parts' && <WantedList repair={repair} />}
       <Field label={t('field.note')} {...form.field('note')} />
     </FormSheet>

@@ -1,6 +1,6 @@
 import { allowedMoves, nextMove, OPEN_STAGES, type OpenStage, type Repair } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import type { IconName } from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Sheet from '../../../components/Sheet';
@@ -31,7 +31,7 @@ export default function OtherMoves({ repair }: { repair: Repair }): ReactElement
   const skips = OPEN_STAGES.filter((to) => allowedMoves(repair.status).includes(to) && to !== nextMove(repair));
   return (
     <Sheet title={t('otherMoves')}>
-      <View>
+      <Box>
         {skips.map((to) => moveRow(STAGE_ICONS[to], t(`move.${to}`), <MoveSheet id={repair.id} to={to} />))}
         {moveRow('pause-outline', t(repair.hold ? 'changeHold' : 'action.holdRepair'), <HoldSheet repair={repair} />)}
         {repair.unrepaired
@@ -41,7 +41,7 @@ export default function OtherMoves({ repair }: { repair: Repair }): ReactElement
           repair.status === 'ready' &&
           moveRow('archive-outline', t('closeAbandoned'), <CancelSheet repair={repair} abandoned />, 'danger')}
         {moveRow('close-circle-outline', t('move.cancelled'), <MoveSheet id={repair.id} to="cancelled" />, 'danger')}
-      </View>
+      </Box>
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { PaymentMethod } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Button from '../../../components/Button';
 import Input from '../../../components/Input';
 import Text from '../../../components/Text';
@@ -21,12 +21,12 @@ export default function TenderField({ method, value, onChange, error, rest }: Pr
   const { currency } = useShop();
   const label = t(`method.${method}`);
   return (
-    <View role="group" aria-label={label}>
-      <View className="flex-row items-center gap-1">
+    <Box role="group" aria-label={label}>
+      <Box className="flex-row items-center gap-1">
         <Text size="secondary" tone="muted" className="w-1/4">
           {label}
         </Text>
-        <View className="flex-1">
+        <Box className="flex-1">
           <Input
             kind="amount"
             unit={currency}
@@ -35,14 +35,14 @@ export default function TenderField({ method, value, onChange, error, rest }: Pr
             value={value}
             onChange={onChange}
           />
-        </View>
+        </Box>
         {rest && !value ? <Button small look="quiet" label={t('theRest')} onPress={() => onChange(rest)} /> : null}
-      </View>
+      </Box>
       {error ? (
         <Text role="alert" size="secondary" tone="danger">
           {error}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }

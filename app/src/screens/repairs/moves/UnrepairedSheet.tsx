@@ -1,6 +1,6 @@
 import { UNREPAIRED_REASONS, type Repair, type UnrepairedReason } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Choices from '../../../components/Choices';
 import Field from '../../../components/Field';
 import FormSheet from '../../../components/FormSheet';
@@ -42,14 +42,14 @@ export default function UnrepairedSheet({ repair }: { repair: Repair }): ReactEl
       />
       <AmountField label={t('field.feeCents')} hint={t('feeHint')} {...form.field('feeCents')} />
       {repair.depositCents > 0 && fee !== null && (
-        <View className="gap-1 rounded-tile bg-field p-3">
+        <Box className="gap-1 rounded-tile bg-field p-3">
           <Line label={t('deposit')} value={money(repair.depositCents)} />
           <Line
             strong
             label={t(fee < repair.depositCents ? 'toRefund' : 'balance')}
             value={money(Math.abs(fee - repair.depositCents))}
           />
-        </View>
+        </Box>
       )}
       <Field label={t('field.note')} {...form.field('note')} />
     </FormSheet>

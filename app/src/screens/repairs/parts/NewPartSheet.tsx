@@ -1,6 +1,6 @@
 import { amountText, plainText, stageRank, sum, type Repair } from '@repair-shop/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Button from '../../../components/Button';
 import Checkbox from '../../../components/Checkbox';
 import Field from '../../../components/Field';
@@ -90,13 +90,13 @@ export default function NewPartSheet({ repair, pick, toWaitFor, correcting, onPi
         <Field label={t('field.name')} required autoFocus {...form.field('name')} />
       )}
       {(!wants || !item) && (
-        <View className="flex-row gap-3">
+        <Box className="flex-row gap-3">
           {source !== 'use' && (
-            <View className="flex-1">
+            <Box className="flex-1">
               <AmountField label={t('field.costCents')} required={!wants} {...form.field('costCents')} />
-            </View>
+            </Box>
           )}
-          <View className="flex-1">
+          <Box className="flex-1">
             <AmountField
               label={t('field.priceCents')}
               required={!wants}
@@ -104,8 +104,8 @@ export default function NewPartSheet({ repair, pick, toWaitFor, correcting, onPi
               hint={repair.underWarranty ? t('field.underWarranty') : undefined}
               {...form.field('priceCents')}
             />
-          </View>
-        </View>
+          </Box>
+        </Box>
       )}
       <QuantityField warning={takesPromised ? t('promisedElsewhere') : undefined} {...form.field('qty')} />
       {!wants && <FindingChoice repairId={repair.id} {...form.field('findingId')} />}

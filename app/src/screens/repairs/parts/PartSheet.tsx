@@ -1,6 +1,6 @@
 import { amountText, plainText, type Repair, type RepairPart } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Button from '../../../components/Button';
 import Checkbox from '../../../components/Checkbox';
 import FormSheet from '../../../components/FormSheet';
@@ -48,12 +48,12 @@ export default function PartSheet({ repair, part }: { repair: Repair; part: Repa
       )}
       <QuantityField {...form.field('qty')} />
       <FindingChoice repairId={repair.id} {...form.field('findingId')} />
-      <View>
+      <Box>
         <Checkbox label={t('damaged')} {...form.field('damaged')} />
         <Text size="secondary" tone="muted">
           {t('damagedHint')}
         </Text>
-      </View>
+      </Box>
       {form.values.damaged && Number(plainText(form.values.qty)) > 1 && (
         <QuantityField label={t('field.damagedQty')} {...form.field('damagedQty')} />
       )}

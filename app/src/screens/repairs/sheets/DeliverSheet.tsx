@@ -1,8 +1,8 @@
 import { chargesFor, deliveryOutcome, repairTotals, type Repair } from '@repair-shop/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSync } from '../../../../context/ShopContext';
 import Banner from '../../../components/Banner';
+import Box from '../../../components/Box';
 import Checkbox from '../../../components/Checkbox';
 import Field from '../../../components/Field';
 import FormSheet from '../../../components/FormSheet';
@@ -72,21 +72,21 @@ export default function DeliverSheet({ repair: opened, correcting }: Props): Rea
   const { debtCents, refundCents } = deliveryOutcome(repair, paidCents);
   return (
     <FormSheet title={orderTitle(repair)} form={form} submitLabel={t('move.delivered')}>
-      <View className="-mt-2 gap-2">
+      <Box className="-mt-2 gap-2">
         <HandoverFacts repair={repair} />
         {!correcting && <PriceWarning repair={repair} />}
-        <View className="gap-1 rounded-tile bg-field p-3">
+        <Box className="gap-1 rounded-tile bg-field p-3">
           <Line label={t('total')} value={money(totalCents)} />
           {repair.depositCents > 0 && <Line label={t('deposit')} value={money(repair.depositCents)} />}
           <Line strong label={t(refundCents ? 'toRefund' : 'balance')} value={money(Math.abs(balanceCents))} />
           {correcting && <Line label={t('takenAtHandover')} value={money(takenCents)} />}
           {correcting && isReadable && <Line strong label={t('willBeOwed')} value={money(debtCents)} />}
-        </View>
+        </Box>
         {excessCents > 0 && !raisesPrice && (
           <Banner tone="warn" text={t('takenTooMuch', { amount: money(excessCents) })} />
         )}
         {excessCents > 0 && <Checkbox label={t('raiseToTaken')} value={raisesPrice} onChange={setRaisesPrice} />}
-      </View>
+      </Box>
       {balanceCents > 0 && (
         <PaymentFields form={form} balanceCents={balanceCents} debtCents={isReadable ? debtCents : 0} />
       )}

@@ -1,6 +1,6 @@
 import type { WantedItem, WantedPart } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Row from '../../../components/Row';
@@ -33,13 +33,13 @@ export default function WantedItemCard({ wanted }: { wanted: WantedItem }): Reac
   const { edit } = useEditing();
   const { name, wants, shortQty, unorderedQty } = wanted;
   return (
-    <View className="px-4 pt-3">
+    <Box className="px-4 pt-3">
       <Card title={shortQty > 0 ? countedName({ name, qty: shortQty }) : name}>
-        <View>
+        <Box>
           {wants.map((want) => (
             <WaitingOrder key={want.id} want={want} />
           ))}
-        </View>
+        </Box>
         {shortQty > 0 && (
           <ButtonGrid>
             {unorderedQty > 0 && (
@@ -59,6 +59,6 @@ export default function WantedItemCard({ wanted }: { wanted: WantedItem }): Reac
           </ButtonGrid>
         )}
       </Card>
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import type { Repair } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Button from '../../../components/Button';
 import { openSheet } from '../../../components/sheets';
 import { t } from '../../../i18n/index';
@@ -12,7 +12,7 @@ import WantRow from './WantRow';
 export default function WantedList({ repair }: { repair: Repair }): ReactElement {
   const wants = useWants(repair.id);
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       {wants.map((want) => (
         <WantRow key={want.id} want={want} />
       ))}
@@ -23,6 +23,6 @@ export default function WantedList({ repair }: { repair: Repair }): ReactElement
         label={t('choosePart')}
         onPress={() => openSheet(<AddPartSheet repair={repair} toWaitFor />)}
       />
-    </View>
+    </Box>
   );
 }
