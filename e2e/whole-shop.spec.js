@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { AT_THE_LIMITS, fillShop } from '../app/test/sync/support/large-shop.js';
+import { AT_THE_LIMITS, fillShop } from '../server/test/support/large-shop.js';
 import { freePort } from '../scripts/lib/ports.mjs';
 import { openShop, PASSWORD, signIn as signInOverHttp } from '../server/test/support/client.js';
 import { outputOf, spawnServer, tempFolder } from '../server/test/support/command.js';

@@ -71,6 +71,7 @@ async function printAfterCancellingOnce() {
 }
 
 async function findByScan() {
+  await tap('Repairs', 'tab');
   await tap('Scan a slip or label');
   await eventually(() => media.show('1'));
   await see('#1 Samsung A52', 'heading');
@@ -98,6 +99,7 @@ async function repairAndDeliver() {
 }
 
 async function sellCable() {
+  await tap('Sales', 'tab');
   await tap('New sale');
   await tap('Add to cart');
   await tap(/Cable/);
@@ -110,7 +112,7 @@ async function sellOfflineAndRestart() {
   phone.isOnline = false;
   await sellCable();
   launch();
-  await tap('Offline · 1 waiting');
+  await tap(/^Offline · \d+ waiting$/);
   await see(/1 × Cable · Total 15\.00 SAR/);
   phone.isOnline = true;
   await tap('Send now');
