@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { t } from '../i18n';
+import Box from './Box';
 import IconButton from './IconButton';
 import Text from './Text';
 
@@ -12,9 +12,9 @@ interface Props {
 
 export default function PeriodStepper({ onStep, children }: Props): ReactElement {
   return (
-    <View className="flex-row items-center gap-2">
+    <Box className="flex-row items-center gap-2">
       <IconButton repeats look="tinted" icon="chevron-back" label={t('earlier')} onPress={() => onStep(-1)} />
-      <View className="flex-1">
+      <Box className="flex-1">
         {typeof children === 'string' ? (
           <Text size="title" weight="medium" centered>
             {children}
@@ -22,8 +22,8 @@ export default function PeriodStepper({ onStep, children }: Props): ReactElement
         ) : (
           children
         )}
-      </View>
+      </Box>
       <IconButton repeats look="tinted" icon="chevron-forward" label={t('later')} onPress={() => onStep(1)} />
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@repair-shop/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import Banner from '../../components/Banner';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Field from '../../components/Field';
 import Page from '../../components/Page';
@@ -31,12 +31,12 @@ export default function SignIn(): ReactElement {
         <Button small look="quiet" label={t(`locale.${other}`)} onPress={() => void remember({ locale: other })} />
       }
     >
-      <View className="gap-1">
+      <Box className="gap-1">
         <Text size="heading" weight="bold">
           {t(isNew ? 'signUpTitle' : 'signInTitle')}
         </Text>
         <Text tone="muted">{t(isNew ? 'signUpDetail' : 'signInDetail')}</Text>
-      </View>
+      </Box>
       {ended && (
         <Banner
           tone="warn"

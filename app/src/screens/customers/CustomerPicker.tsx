@@ -1,6 +1,6 @@
 import { plainText, type Customer } from '@repair-shop/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Field from '../../components/Field';
@@ -56,7 +56,7 @@ export default function CustomerPicker({ form, required, autoFocus, existingOnly
       ...(/^[\d\s+()-]+$/.test(plainText(lookup)) ? { phone: lookup } : { name: lookup }),
     });
   return (
-    <View>
+    <Box>
       <Field
         label={t('customer')}
         required={required}
@@ -69,6 +69,6 @@ export default function CustomerPicker({ form, required, autoFocus, existingOnly
       />
       {lookup.trim() ? <CustomerMatches q={lookup} onPick={pick} /> : null}
       {!existingOnly && <Row flush icon="person-add-outline" title={t('newCustomer')} onPress={add} />}
-    </View>
+    </Box>
   );
 }

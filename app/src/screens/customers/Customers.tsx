@@ -1,6 +1,6 @@
 import type { Customer } from '@repair-shop/core';
 import { useCallback, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../components/Box';
 import Chip from '../../components/Chip';
 import ChipRow from '../../components/ChipRow';
 import EmptyList from '../../components/EmptyList';
@@ -39,7 +39,7 @@ export default function Customers(): ReactElement {
     [money],
   );
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <ListBar addLabel={t('newCustomer')} onAdd={() => edit(<CustomerSheet />)}>
         <SearchBox label={t('nameOrPhone')} value={q} onChange={setQ} />
       </ListBar>
@@ -63,6 +63,6 @@ export default function Customers(): ReactElement {
         renderRow={renderRow}
         empty={<EmptyList icon="people-outline" narrowed={Boolean(q || filter)} noneYet={t('noCustomers')} />}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,8 @@
 import { OPEN_STAGES } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSync } from '../../../context/ShopContext';
+import Box from '../../components/Box';
 import Card from '../../components/Card';
 import LoadState from '../../components/LoadState';
 import Row from '../../components/Row';
@@ -13,11 +14,13 @@ import { useEditing } from '../../hooks/useEditing';
 import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
 import { go, goToTab } from '../../navigation/go';
-import CustomerSheet from '../customers/CustomerSheet';
-import DebtSheet from '../customers/DebtSheet';
-import ItemSheet from '../inventory/ItemSheet';
+import { fromRest } from '../fromRest';
 import MoneyCard from './MoneyCard';
 import TrialStrip from './TrialStrip';
+
+const CustomerSheet = fromRest('CustomerSheet');
+const DebtSheet = fromRest('DebtSheet');
+const ItemSheet = fromRest('ItemSheet');
 
 function ToOrderTile(): ReactElement | null {
   const count = useRecords('wantedPart', { endedAt: null, arrivedAt: null }).length;
@@ -45,7 +48,7 @@ export default function Dashboard(): ReactElement {
       )}
       {!hasFigures && <LoadState status={offline ? 'unreachable' : 'loading'} retry={() => sync.wake()} />}
       {hasFigures && today && month && <MoneyCard today={today} month={month} />}
-      <View className="flex-row flex-wrap">
+      <Box className="flex-row flex-wrap">
         <Tile icon="construct-outline" label={t('newRepair')} onPress={() => start('NewRepair')} />
         <Tile icon="cart-outline" label={t('newSale')} onPress={() => start('NewSale')} />
         <Tile
@@ -65,9 +68,9 @@ export default function Dashboard(): ReactElement {
         <Tile icon="document-text-outline" label={t('addDebt')} onPress={() => edit(<DebtSheet />)} />
         {isOwner && <Tile icon="wallet-outline" label={t('expensesCents')} onPress={() => go('Expenses')} />}
         <ToOrderTile />
-      </View>
+      </Box>
       <Card title={t('openRepairs')}>
-        <View>
+        <Box>
           {OPEN_STAGES.map((stage) => (
             <Row
               key={stage}
@@ -77,7 +80,7 @@ export default function Dashboard(): ReactElement {
               onPress={() => goToTab('Repairs', { filter: stage })}
             />
           ))}
-        </View>
+        </Box>
       </Card>
     </ScrollView>
   );

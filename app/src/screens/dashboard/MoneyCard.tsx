@@ -1,6 +1,6 @@
 import { formatAmount, type MoneyTotals } from '@repair-shop/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../components/Box';
 import Card from '../../components/Card';
 import Choices from '../../components/Choices';
 import IconButton from '../../components/IconButton';
@@ -20,29 +20,29 @@ function Figures(totals: Totals): ReactElement {
   const revenue = formatAmount(figures.revenueCents, currency);
   return (
     <>
-      <View className="items-center">
+      <Box className="items-center">
         <Choices
           options={PERIOD_NAMES}
           value={period}
           labelOf={(name) => t(`period.${name}Now`)}
           onChange={setPeriod}
         />
-      </View>
+      </Box>
       <Text size={revenue.length > 9 ? 'heading' : 'figure'} weight="bold" centered>
         {formatPrice(figures.revenueCents, currency)}
       </Text>
-      <View className="flex-row flex-wrap justify-around gap-2">
+      <Box className="flex-row flex-wrap justify-around gap-2">
         {(['costCents', 'expensesCents', 'profitCents'] as const).map((name) => (
-          <View key={name} role="group" aria-label={t(name)}>
+          <Box key={name} role="group" aria-label={t(name)}>
             <Text weight="bold" centered tone={figures[name] < 0 ? 'danger' : 'ink'}>
               {latin(formatAmount(figures[name], currency))}
             </Text>
             <Text size="caption" tone="muted" centered>
               {t(name)}
             </Text>
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { planStatusAt, TRIAL_DAYS, trialDaysLeft } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../components/Box';
 import Meter from '../../components/Meter';
 import { openSheet } from '../../components/sheets';
 import Tappable from '../../components/Tappable';
@@ -23,12 +23,12 @@ export default function TrialStrip(): ReactElement | null {
       onPress={() => openSheet(<UpgradeSheet />)}
       className="min-h-11 justify-center gap-2 active:opacity-60"
     >
-      <View className="flex-row justify-between gap-2">
+      <Box className="flex-row justify-between gap-2">
         <Text size="secondary">{t(`plan.${plan}`)}</Text>
         <Text size="secondary" weight="medium" tone={days > URGENT_DAYS ? 'primary' : 'danger'}>
           {days ? t('daysLeft', { count: days }) : t('upgrade')}
         </Text>
-      </View>
+      </Box>
       <Meter label={t('plan.trial')} filled={days / TRIAL_DAYS} urgent={days <= URGENT_DAYS} />
     </Tappable>
   );

@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { compareText, isLow, type Category, type Item } from '@repair-shop/core';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
 import EmptyList from '../../components/EmptyList';
@@ -71,12 +71,12 @@ export default function Inventory({
     [money],
   );
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <ListBar addLabel={t('addItem')} onAdd={() => edit(<ItemSheet />)}>
         <SearchBox label={t('searchItems')} value={q} onChange={setQ} />
       </ListBar>
-      <View className="flex-row flex-wrap items-center justify-between pe-1 ps-4">
-        <View className="flex-row gap-2">
+      <Box className="flex-row flex-wrap items-center justify-between pe-1 ps-4">
+        <Box className="flex-row gap-2">
           <Chip
             role="checkbox"
             label={t('lowStock')}
@@ -90,15 +90,15 @@ export default function Inventory({
             chosen={archived}
             onPress={() => show(archived ? undefined : 'archived')}
           />
-        </View>
+        </Box>
         <Button small look="quiet" label={t('categories')} onPress={() => go('Categories')} />
-      </View>
+      </Box>
       <RecordList<Category | Item>
         {...list}
         rows={rows}
         renderRow={renderRow}
         empty={<EmptyList icon="cube-outline" narrowed={searching || lowOnly || archived} noneYet={t('noItems')} />}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import { isLow, type StockMovement } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import ArchivedBanner from '../../components/ArchivedBanner';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
@@ -40,7 +40,7 @@ export default function ItemDetail({
   const movements = useList('stockMovement', { filters: { itemId: id } });
   if (!item) return <LoadingPage title={t('tab.Inventory')} {...bundle} />;
   const header = (
-    <View className="gap-3 p-4 pb-1">
+    <Box className="gap-3 p-4 pb-1">
       <RecordNotices type="item" id={id} />
       {item.archived && (
         <ArchivedBanner onRestore={() => void write({ action: 'restoreItem', input: { itemId: id } })} />
@@ -53,7 +53,7 @@ export default function ItemDetail({
         {item.sku && <Line label={t('field.sku')} value={latin(item.sku)} />}
       </Card>
       <Text weight="bold">{t('movements')}</Text>
-    </View>
+    </Box>
   );
   const renderRow = ({ type, refId, reason, at, qtyDelta }: StockMovement): ReactElement => (
     <Row

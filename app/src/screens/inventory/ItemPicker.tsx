@@ -1,7 +1,7 @@
 import { compareText, findIn, FITS_MODEL, skuKeyOf, type Item } from '@repair-shop/core';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSync } from '../../../context/ShopContext';
+import Box from '../../components/Box';
 import EmptyState from '../../components/EmptyState';
 import LoadState from '../../components/LoadState';
 import Pill from '../../components/Pill';
@@ -95,14 +95,14 @@ export default function ItemPicker({
         onSubmit={chooseBySku}
         trailing={<ScanButton onScan={chooseBySku} />}
       />
-      <View className="min-h-64">
+      <Box className="min-h-64">
         {onNew && <Row flush icon="add" title={t('newItem')} detail={typed} onPress={() => onNew(typed)} />}
         <ShortList {...list} atFirst={AT_FIRST} renderRow={renderRow} />
         <LoadState {...list} partial />
         {list.whole && list.rows.length === 0 && (
           <EmptyState icon="cube-outline" title={t(typed ? 'nothingFound' : 'noItems')} />
         )}
-      </View>
+      </Box>
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { RepairMoney, TechnicianMonth } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../components/Box';
 import Card from '../../components/Card';
 import Line from '../../components/Line';
 import Text from '../../components/Text';
@@ -12,13 +12,13 @@ function Technician({ memberId, delivered, revenueCents, partsCostCents, comebac
   const { money } = useFormat();
   const name = useRecord('member', memberId)?.name;
   return (
-    <View role="group" aria-label={name} className="gap-1 border-t border-line pt-2">
+    <Box role="group" aria-label={name} className="gap-1 border-t border-line pt-2">
       <Text weight="medium">{name}</Text>
       <Line label={t('report.delivered')} value={String(delivered)} />
       <Line label={t('revenueCents')} value={money(revenueCents)} />
       <Line label={t('partsCostCents')} value={money(partsCostCents)} />
       <Line label={t('report.comebacks')} value={String(comebacks)} />
-    </View>
+    </Box>
   );
 }
 

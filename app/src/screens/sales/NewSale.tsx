@@ -1,7 +1,7 @@
 import { PAY_TYPES } from '@repair-shop/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSync } from '../../../context/ShopContext';
+import Box from '../../components/Box';
 import ChoiceCard from '../../components/ChoiceCard';
 import FormPage from '../../components/FormPage';
 import Line from '../../components/Line';
@@ -59,7 +59,7 @@ function SaleForm({ route: { params }, navigation }: ScreenProps<'NewSale'>): Re
     <FormPage title={t(correcting ? 'correctSale' : 'newSale')} form={form} submitLabel={t('completeSale')}>
       <CartField form={form} />
       <Line strong label={t('total')} value={money(totalCents)} />
-      <View className="gap-2">
+      <Box className="gap-2">
         {PAY_TYPES.map((type) => (
           <ChoiceCard
             key={type}
@@ -70,7 +70,7 @@ function SaleForm({ route: { params }, navigation }: ScreenProps<'NewSale'>): Re
             onPress={() => form.set({ payType: type })}
           />
         ))}
-      </View>
+      </Box>
       <CustomerPicker form={form} required={payType !== 'cash'} existingOnly={correcting !== undefined} />
       {payType === 'installment' && <PlanFields form={form} totalCents={totalCents} />}
       {payType !== 'debt' && <MethodChoice {...form.field('method')} />}

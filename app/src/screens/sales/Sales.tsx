@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../components/Box';
 import EmptyList from '../../components/EmptyList';
 import ListBar from '../../components/ListBar';
 import RecordList from '../../components/RecordList';
@@ -16,7 +16,7 @@ export default function Sales(): ReactElement {
   const { start } = useEditing();
   const list = useList('sale', { q });
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <ListBar addLabel={t('newSale')} onAdd={() => start('NewSale')}>
         <SearchBox label={t('searchSales')} value={q} onChange={setQ} />
       </ListBar>
@@ -25,6 +25,6 @@ export default function Sales(): ReactElement {
         renderRow={renderRow}
         empty={<EmptyList icon="cart-outline" narrowed={q !== ''} noneYet={t('noSales')} />}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import { LOCALES } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../components/Box';
 import ChoiceCard from '../../components/ChoiceCard';
 import { useShop } from '../../data/records';
 import { useWrite } from '../../hooks/useWrite';
@@ -10,7 +10,7 @@ export default function LanguageChoice(): ReactElement {
   const shop = useShop();
   const write = useWrite();
   return (
-    <View className="gap-3">
+    <Box className="gap-3">
       {LOCALES.map((locale) => (
         <ChoiceCard
           key={locale}
@@ -21,6 +21,6 @@ export default function LanguageChoice(): ReactElement {
           onPress={() => void write({ action: 'editShop', input: { locale, baseVersion: shop.version } })}
         />
       ))}
-    </View>
+    </Box>
   );
 }

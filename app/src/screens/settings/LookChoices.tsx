@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Image, View } from 'react-native';
+import { Image } from 'react-native';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Choices from '../../components/Choices';
 import Labelled from '../../components/Labelled';
@@ -32,7 +33,7 @@ export default function LookChoices(): ReactElement {
         onChange={(fontScale) => void write({ action: 'editShop', input: { fontScale, baseVersion: shop.version } })}
       />
       <Labelled label={t('logo')} hint={t('logoHint')}>
-        <View className="flex-row flex-wrap items-center gap-3">
+        <Box className="flex-row flex-wrap items-center gap-3">
           {logo && (
             <Image source={{ uri: logo }} alt={t('logo')} resizeMode="contain" style={{ width: 64, height: 64 }} />
           )}
@@ -45,7 +46,7 @@ export default function LookChoices(): ReactElement {
               onPress={() => void write({ action: 'removeLogo', input: {} })}
             />
           )}
-        </View>
+        </Box>
       </Labelled>
     </>
   );

@@ -1,6 +1,6 @@
 import { fold } from '@repair-shop/core';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../components/Box';
 import EmptyState from '../../components/EmptyState';
 import Row from '../../components/Row';
 import SearchBox from '../../components/SearchBox';
@@ -35,14 +35,14 @@ export default function PlaceSheet<P extends Place>({ title, places, noteOf, onP
   return (
     <Sheet title={title}>
       <SearchBox label={t('search')} value={q} onChange={setQ} />
-      <View className="min-h-96">
+      <Box className="min-h-96">
         <ShortList
           rows={found}
           atFirst={AT_FIRST}
           renderRow={(place) => <Row flush title={place.name} value={noteOf?.(place)} onPress={() => pick(place)} />}
         />
         {found.length === 0 && <EmptyState icon="earth-outline" title={t('nothingFound')} />}
-      </View>
+      </Box>
     </Sheet>
   );
 }
