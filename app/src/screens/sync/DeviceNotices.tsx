@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Banner from '../../components/Banner';
+import Box from '../../components/Box';
 import Meter from '../../components/Meter';
 import Text from '../../components/Text';
 import { useUnsentPhotos } from '../../data/photos/hooks';
@@ -21,11 +21,15 @@ export default function DeviceNotices(): ReactElement | null {
   const hasPhotos = useUnsentPhotos().length > 0;
   if (!paused && !offline && percent === null && !storageTooSmall && !wasRestored && !hasPhotos) return null;
   return (
-    <View className="gap-3 px-4 pt-3">
+    <Box className="gap-3 px-4 pt-3">
       {paused && <Banner tone="warn" text={t(`refusal.${paused}`)} />}
       {offline && <Banner tone="muted" text={t('offlineDetail')} />}
       {percent !== null && (
-        <Notice tone="primary" icon="cloud-download-outline" title={offline ? t('downloadStopped') : t('downloadProgress', { percent })}>
+        <Notice
+          tone="primary"
+          icon="cloud-download-outline"
+          title={offline ? t('downloadStopped') : t('downloadProgress', { percent })}
+        >
           <Meter label={t('downloadProgress', { percent })} filled={percent / 100} />
           <Text size="secondary">{t('downloadDetail')}</Text>
         </Notice>
@@ -37,6 +41,6 @@ export default function DeviceNotices(): ReactElement | null {
       )}
       <UnsentPhotos />
       {wasRestored && <RestoreNotice />}
-    </View>
+    </Box>
   );
 }

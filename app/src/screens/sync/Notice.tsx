@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import Box from '../../components/Box';
 import Icon, { type IconName } from '../../components/Icon';
 import { FILLS, type PillTone } from '../../components/Pill';
 import Text from '../../components/Text';
@@ -15,15 +15,15 @@ interface Props {
 
 export default function Notice({ tone, icon, title, children, actions }: Props): ReactElement {
   return (
-    <View role="group" aria-label={title} className={`gap-1 rounded-tile p-3 ${FILLS[tone]}`}>
-      <View className="flex-row items-center gap-2">
+    <Box role="group" aria-label={title} className={`gap-1 rounded-tile p-3 ${FILLS[tone]}`}>
+      <Box className="flex-row items-center gap-2">
         <Icon name={icon} size={18} tone={tone} />
         <Text size="secondary" weight="bold" tone={tone} className="flex-1">
           {title}
         </Text>
-      </View>
+      </Box>
       {children}
-      {actions ? <View className="mt-1 flex-row flex-wrap gap-2">{actions}</View> : null}
-    </View>
+      {actions ? <Box className="mt-1 flex-row flex-wrap gap-2">{actions}</Box> : null}
+    </Box>
   );
 }

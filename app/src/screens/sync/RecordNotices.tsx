@@ -1,6 +1,6 @@
 import type { EditableType } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Text from '../../components/Text';
 import { useShopState } from '../../data/records';
@@ -49,7 +49,7 @@ export default function RecordNotices({ type, id }: Props): ReactElement | null 
     mostTelling(writes).map((write) => <WriteLine key={write.key} write={write} />);
   const hiddenCount = [refused, lost, unsent].flatMap((writes) => writes.slice(MOST_SHOWN)).length;
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       {lost.length > 0 && <RestoreNotice>{lines(lost)}</RestoreNotice>}
       {refused.slice(0, MOST_SHOWN).map((write) => (
         <RefusalNotice key={write.key} write={write} named={type !== 'repair'} />
@@ -65,6 +65,6 @@ export default function RecordNotices({ type, id }: Props): ReactElement | null 
       {hiddenCount > 0 && (
         <Button small look="quiet" label={t('moreUnsent', { count: hiddenCount })} onPress={() => go('Unsent')} />
       )}
-    </View>
+    </Box>
   );
 }

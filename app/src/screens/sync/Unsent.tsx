@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSync } from '../../../context/ShopContext';
+import Box from '../../components/Box';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import Page from '../../components/Page';
@@ -39,13 +39,13 @@ function WriteRow({ write, lostByRestore }: Listed): ReactElement {
   return (
     <Row title={writeTitle(write)} detail={joined(write.subject, moment(write.at))}>
       {figures ? <Text size="secondary">{figures}</Text> : null}
-      <View className="mt-1">
+      <Box className="mt-1">
         {lostByRestore ? (
           <Pill tone="danger" label={t('lostByRestore')} />
         ) : (
           <Pill tone={isHeld ? 'warn' : 'muted'} label={t(isHeld ? 'heldBack' : 'waitingToSend')} />
         )}
-      </View>
+      </Box>
     </Row>
   );
 }
@@ -53,9 +53,9 @@ function WriteRow({ write, lostByRestore }: Listed): ReactElement {
 function renderRow(row: Listed | Loss): ReactElement {
   if ('write' in row && !row.write.problems) return <WriteRow {...row} />;
   return (
-    <View className="px-4 pb-1 pt-3">
+    <Box className="px-4 pb-1 pt-3">
       {'write' in row ? <RefusalNotice named write={row.write} /> : <LossNotice named loss={row} />}
-    </View>
+    </Box>
   );
 }
 
