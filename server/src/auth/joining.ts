@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { refuse } from '@repair-shop/core';
 import { lockShop } from '../store/counter';
 import type { Database } from '../store/database';
 import { lockAllServers } from '../store/migrate';
