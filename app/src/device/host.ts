@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 /** A phone is told its server at sign-in. A build may suggest one in app.json. */
 export const asksForServer: boolean = true;
 export const defaultServerUrl: string = Constants.expoConfig?.extra?.serverUrl ?? '';
-/** A release build is not let speak plain http, and the phone would only say that the network failed. */
+/** A release build may not use plain http, and the phone would only say that the network failed. */
 export const needsHttps = (): boolean => !__DEV__;
 
 interface Watchers {

@@ -99,7 +99,10 @@ export interface SnapshotReply extends Bundle, SyncReply {
 }
 
 /** One page of the working shop. Its records were read after `cursor`, and the feed from there makes them agree. */
-export interface DownloadPage extends Bundle, SyncReply {
+export interface DownloadPage extends SyncReply {
+  /** Each holds whole orders and whole sales. */
+  slices: RecordLists[];
+  cursor: string;
   mark: string;
   tallies: Tallies;
   /** Whether the shop changed while the page was read. */

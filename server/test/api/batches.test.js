@@ -53,7 +53,7 @@ test('a download comes compressed, in pages that hold whole orders, and gives st
   await owner.write('createSale', { ...owner.cart(1), customerId: owner.customer.id, payType: 'installment', plan });
   await owner.write('createExpense', { category: 'Rent', amountCents: 900_00 });
   const { headers, body: whole } = await owner.tryGet('/download');
-  expect([headers.get('content-encoding'), whole.next, whole.size, whole.records.expense.length]).toEqual([
+  expect([headers.get('content-encoding'), whole.next, whole.size, whole.slices.at(-1).expense.length]).toEqual([
     'gzip',
     null,
     whole.total,
@@ -63,9 +63,8 @@ test('a download comes compressed, in pages that hold whole orders, and gives st
   const staff = await owner.invite();
   const pages = [await staff.get('/download?size=1')];
   while (pages.at(-1).next) pages.push(await staff.get(`/download?size=1&from=${pages.at(-1).next}`));
-  const sent = (type) => [...new Set(pages.flatMap(({ records }) => idsOf(records[type] ?? [])))];
+  const slices = pages.flatMap((page) => page.slices);
+  const sent = (type) => [...new Set(slices.flatMap((records) => idsOf(records[type] ?? [])))];
   expect([sent('repair'), sent('installment').length, sent('expense')]).toEqual([[open.id, owed.id], 3, []]);
-  expect((await staff.get(`/repairs/${open.id}/bundle`)).records).toMatchObject(
-    pages.find(({ records }) => records.repair).records,
-  );
+  expect((await staff.get(`/repairs/${open.id}/bundle`)).records).toMatchObject(slices.find(({ repair }) => repair));
 });

@@ -138,11 +138,12 @@ export class StoredCache {
 
   /** Finds the head, and for each page the newest row that is no newer than it. */
   private async look(): Promise<void> {
-    const [text, keys, textAfter] = [
-      await this.storage.get(this.headKey),
-      await this.storage.keys(this.prefix),
-      await this.storage.get(this.headKey),
-    ];
+    const { storage, headKey } = this;
+    const [text, keys, textAfter] = await Promise.all([
+      storage.get(headKey),
+      storage.keys(this.prefix),
+      storage.get(headKey),
+    ]);
     if (text !== textAfter) return this.look();
     const found = parsedRow<Head>(text);
     const head = found?.format === CACHE_FORMAT ? found : undefined;

@@ -121,7 +121,7 @@ export function withPage(cache: Cache, page: DownloadPage): Cache {
     complete: [...new Set([...complete, ...page.complete])],
   };
   return {
-    ...withWholes(cache, page.records, () => true),
+    ...page.slices.reduce((filled, lists) => withWholes(filled, lists, () => true), cache),
     download: page.next ? { ...progress, from: page.next } : null,
   };
 }

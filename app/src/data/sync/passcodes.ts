@@ -1,9 +1,17 @@
+import { isOpen } from '@repair-shop/core';
+import type { Cache } from './cache';
 import { StorageFull, type DeviceStorage, type Secrets } from './ports';
+import type { ShopState } from './state';
+
+/** The orders whose passcode note the server has yet to get. */
+export function ordersWithUnsentNote({ waiting, refused }: ShopState): Set<string | null> {
+  return new Set([...waiting, ...refused].filter((write) => write.carriesPasscode).map((write) => write.repairId));
+}
 
 /** Passcode notes, in the secure store. That cannot be listed, so the orders that have one are marked in storage. */
 export class Passcodes {
   /** The orders whose note is here. */
-  readonly orders = new Set<string>();
+  private readonly orders = new Set<string>();
 
   constructor(
     private readonly secrets: Secrets,
@@ -28,6 +36,17 @@ export class Passcodes {
     } catch {
       throw new StorageFull();
     }
+  }
+
+  /** The orders whose note is to go. It stays while it is unsent and, with `keepsCopies`, for as long as its order has one. */
+  spent(cache: Cache, view: ShopState, keepsCopies: boolean): string[] {
+    const unsent = ordersWithUnsentNote(view);
+    return [...this.orders].filter((repairId) => {
+      const confirmed = cache.tables.repair.get(repairId);
+      if (confirmed && !isOpen(confirmed)) return true;
+      const isInUse = view.tables.repair.get(repairId)?.hasPasscode ?? !view.complete.has('repair');
+      return !(keepsCopies && isInUse) && !unsent.has(repairId);
+    });
   }
 
   async erase(repairId: string): Promise<void> {

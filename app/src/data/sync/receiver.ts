@@ -89,7 +89,7 @@ export class Receiver {
     const page = await this.api.call<DownloadPage>({
       url: '/download',
       params: { from, size },
-      expect: 'records',
+      expect: 'slices',
       once: true,
     });
     this.pageSize = Math.min(SYNC_LIMITS.pageRecords, size + SMALLEST_PAGE);

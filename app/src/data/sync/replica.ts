@@ -1,4 +1,4 @@
-import { isOpen, planStatusAt, refuse, type Member, type Problem, type RecordType, type Shop } from '@repair-shop/core';
+import { planStatusAt, refuse, type Member, type Problem, type RecordType, type Shop } from '@repair-shop/core';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { emptyCache, setWith, withRecords, type Cache } from './cache';
@@ -14,8 +14,8 @@ import { changedParts, firstFree, holdingsOf, type ShopState, type View } from '
 
 export type { NewWrite, ShopState };
 
-/** What the tabs' lists show. A large cache gives these before the parts of its orders and sales. */
-const LISTED_TYPES: readonly RecordType[] = ['repair', 'customer', 'item', 'wantedPart', 'debt'];
+/** What the lists show, Repairs first. A large cache gives these before the parts of its orders and sales. */
+const LISTED_TYPES: readonly RecordType[][] = [['repair', 'customer', 'wantedPart', 'debt'], ['item']];
 
 export interface ReplicaOptions {
   scope: Scope;
@@ -245,7 +245,8 @@ export class Replica {
       this.show(await this.replay());
     };
     // A pending write can be laid only over all of it, and lists without it would be wrong.
-    if (this.writes.every(({ key, problems }) => problems || this.cache.applied.has(key))) await read(LISTED_TYPES);
+    if (this.writes.every(({ key, problems }) => problems || this.cache.applied.has(key)))
+      for (const types of LISTED_TYPES) await read(types);
     await read(this.unread);
   }
 
@@ -276,17 +277,11 @@ export class Replica {
       if (passcodeNote && write.repairId) await this.passcodes.set(write.repairId, passcodeNote);
   }
 
-  /** A note stays while a write has yet to deliver it and, with `keepsCopies`, for as long as its order has one. */
   private async erasePasscodes(keepsCopies = this.options.secrets.isSecure): Promise<void> {
-    const isSpent = (repairId: string): boolean => {
-      const { tables, waiting, refused, complete } = this.store.getState();
-      const confirmed = this.cache.tables.repair.get(repairId);
-      if (confirmed && !isOpen(confirmed)) return true;
-      if (keepsCopies && (tables.repair.get(repairId)?.hasPasscode ?? !complete.has('repair'))) return false;
-      return ![...waiting, ...refused].some((write) => write.carriesPasscode && write.repairId === repairId);
-    };
-    const spent = [...this.passcodes.orders].filter(isSpent);
-    if (spent.length > 0 && (await this.outbox.load())) this.show(await this.replay());
-    for (const repairId of spent.filter(isSpent)) await this.passcodes.erase(repairId);
+    const spent = (): string[] => this.passcodes.spent(this.cache, this.store.getState(), keepsCopies);
+    if (spent().length === 0) return;
+    // Another tab may have just queued a write that carries one of them.
+    if (await this.outbox.load()) this.show(await this.replay());
+    for (const repairId of spent()) await this.passcodes.erase(repairId);
   }
 }

@@ -1,5 +1,6 @@
 import type { BundleType } from '@repair-shop/core';
 import type { Api, Call } from './api';
+import { ordersWithUnsentNote } from './passcodes';
 import { backOff, Pause } from './pause';
 import { Receiver } from './receiver';
 import type { Replica } from './replica';
@@ -92,14 +93,13 @@ export class ShopSync {
   /** The note as the server has it, unless this device has a newer one to send. A phone keeps a copy for offline use. */
   async fetchPasscode(repairId: string): Promise<string | null> {
     const { store, passcodes, options } = this.replica;
-    const isUnsent = ({ waiting, refused }: ShopState): boolean =>
-      [...waiting, ...refused].some((write) => write.carriesPasscode && write.repairId === repairId);
-    if (isUnsent(store.getState())) return passcodes.get(repairId);
+    const isUnsent = (): boolean => ordersWithUnsentNote(store.getState()).has(repairId);
+    if (isUnsent()) return passcodes.get(repairId);
     const { passcodeNote } = await this.call<{ passcodeNote: string | null }>({
       url: `/repairs/${repairId}/passcode`,
       expect: 'passcodeNote',
     });
-    if (passcodeNote && options.secrets.isSecure && !isUnsent(store.getState()))
+    if (passcodeNote && options.secrets.isSecure && !isUnsent())
       await passcodes.set(repairId, passcodeNote).catch(() => undefined);
     return passcodeNote;
   }

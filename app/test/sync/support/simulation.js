@@ -235,7 +235,7 @@ class Simulation {
       await device.replica.save();
       if (!device.state.storageTooSmall) await device.restart();
       const { tables, tallies, role } = device.state;
-      assert.deepEqual(tallies, (await device.sync.call({ url: '/download?size=1', expect: 'records' })).tallies);
+      assert.deepEqual(tallies, (await device.sync.call({ url: '/download?size=1', expect: 'slices' })).tallies);
       assert.deepEqual(lackingOn(device, records), [], 'a device lacks part of the working shop');
       for (const type of RECORD_TYPES) {
         const truth = new Map(maySee(role, type) ? records[type].map((record) => [record.id, record]) : []);
