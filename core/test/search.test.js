@@ -5,14 +5,14 @@ import {
   customerSearchText,
   itemSearchText,
   nationalDigits,
-  rankOfText,
+  rankerOf,
   RANKS,
   readQuery,
   repairSearchText,
 } from '../src';
 
 const { exact, partial } = RANKS;
-const rank = (text, typed) => rankOfText(text, readQuery(typed));
+const rank = (text, typed) => rankerOf(readQuery(typed))(text);
 
 test.each([
   ['iphone 13 screen', 'Screen iPhone 13', partial],

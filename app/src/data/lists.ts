@@ -1,12 +1,11 @@
 import {
-  bestFirst,
   comparerOf,
   emptyTables,
   listsOnlyOpen,
   planList,
-  rankIn,
   RANKS,
   recordsWhere,
+  searchOver,
   testOf,
   wallClock,
   type ListedType,
@@ -24,6 +23,7 @@ import { useNow, useShop, useShopState } from './records';
 import type { Remote } from './remote';
 import { useSearchWarmUp } from './search';
 import { useServerPages, type Fetched, type Listed } from './server-pages';
+import { holdsWhole } from './sync/wholes';
 
 export type { Listed };
 
@@ -52,9 +52,13 @@ function reachesIntoHistory(type: ListedType, request: ListRequest<'repair'> & L
 }
 
 function useIsHeld<T extends ListedType>(type: T, request: ListRequest<T>): boolean {
-  // Only open orders want parts.
-  const complete = useShopState((state) => state.complete.has(type === 'wantedPart' ? 'repair' : type));
-  return complete && !reachesIntoHistory(type, request as never);
+  const { repairId } = (request as ListRequest<'repairPart'>).filters ?? {};
+  const isCurrent = !reachesIntoHistory(type, request as never);
+  return useShopState((state) => {
+    if (repairId) return !state.loading && holdsWhole(state, { type: 'repair', id: repairId });
+    // Only open orders want parts.
+    return isCurrent && state.complete.has(type === 'wantedPart' ? 'repair' : type);
+  });
 }
 
 /** Keeps its identity for as long as it reads the same. */
@@ -75,6 +79,11 @@ function useTableIf<T extends RecordType>(type: T, needed: boolean): Table<T> {
   return useShopState((state) => (needed ? state.tables : NO_TABLES)[type]);
 }
 
+function serverRanks({ items, exactCount }: Fetched<RecordType>): Map<string, Rank> | undefined {
+  if (items.length === 0) return undefined;
+  return new Map(items.map(({ id }, index) => [id, index < exactCount ? RANKS.exact : RANKS.partial]));
+}
+
 /** The device's records and the server's as one list. It is sorted before it is searched, so a key costs one pass. */
 function useRows<T extends ListedType>(
   type: T,
@@ -82,30 +91,28 @@ function useRows<T extends ListedType>(
   { where, sort, query }: ListPlan,
   fetched: Fetched<T>,
 ): Listed<T>[] {
+  const searching = query !== null;
   const table = useTableIf(type, enabled);
-  const customer = useTableIf('customer', query !== null && (type === 'repair' || type === 'sale'));
-  const saleLine = useTableIf('saleLine', query !== null && type === 'sale');
+  const customer = useTableIf('customer', searching && (type === 'repair' || type === 'sale'));
+  const saleLine = useTableIf('saleLine', searching && type === 'sale');
   const gone = useShopState((state) => state.gone);
 
+  const passing = useMemo(() => {
+    const onlyFetched = fetched.items.filter(({ id }) => !table.has(id) && !gone.has(id));
+    return recordsWhere(table, where).concat(onlyFetched.filter(testOf({ all: where })));
+  }, [table, gone, fetched, where]);
   const sorted = useMemo(() => {
-    const passes = testOf({ all: where });
-    const onlyFetched = fetched.items.filter((row) => !table.has(row.id) && !gone.has(row.id) && passes(row));
     const usual = comparerOf(sort);
-    return [...recordsWhere(table, where), ...onlyFetched].sort((a, b) => order?.(a, b) || usual(a, b));
-  }, [table, gone, fetched, where, sort, order]);
-
-  return useMemo(() => {
-    if (!query) return sorted;
-    // The device may lack what the server found a record by.
-    const serverRanks = new Map<string, Rank>(
-      fetched.items.map(({ id }, index) => [id, index < fetched.exactCount ? RANKS.exact : RANKS.partial]),
-    );
-    const sources = { customer, saleLine };
-    return bestFirst(sorted, (record) => {
-      const rank = rankIn(sources, record as Records[SearchedType], query);
-      return rank === RANKS.numbered ? rank : (serverRanks.get(record.id) ?? rank);
-    });
-  }, [sorted, query, fetched, customer, saleLine]) as Listed<T>[];
+    return passing.slice().sort(order ? (a, b) => order(a, b) || usual(a, b) : usual);
+  }, [passing, sort, order]);
+  const search = useMemo(
+    () => searching && searchOver({ customer, saleLine }, sorted as Records[SearchedType][]),
+    [searching, customer, saleLine, sorted],
+  );
+  return useMemo(
+    () => (search && query ? search(query, serverRanks(fetched)) : sorted) as Listed<T>[],
+    [search, query, fetched, sorted],
+  );
 }
 
 /** Shows what the device has at once. If that may not be all, it adds what only the server has as it arrives. */
@@ -117,7 +124,7 @@ export function useList<T extends ListedType>(type: T, options: ListOptions<T> =
   const opening = useShopState((state) => state.loading) && enabled && !held;
   const pages = useServerPages(type, enabled && !held && !opening ? params : null);
   const found = useRows(type, options, usePlan(type, request), pages.fetched);
-  useSearchWarmUp(type, q !== undefined && !opening);
+  useSearchWarmUp(type, q !== undefined);
 
   const asked = JSON.stringify(params);
   const [grown, setGrown] = useState({ asked, size: pageSize });

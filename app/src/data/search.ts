@@ -1,16 +1,18 @@
 import { isSearched, searchTextIn, type ListedType } from '@repair-shop/core';
 import { useEffect } from 'react';
 import { useSync } from '../../context/ShopContext';
+import { useShopState } from './records';
 
 const AFTER_OPENING_MS = 250;
 /** A few milliseconds of work on a slow phone. */
 const RECORDS_A_TURN = 250;
 
 /** Works out the records' search texts between frames, so that the first key typed does not wait for them. */
-export function useSearchWarmUp(type: ListedType, wanted: boolean): void {
+export function useSearchWarmUp(type: ListedType, wanted = true): void {
   const { store } = useSync().replica;
+  const due = useShopState(({ loading, download }) => wanted && !loading && !download);
   useEffect(() => {
-    if (!wanted || !isSearched(type)) return;
+    if (!due || !isSearched(type)) return;
     const { tables } = store.getState();
     const records = tables[type].values();
     let done = 0;
@@ -19,5 +21,5 @@ export function useSearchWarmUp(type: ListedType, wanted: boolean): void {
       if (done < records.length) timer = setTimeout(takeTurn);
     }, AFTER_OPENING_MS);
     return () => clearTimeout(timer);
-  }, [store, type, wanted]);
+  }, [store, type, due]);
 }

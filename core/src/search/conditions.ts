@@ -15,20 +15,23 @@ export type Condition<Field extends string = string> =
   | { any: readonly Condition<Field>[] };
 
 type Test = (record: object) => boolean;
+type Fields = Record<string, FieldValue>;
+
+const both =
+  (a: Test, b: Test): Test =>
+  (record) =>
+    a(record) && b(record);
+const either =
+  (a: Test, b: Test): Test =>
+  (record) =>
+    a(record) || b(record);
 
 export function testOf(condition: Condition): Test {
-  if ('all' in condition) {
-    const tests = condition.all.map(testOf);
-    return (record) => tests.every((test) => test(record));
-  }
-  if ('any' in condition) {
-    const tests = condition.any.map(testOf);
-    return (record) => tests.some((test) => test(record));
-  }
+  if ('all' in condition) return condition.all.length > 0 ? condition.all.map(testOf).reduce(both) : () => true;
+  if ('any' in condition) return condition.any.map(testOf).reduce(either);
   const [field, operator, value] = condition;
   const compare = OPERATORS[operator];
-  const read = (record: object, name: string): FieldValue => (record as Record<string, FieldValue>)[name] ?? null;
   return typeof value === 'object' && value !== null
-    ? (record) => compare(read(record, field), read(record, value.field))
-    : (record) => compare(read(record, field), value);
+    ? (record) => compare((record as Fields)[field] ?? null, (record as Fields)[value.field] ?? null)
+    : (record) => compare((record as Fields)[field] ?? null, value);
 }

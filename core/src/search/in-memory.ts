@@ -6,7 +6,7 @@ import type { Query } from './query';
 import {
   customerSearchText,
   itemSearchText,
-  rankOfText,
+  rankerOf,
   RANKS,
   repairSearchText,
   saleSearchText,
@@ -14,7 +14,7 @@ import {
 } from './search-text';
 
 /** What orders and sales are found by, beside their own fields. */
-export type SearchSources = Pick<Tables, 'customer' | 'saleLine'>;
+type SearchSources = Pick<Tables, 'customer' | 'saleLine'>;
 type Searched = Records[SearchedType];
 
 const texts = new WeakMap<Searched, { text: string; customer?: Customer }>();
@@ -38,25 +38,31 @@ export function searchTextIn(sources: SearchSources, record: Searched): string {
   return lines.length > 0 ? remember(text) : text;
 }
 
-export function rankIn(sources: SearchSources, record: Searched, query: Query): Rank | null {
-  if (query.orderNumber !== null && 'number' in record && record.number === query.orderNumber) return RANKS.numbered;
-  return query.words.length > 0 ? rankOfText(searchTextIn(sources, record), query) : null;
-}
-
 export function recordsWhere<T extends ListedType>(table: Table<T>, where: readonly Condition[]): Records[T][] {
   // One of these may be indexed.
   const equalTexts = where.flatMap((each) =>
     'length' in each && each[1] === '=' && typeof each[2] === 'string' ? [[each[0], each[2]]] : [],
   );
-  return findIn(table, Object.fromEntries(equalTexts)).filter(testOf({ all: where }));
+  const candidates = equalTexts.length > 0 ? findIn(table, Object.fromEntries(equalTexts)) : table.values();
+  return candidates.filter(testOf({ all: where }));
 }
 
-/** The records that have a rank, best first, and otherwise in the order given. */
-export function bestFirst<Row>(records: readonly Row[], rankOf: (record: Row) => Rank | null): Row[] {
-  const ranked: [Row[], Row[], Row[]] = [[], [], []];
-  for (const record of records) {
-    const rank = rankOf(record);
-    if (rank !== null) ranked[rank].push(record);
-  }
-  return ranked[0].concat(ranked[1], ranked[2]);
+/** Gives the matches, best first. `knownRanks` are those that the server gave, which may know more of a record. */
+type Search<Row> = (query: Query, knownRanks?: ReadonlyMap<string, Rank>) => Row[];
+
+/** Readies records for many searches. Matches of one rank keep the order given. */
+export function searchOver<Row extends Searched>(sources: SearchSources, records: readonly Row[]): Search<Row> {
+  const searchTexts = records.map((record) => searchTextIn(sources, record));
+  return (query, knownRanks) => {
+    const rankOf = rankerOf(query);
+    const number = query.orderNumber ?? NaN;
+    const ranked: [Row[], Row[], Row[]] = [[], [], []];
+    for (let index = 0; index < records.length; index++) {
+      const record = records[index] as Row & { number?: number };
+      const rank =
+        record.number === number ? RANKS.numbered : (knownRanks?.get(record.id) ?? rankOf(searchTexts[index] ?? ''));
+      if (rank !== null) ranked[rank].push(record);
+    }
+    return ranked[0].concat(ranked[1], ranked[2]);
+  };
 }

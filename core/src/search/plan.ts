@@ -6,13 +6,15 @@ import type { Condition } from './conditions';
 import { isSearched, LISTS, type ListDescription, type ListedType, type Sort } from './lists';
 import { readQuery, type Query } from './query';
 
-export type ListFilters<T extends ListedType> = (typeof LISTS)[T] extends { filters: infer Filters }
+type FiltersOf<Description> = Description extends { filters: infer Filters }
   ? {
       [Name in keyof Filters]?: Filters[Name] extends { where(value: infer Value, clock: string): unknown }
         ? Value
         : never;
     }
   : Record<string, never>;
+
+export type ListFilters<T extends ListedType> = { [Type in ListedType]: FiltersOf<(typeof LISTS)[Type]> }[T];
 
 export type ListSort<T extends ListedType> =
   'newest' | ((typeof LISTS)[T] extends { sorts: infer Sorts } ? keyof Sorts & string : never);

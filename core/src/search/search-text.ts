@@ -66,13 +66,21 @@ export function exactField({ whole }: Query): string {
   return FIELD_BREAK + whole + FIELD_BREAK;
 }
 
-/** How well a search text matches, or null if it does not. */
-export function rankOfText(text: string, query: Query): Rank | null {
-  if (query.words.length === 0 || !query.words.every((word) => text.includes(word))) return null;
-  if (text.includes(exactField(query))) return RANKS.exact;
-  return query.nameWords.every((word) => text.indexOf(word) < text.indexOf(CODES_BREAK)) ? RANKS.partial : null;
+/** Says how well a search text matches, or null if it does not. A device runs it on every record for each key typed. */
+export function rankerOf(query: Query): (text: string) => Rank | null {
+  const [first, ...others] = query.words;
+  const { nameWords } = query;
+  const exact = exactField(query);
+  if (first === undefined) return () => null;
+  const hasOthers = (text: string): boolean => others.every((word) => text.includes(word));
+  const isNamed = (text: string): boolean => nameWords.every((word) => text.indexOf(word) < text.indexOf(CODES_BREAK));
+  return (text) => {
+    if (!text.includes(first) || (others.length > 0 && !hasOthers(text))) return null;
+    if (text.includes(exact)) return RANKS.exact;
+    return nameWords.length === 0 || isNamed(text) ? RANKS.partial : null;
+  };
 }
 
 export function textMatches(text: string, query: Query): boolean {
-  return rankOfText(text, query) !== null;
+  return rankerOf(query)(text) !== null;
 }

@@ -24,7 +24,7 @@ export function clauseOf(conditions: readonly Condition[], unindexed: readonly s
       const each = ($: Bind): RawBuilder<boolean>[] => parts.map((part) => part.sql($));
       return {
         name: `(${parts.map(({ name }) => name).join(joiner)})`,
-        sql: ($) => (parts.length > 0 ? sql`(${sql.join(each($), sql.raw(joiner))})` : sql.lit('all' in condition)),
+        sql: ($) => (parts.length > 0 ? sql`(${sql.join(each($), sql.raw(joiner))})` : sql.lit(true)),
       };
     }
     const [field, operator, value] = condition;

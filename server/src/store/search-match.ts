@@ -3,7 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Clause } from './conditions';
 import { valueList, type DatabaseKind } from './connection';
 
-/** Whether `r` has this rank: what `rankOfText` says on a device. An order that is found by its number has no other. */
+/** Whether `r` has this rank: what `rankerOf` says on a device. An order that is found by its number has no other. */
 export function rankClause(kind: DatabaseKind, query: Query, rank: Rank): Clause {
   const { orderNumber } = query;
   if (rank === RANKS.numbered)

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
   addDays,
-  bestFirst,
   comparerOf,
   dayOf,
   emptyTables,
@@ -15,8 +14,8 @@ import {
   NO_TECHNICIAN,
   oldestFirst,
   planList,
-  rankIn,
   recordsWhere,
+  searchOver,
   tablesWith,
   wallClock,
 } from '@repair-shop/core';
@@ -131,7 +130,7 @@ beforeAll(async () => {
 function onDevice(type, request) {
   const { where, sort, query } = planList(type, request, wallClock(START, owner.shop.timeZone));
   const sorted = recordsWhere(tables[type], where).sort(comparerOf(sort));
-  return idsOf(query ? bestFirst(sorted, (record) => rankIn(tables, record, query)) : sorted);
+  return idsOf(query ? searchOver(tables, sorted)(query) : sorted);
 }
 
 async function onServer(type, { filters, ...rest }, limit) {
