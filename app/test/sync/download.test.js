@@ -1,8 +1,8 @@
 import { beforeAll, describe, expect, test } from 'vitest';
 import { openShop } from '../../../server/test/support/client';
+import { fillShop, phoneOf } from '../../../server/test/support/large-shop';
 import { allRecords, stagedServer } from '../../../server/test/support/stage';
 import { Device, noAnswer, OFFLINE, ONLINE } from './support/device';
-import { fillShop, phoneOf } from './support/large-shop';
 import { lackingOn } from './support/working-shop';
 
 const server = stagedServer();

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@repair-shop/core';
-import { Dice } from '../../../../server/src/demo/dice';
-import { Ledger } from '../../../../server/src/demo/ledger';
-import { ShopWriter } from '../../../../server/src/store/writer';
+import { Dice } from '../../src/demo/dice';
+import { Ledger } from '../../src/demo/ledger';
+import { ShopWriter } from '../../src/store/writer';
 
 /** The most that a device is stated to hold. */
 export const AT_THE_LIMITS = {
