@@ -181,3 +181,15 @@ test('the owner exports a month’s photos', async ({ page, server, owner }) => 
   expect(download.suggestedFilename()).toMatch(/^repair-shop-photos-\d{4}-\d\d\.zip$/);
   expect(readFileSync(await download.path()).includes(SMALL_JPEG)).toBe(true);
 });
+
+test('a barcode in Deposit and a promise in the past are asked about first', async ({ page, server, owner }) => {
+  await signIn(page, server, owner, `/new-repair?customerId=${(await addCustomer(owner)).id}`);
+  await fill(page, { Brand: 'Samsung', Model: 'A52', 'Reported fault': 'Dead', Deposit: '96385074' });
+  await page.getByLabel('Promised date', { exact: true }).fill('2020-03-01');
+  await tap(page, 'Save repair');
+  await expect(sheet(page)).toContainText('96,385,074.00 SAR is a very large amount.');
+  await expect(sheet(page)).toContainText('The promise for 1 Mar 2020 has already passed.');
+  await confirm(page, 'Keep editing');
+  await expect(control(page, 'Deposit', 'textbox')).toHaveValue('96385074');
+  expect(await owner.list('/repairs')).toEqual([]);
+});
