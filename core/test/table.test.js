@@ -15,7 +15,7 @@ test('every version of a table keeps its own records, whatever is done to the ot
   fc.assert(
     fc.property(fc.array(step, { maxLength: 60, size: 'max' }), (steps) => {
       const first = Array.from({ length: 70 }, (_, id) => ({ id: String(id), repairId: 'a' }));
-      const versions = [{ table: Table.of(first, ['repairId']), records: first }];
+      const versions = [{ table: Table.ofPages([first.slice(0, 40), first.slice(40)], ['repairId']), records: first }];
       for (const { from, removes, ...record } of steps) {
         const { table, records } = versions[from % versions.length];
         const others = records.filter(({ id }) => id !== record.id);

@@ -56,6 +56,18 @@ test('the first screen does not wait for the rest of the cache, nor pass it off 
   expect([device.state.loading, device.state.tables.customer.get(id).name]).toEqual([false, 'Early']);
 });
 
+test('a start shows the open orders with their customers before it has read the others', async () => {
+  const device = new Device(server, owner, { rows: new Map(downloaded.rows) });
+  await device.open();
+  const shown = [];
+  device.replica.store.subscribe((state) => shown.push(state));
+  await device.replica.loaded;
+  const { tables, complete, loading } = shown.find((state) => state.complete.has('repair'));
+  const named = tables.repair.find({ closedDay: null }).filter(({ customerId }) => tables.customer.has(customerId));
+  expect([named.length, tables.customer.size, complete.has('customer'), loading]).toEqual([20, 50, false, true]);
+  expect(device.state.tables.repair.get(named[0].id)).toBe(named[0]);
+});
+
 test('a download brings the open orders first, shows its progress, and goes on from where it was cut', async () => {
   const device = new Device(server, owner);
   const asked = [];

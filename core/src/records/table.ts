@@ -12,31 +12,61 @@ export function matches<T extends RecordType>(record: Records[T], match: Match<T
   return true;
 }
 
+type Fields = Record<string, unknown>;
+
+/** The slots that have held each value of one field. */
+class Index {
+  private readonly slotsByValue = new Map<unknown, number[]>();
+
+  /** Stored pages are indexed only at the first lookup, so that a start does not wait for it. */
+  constructor(
+    readonly field: string,
+    private unindexed: readonly Fields[][],
+  ) {}
+
+  add(record: Fields, slot: number, mayBeListed: boolean): void {
+    const value = record[this.field];
+    if (value === null) return;
+    const slots = this.slotsByValue.get(value);
+    if (!slots) this.slotsByValue.set(value, [slot]);
+    else if (!mayBeListed || !slots.includes(slot)) slots.push(slot);
+  }
+
+  slotsOf(value: unknown): number[] {
+    this.unindexed.forEach((page, number) =>
+      page.forEach((record, place) => this.add(record, number * PAGE_SIZE + place, false)),
+    );
+    this.unindexed = [];
+    return [...new Set(this.slotsByValue.get(value))].sort((a, b) => a - b);
+  }
+}
+
 /**
  * Where records lie. Every version of a table shares one, and it only grows, so it may name a slot that is empty
  * in some version, or whose record has another value there.
  */
 class Directory {
-  readonly slots = new Map<string, number>();
-  readonly indexes: { field: string; slotsByValue: Map<unknown, number[]> }[];
+  readonly slots = new Map<unknown, number>();
+  readonly indexes: Index[];
   end = 0;
 
-  constructor(readonly fields: readonly string[]) {
-    this.indexes = fields.map((field) => ({ field, slotsByValue: new Map() }));
+  constructor(
+    readonly fields: readonly string[],
+    pages: readonly Fields[][],
+  ) {
+    this.indexes = fields.map((field) => new Index(field, pages));
+    pages.forEach((page, number) => {
+      this.end = number * PAGE_SIZE;
+      for (const { id } of page) this.slots.set(id, this.end++);
+    });
   }
 
   /** Gives the record's slot. */
-  enter(record: { id: string }): number {
+  enter(record: Fields): number {
     const known = this.slots.get(record.id);
     const slot = known ?? this.end++;
     if (known === undefined) this.slots.set(record.id, slot);
-    for (const { field, slotsByValue } of this.indexes) {
-      const value = (record as Record<string, unknown>)[field];
-      if (value === null) continue;
-      const slots = slotsByValue.get(value);
-      if (!slots) slotsByValue.set(value, [slot]);
-      else if (known === undefined || !slots.includes(slot)) slots.push(slot);
-    }
+    for (const index of this.indexes) index.add(record, slot, known !== undefined);
     return slot;
   }
 }
@@ -55,16 +85,12 @@ export class Table<T extends RecordType> {
   ) {}
 
   static of<T extends RecordType>(records: readonly Records[T][], indexed: readonly string[] = []): Table<T> {
-    return new Table<T>(new Directory(indexed), [], 0).with(records);
+    return Table.ofPages<T>([], indexed).with(records);
   }
 
   /** Keeps each record on the page that it was stored on. */
   static ofPages<T extends RecordType>(pages: readonly Records[T][][], indexed: readonly string[]): Table<T> {
-    const directory = new Directory(indexed);
-    pages.forEach((page, number) => {
-      directory.end = number * PAGE_SIZE;
-      for (const record of page) directory.enter(record);
-    });
+    const directory = new Directory(indexed, pages);
     return new Table(directory, pages, directory.slots.size);
   }
 
@@ -75,6 +101,10 @@ export class Table<T extends RecordType> {
 
   has(id: string): boolean {
     return this.get(id) !== undefined;
+  }
+
+  pageOf(id: string): number {
+    return Math.floor((this.directory.slots.get(id) ?? 0) / PAGE_SIZE);
   }
 
   values(): readonly Records[T][] {
@@ -90,10 +120,9 @@ export class Table<T extends RecordType> {
   }
 
   find(match: Match<T>): Records[T][] {
-    const slots = this.slotsFor(match as Record<string, unknown>);
+    const slots = this.slotsFor(match as Fields);
     if (!slots) return this.scan(match);
     return slots
-      .sort((a, b) => a - b)
       .map((slot) => this.at(slot))
       .filter((record): record is Records[T] => record !== undefined && matches(record, match));
   }
@@ -124,11 +153,11 @@ export class Table<T extends RecordType> {
   }
 
   /** The slots that may match, or nothing if no index can say. */
-  private slotsFor(match: Record<string, unknown>): number[] | undefined {
+  private slotsFor(match: Fields): number[] | undefined {
     const { slots, indexes } = this.directory;
     if (typeof match.id === 'string') return [slots.get(match.id) ?? -1];
     const index = indexes.find(({ field }) => field in match && match[field] !== null);
-    return index && (index.slotsByValue.get(match[index.field]) ?? []);
+    return index?.slotsOf(match[index.field]);
   }
 
   private scan(match: Match<T>): Records[T][] {

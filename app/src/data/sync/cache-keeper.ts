@@ -12,6 +12,8 @@ import type { Replica } from './replica';
 /** A cache of no more pages than this is read whole before the first screen, which then is drawn only once. */
 const FEW_PAGES = 40;
 const READ_TRIES = 3;
+/** Between two steps of reading, so that the screen can draw what it has. */
+const DRAW_MS = 50;
 
 export interface Reading {
   cache: Cache;
@@ -49,18 +51,16 @@ export class CacheKeeper {
     return earlier && { cache: earlier, unread: [] };
   }
 
-  /** If another tab saves meanwhile, it starts again. A cache that cannot be read is only a copy, and is downloaded again. */
-  async readMore({ cache, unread }: Reading, types: readonly RecordType[], tries = READ_TRIES): Promise<Reading> {
-    try {
-      const tables = { ...cache.tables, ...(await this.stored.read(types)) };
-      return { cache: { ...cache, tables }, unread: unread.filter((type) => !types.includes(type)) };
-    } catch {
-      const { storage, scope } = this.replica.options;
-      this.stored = new StoredCache(storage, this.prefix, scope.shopId);
-      const latest = await this.stored.open();
-      if (!latest || tries === 1) return { cache: basicsOf(cache), unread: [] };
-      return this.readMore({ cache: { ...latest, tables: cache.tables }, unread }, RECORD_TYPES, tries - 1);
+  /** Reads what `readFirst` left: at once or, `inSteps`, the Repairs list's needs, the other lists', and then the rest. */
+  async readRest(first: Reading, inSteps: boolean, onStep: (reading: Reading) => Promise<void>): Promise<void> {
+    let reading = first;
+    const steps = [() => this.readOpenOrders(reading), () => this.readMore(reading, ['repair', 'customer', 'item'])];
+    for (const step of inSteps ? steps : []) {
+      if (reading.unread.length === 0) break;
+      await onStep((reading = await step()));
+      await new Promise((resolve) => setTimeout(resolve, DRAW_MS));
     }
+    await onStep(await this.readMore(reading, reading.unread));
   }
 
   /** Gives the cache that it saved, or nothing if that must wait: for room or, if it `mayWait`, for a tab that is saving. */
@@ -118,6 +118,34 @@ export class CacheKeeper {
       await this.stored.clear();
       await this.opened.clear();
     });
+  }
+
+  private async readOpenOrders({ cache, unread }: Reading): Promise<Reading> {
+    const first = await this.stored.readFirstPages().catch(() => undefined);
+    if (!first?.repair) return { cache, unread };
+    const tables = { ...cache.tables, ...first };
+    return this.readMore({ cache: { ...cache, tables }, unread: unread.filter((type) => type !== 'repair') }, [
+      'wantedPart',
+      'debt',
+    ]);
+  }
+
+  /** If another tab saves meanwhile, it starts again. A cache that cannot be read is only a copy, and is downloaded again. */
+  private async readMore(
+    { cache, unread }: Reading,
+    types: readonly RecordType[],
+    tries = READ_TRIES,
+  ): Promise<Reading> {
+    try {
+      const tables = { ...cache.tables, ...(await this.stored.read(types)) };
+      return { cache: { ...cache, tables }, unread: unread.filter((type) => !types.includes(type)) };
+    } catch {
+      const { storage, scope } = this.replica.options;
+      this.stored = new StoredCache(storage, this.prefix, scope.shopId);
+      const latest = await this.stored.open();
+      if (!latest || tries === 1) return { cache: basicsOf(cache), unread: [] };
+      return this.readMore({ cache: { ...latest, tables: cache.tables }, unread }, RECORD_TYPES, tries - 1);
+    }
   }
 
   /** With no connection, what is on disk is all that the shop would have after a restart. */

@@ -9,11 +9,12 @@ import {
 } from '@repair-shop/core';
 import { emptyCache, HELD_TYPES, type Cache } from './cache';
 import { COLUMNS, decoder, encodedPage } from './cache-rows';
+import { firstPagesOf, type PageNumbers } from './first-pages';
 import { parsedRow, type DeviceStorage, type Row } from './ports';
 
 const CACHE_FORMAT = 2;
 /** So that the screen is never held up for long. */
-const ROWS_A_READ = 40;
+const ROWS_A_READ = 20;
 
 interface Head extends Omit<Cache, 'tables' | 'partial' | 'gone' | 'applied' | 'lineage'> {
   format: number;
@@ -21,6 +22,7 @@ interface Head extends Omit<Cache, 'tables' | 'partial' | 'gone' | 'applied' | '
   save: number;
   partial: string[];
   applied: string[];
+  first: PageNumbers;
   kinds: Partial<Record<RecordType, { columns: string[]; pages: number }>>;
 }
 
@@ -41,6 +43,8 @@ export class StoredCache {
   /** The tables as they are on disk, where that is known. */
   private stored: Partial<Tables> = {};
   private isOurs = true;
+  /** Pages that were read ahead of their table, by row. */
+  private readonly readAhead = new Map<string, AnyRecord[]>();
 
   constructor(
     private readonly storage: DeviceStorage,
@@ -57,7 +61,7 @@ export class StoredCache {
     await this.look();
     const { head } = this;
     if (!head) return undefined;
-    const { format, save, kinds, partial, applied, ...rest } = head;
+    const { format, save, first, kinds, partial, applied, ...rest } = head;
     const cache = { ...emptyCache(head.role), ...rest, partial: new Set(partial), applied: new Set(applied) };
     if (RECORD_TYPES.every((type) => hasOurColumns(head, type))) return cache;
     const complete = (head.download?.complete ?? HELD_TYPES).filter((type) => type in kinds);
@@ -66,7 +70,18 @@ export class StoredCache {
 
   /** It throws if a row is torn, or if another tab has replaced it since `open`. */
   async read(types: readonly RecordType[]): Promise<Partial<Tables>> {
-    return Object.fromEntries(await Promise.all(types.map(async (type) => [type, await this.readTable(type)])));
+    const tables = Object.fromEntries(await Promise.all(types.map(async (type) => [type, await this.readTable(type)])));
+    for (const type of types)
+      if (this.head && hasOurColumns(this.head, type)) this.stored = { ...this.stored, [type]: tables[type] };
+    return tables;
+  }
+
+  /** Tables with the open orders and their customers, and little else. It throws as `read` does. */
+  async readFirstPages(): Promise<Partial<Tables>> {
+    const first = Object.entries(this.head?.first ?? {}) as [RecordType, number[]][];
+    return Object.fromEntries(
+      await Promise.all(first.map(async ([type, numbers]) => [type, await this.readTable(type, new Set(numbers))])),
+    );
   }
 
   /**
@@ -89,7 +104,15 @@ export class StoredCache {
   /** False if another tab came first. */
   async save({ tables, partial, applied, gone, lineage, ...rest }: Cache): Promise<boolean> {
     const save = (this.head?.save ?? 0) + 1;
-    const head: Head = { ...rest, format: CACHE_FORMAT, save, partial: [...partial], applied: [...applied], kinds: {} };
+    const head: Head = {
+      ...rest,
+      format: CACHE_FORMAT,
+      save,
+      partial: [...partial],
+      applied: [...applied],
+      first: firstPagesOf(tables),
+      kinds: {},
+    };
     const changed = new Map<string, Row>();
     for (const type of RECORD_TYPES) {
       const [{ pages }, before] = [tables[type], this.stored[type]?.pages];
@@ -159,17 +182,19 @@ export class StoredCache {
     this.strays = keys.filter((key) => !used.has(key));
   }
 
-  private async readTable(type: RecordType): Promise<Table<RecordType>> {
+  private async readTable(type: RecordType, only?: ReadonlySet<number>): Promise<Table<RecordType>> {
+    const { readAhead } = this;
     const { columns = [], pages: count = 0 } = this.head?.kinds[type] ?? {};
     const decode = decoder(type, columns, this.shopId);
     const keys = Array.from({ length: count }, (_, number) => this.rows.get(`${type}|${number}`)?.key ?? this.prefix);
-    const pages: AnyRecord[][] = [];
-    while (pages.length < count) {
-      for (const row of await this.storage.getMany(keys.slice(pages.length, pages.length + ROWS_A_READ)))
-        pages.push((JSON.parse(row ?? '') as unknown[][]).map(decode));
+    const unread = keys.filter((key, number) => !readAhead.has(key) && (only?.has(number) ?? true));
+    while (unread.length > 0) {
+      const some = unread.splice(0, ROWS_A_READ);
+      const rows = await this.storage.getMany(some);
+      some.forEach((key, index) => readAhead.set(key, (JSON.parse(rows[index] ?? '') as unknown[][]).map(decode)));
     }
-    const table = Table.ofPages(pages, indexedFields(type));
-    if (this.head && hasOurColumns(this.head, type)) this.stored = { ...this.stored, [type]: table };
-    return table;
+    const pages = keys.map((key) => readAhead.get(key) ?? []);
+    if (!only) for (const key of keys) readAhead.delete(key);
+    return Table.ofPages(pages, indexedFields(type));
   }
 }

@@ -14,9 +14,6 @@ import { changedParts, firstFree, holdingsOf, type ShopState, type View } from '
 
 export type { NewWrite, ShopState };
 
-/** What the lists show, Repairs first. A large cache gives these before the parts of its orders and sales. */
-const LISTED_TYPES: readonly RecordType[][] = [['repair', 'customer', 'wantedPart', 'debt'], ['item']];
-
 export interface ReplicaOptions {
   scope: Scope;
   deviceId: string;
@@ -238,16 +235,13 @@ export class Replica {
     return new Prediction(this.cache, this.author).replay(pending);
   }
 
-  private async readRest(): Promise<void> {
-    const read = async (types: readonly RecordType[]): Promise<void> => {
-      if (this.unread.length > 0)
-        Object.assign(this, await this.keeper.readMore({ cache: this.cache, unread: this.unread }, types));
-      this.show(await this.replay());
-    };
+  private readRest(): Promise<void> {
     // A pending write can be laid only over all of it, and lists without it would be wrong.
-    if (this.writes.every(({ key, problems }) => problems || this.cache.applied.has(key)))
-      for (const types of LISTED_TYPES) await read(types);
-    await read(this.unread);
+    const inSteps = this.store.getState().waiting.length === 0;
+    return this.keeper.readRest({ cache: this.cache, unread: this.unread }, inSteps, async (reading) => {
+      Object.assign(this, reading);
+      this.show(await this.replay());
+    });
   }
 
   private changeOutbox(change: (outbox: Outbox) => Promise<void>): Promise<void> {
