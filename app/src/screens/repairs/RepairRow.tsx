@@ -128,7 +128,7 @@ function RepairRow({ repair, now, edit, flush, showsPromise }: Props): ReactElem
         <Text size="secondary" tone="muted" numberOfLines={1}>
           {joined(customer?.name ?? repair.customerName, repair.reportedFault)}
         </Text>
-        <Box className="min-h-8 flex-row">
+        <Box className="min-h-8 flex-row gap-2">
           <Box className="flex-1 flex-row flex-wrap content-center items-center gap-x-1">
             {marks.map((mark) => (
               <Pill key={mark.label} {...mark} />
@@ -148,13 +148,7 @@ function RepairRow({ repair, now, edit, flush, showsPromise }: Props): ReactElem
           style={{ width: moveWidth }}
           className="absolute bottom-0 end-4 min-h-11 justify-center active:opacity-60"
         >
-          <Text
-            size="caption"
-            weight="bold"
-            tone="primary"
-            centered
-            className="rounded-card border border-edge px-1 py-1"
-          >
+          <Text size="caption" weight="bold" tone="primary" centered className="rounded-card border border-edge py-1">
             {t(`move.${next}`)}
           </Text>
         </Tappable>
