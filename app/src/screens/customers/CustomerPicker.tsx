@@ -7,6 +7,7 @@ import Field from '../../components/Field';
 import Row from '../../components/Row';
 import { useRecord } from '../../data/records';
 import { useBundle } from '../../data/remote';
+import { useSearchWarmUp } from '../../data/search';
 import type { Form } from '../../hooks/useForm';
 import { t } from '../../i18n';
 import type { CustomerChoice } from './choice';
@@ -23,6 +24,8 @@ interface Props {
 }
 
 export default function CustomerPicker({ form, required, autoFocus, existingOnly }: Props): ReactElement {
+  // The matches are drawn only after the first key, which would otherwise pay for this.
+  useSearchWarmUp('customer');
   const { customerId, lookup, adding } = form.values;
   // One whom only the server had is shown while their record is fetched.
   const [picked, setPicked] = useState<Customer>();
