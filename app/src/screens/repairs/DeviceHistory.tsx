@@ -1,7 +1,7 @@
 import { isCovered, isOpen, type Repair } from '@repair-shop/core';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { View } from 'react-native';
 import Banner from '../../components/Banner';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import LoadState from '../../components/LoadState';
@@ -48,10 +48,10 @@ export default function DeviceHistory({ imei, except, onKnown, onComeback }: Pro
       {open && <Banner tone="warn" text={t('deviceStillOpen', { order: latin(orderCode(open)) })} />}
       {delivered && onComeback && <CoverBanner repair={delivered} onComeback={() => onComeback(delivered)} />}
       {orders.map((repair) => (
-        <View key={repair.id}>
+        <Box key={repair.id}>
           <RepairRow flush repair={repair} now={now} />
           <WorkDone repairId={repair.id} />
-        </View>
+        </Box>
       ))}
       <LoadState partial status={list.status} retry={list.retry} />
       {list.hasMore && <Button small look="quiet" label={t('showMore')} onPress={list.loadMore} />}

@@ -1,7 +1,7 @@
 import type { Repair } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Banner from '../../components/Banner';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import LoadState from '../../components/LoadState';
@@ -35,10 +35,10 @@ function FirstOrder({ id }: { id: string }): ReactElement {
   const first = useRecord('repair', id);
   if (!first) return <LoadState partial {...loading} />;
   return (
-    <View>
+    <Box>
       <LinkedOrder order={first} link="of" />
       <WorkDone repairId={id} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../components/Box';
 import Button from '../../components/Button';
 import Field from '../../components/Field';
 import Sheet from '../../components/Sheet';
@@ -56,15 +56,15 @@ export default function ScanSheet({ title, interpret, onScan }: Props): ReactEle
       {trouble ? (
         <CameraTroubleBanner trouble={trouble} />
       ) : (
-        <View className="gap-2">
-          <View className="h-64 overflow-hidden rounded-card bg-ink">
+        <Box className="gap-2">
+          <Box className="h-64 overflow-hidden rounded-card bg-ink">
             <Viewfinder onRead={see} onTrouble={setTrouble} />
-            <View className="absolute inset-8 rounded-tile border-2 border-page" />
-          </View>
+            <Box className="absolute inset-8 rounded-tile border-2 border-page" />
+          </Box>
           <Text size="secondary" tone="muted" centered>
             {t('scan.hint')}
           </Text>
-        </View>
+        </Box>
       )}
       <Field
         label={t('scan.typed')}

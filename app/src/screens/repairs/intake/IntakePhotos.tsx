@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import Labelled from '../../../components/Labelled';
 import { openSheet } from '../../../components/sheets';
@@ -27,7 +27,7 @@ export default function IntakePhotos({ form, onPicked }: Props): ReactElement {
   return (
     <Labelled label={t('photo.all')}>
       {ids.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           {ids.map((id, index) => (
             <Thumbnail
               key={id}
@@ -37,7 +37,7 @@ export default function IntakePhotos({ form, onPicked }: Props): ReactElement {
               onPress={() => askToRemove(id)}
             />
           ))}
-        </View>
+        </Box>
       )}
       <PhotoSources count={ids.length} errand={{ intake: form.values }} onPicked={onPicked} />
     </Labelled>

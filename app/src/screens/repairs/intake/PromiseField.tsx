@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Chip from '../../../components/Chip';
 import ChipRow from '../../../components/ChipRow';
 import DayField from '../../../components/DayField';
@@ -40,14 +40,14 @@ export default function PromiseField({ form }: { form: Form<typeof NO_PROMISE> }
       </DayField>
       {promisedDate ? (
         <Labelled label={t('field.promisedTime')} error={time.error}>
-          <View className="flex-row items-start gap-2">
-            <View className="flex-1">
+          <Box className="flex-row items-start gap-2">
+            <Box className="flex-1">
               <TimeInput label={t('field.promisedTime')} placeholder={t('intake.chooseTime')} {...time} />
-            </View>
+            </Box>
             {promisedTime ? (
               <IconButton icon="close" label={t('intake.clearTime')} onPress={() => time.onChange('')} />
             ) : null}
-          </View>
+          </Box>
         </Labelled>
       ) : null}
     </>

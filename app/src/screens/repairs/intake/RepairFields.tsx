@@ -2,6 +2,7 @@ import type { Repair } from '@repair-shop/core';
 import type { ReactElement, ReactNode } from 'react';
 import Choices from '../../../components/Choices';
 import Field from '../../../components/Field';
+import Later from '../../../components/Later';
 import { useRecords } from '../../../data/records';
 import AmountField from '../../../fields/AmountField';
 import type { Form } from '../../../hooks/useForm';
@@ -38,20 +39,22 @@ export default function RepairFields({ form, repair, photos, deposit }: Props): 
         phrases={offered.reportedFault}
         {...form.field('reportedFault')}
       />
-      <PhraseField label={t('field.condition')} phrases={offered.condition} {...form.field('condition')} />
-      {photos}
-      <PhraseField label={t('field.leftWith')} phrases={offered.leftWith} {...form.field('leftWith')} />
-      <AmountField label={t('field.estimateCents')} {...form.field('estimateCents')} />
-      {deposit}
-      <PasscodeField form={form} isSet={repair?.hasPasscode} />
-      <PromiseField form={form} />
-      <ShelfField {...form.field('shelf')} />
-      <Choices
-        label={t('field.technicianId')}
-        options={['', ...members.map(({ id }) => id)]}
-        labelOf={(id) => members.find((member) => member.id === id)?.name ?? t('nobody')}
-        {...form.field('technicianId')}
-      />
+      <Later atFirst>
+        <PhraseField label={t('field.condition')} phrases={offered.condition} {...form.field('condition')} />
+        {photos}
+        <PhraseField label={t('field.leftWith')} phrases={offered.leftWith} {...form.field('leftWith')} />
+        <AmountField label={t('field.estimateCents')} {...form.field('estimateCents')} />
+        {deposit}
+        <PasscodeField form={form} isSet={repair?.hasPasscode} />
+        <PromiseField form={form} />
+        <ShelfField {...form.field('shelf')} />
+        <Choices
+          label={t('field.technicianId')}
+          options={['', ...members.map(({ id }) => id)]}
+          labelOf={(id) => members.find((member) => member.id === id)?.name ?? t('nobody')}
+          {...form.field('technicianId')}
+        />
+      </Later>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { mayRemovePhoto, type Repair } from '@repair-shop/core';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSync } from '../../../../context/ShopContext';
+import Box from '../../../components/Box';
 import Button from '../../../components/Button';
 import ConfirmSheet from '../../../components/ConfirmSheet';
 import { openSheet } from '../../../components/sheets';
@@ -38,7 +38,7 @@ export default function PhotoActions({ photo, repair }: { photo: Photo; repair?:
     openSheet(<ConfirmSheet title={verb} detail={t('photo.onlyCopy')} confirm={verb} onConfirm={discard} />);
   };
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {unsent?.problem && <Button small label={t('retry')} onPress={() => reportFailure(queue.retry(unsent))} />}
       <Button
         small
@@ -48,6 +48,6 @@ export default function PhotoActions({ photo, repair }: { photo: Photo; repair?:
         onPress={() => reportFailure(share())}
       />
       {mayRemove && <Button small look="quietDanger" icon="trash-outline" label={t('remove')} onPress={remove} />}
-    </View>
+    </Box>
   );
 }

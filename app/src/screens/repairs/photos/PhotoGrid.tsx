@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import { openSheet } from '../../../components/sheets';
 import Text from '../../../components/Text';
 import type { Photo } from '../../../data/photos/hooks';
@@ -16,8 +16,8 @@ const REFUSED = { name: 'alert-circle', tone: 'danger' } as const;
 export default function PhotoGrid({ photos }: { photos: Photo[] }): ReactElement {
   const refusals = new Set(photos.filter(({ unsent }) => unsent?.problem).map(unsentText));
   return (
-    <View className="gap-1 py-1">
-      <View className="flex-row flex-wrap gap-2">
+    <Box className="gap-1 py-1">
+      <Box className="flex-row flex-wrap gap-2">
         {photos.map((photo, index) => (
           <Thumbnail
             key={photo.id}
@@ -27,12 +27,12 @@ export default function PhotoGrid({ photos }: { photos: Photo[] }): ReactElement
             onPress={() => openSheet(<PhotoViewer repairId={photo.repairId} firstId={photo.id} />)}
           />
         ))}
-      </View>
+      </Box>
       {[...refusals].map((refusal) => (
         <Text key={refusal} role="alert" size="secondary" tone="danger">
           {refusal}
         </Text>
       ))}
-    </View>
+    </Box>
   );
 }

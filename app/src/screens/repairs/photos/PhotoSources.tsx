@@ -1,7 +1,7 @@
 import { LIMITS, Refusal } from '@repair-shop/core';
 import { useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import Banner from '../../../components/Banner';
+import Box from '../../../components/Box';
 import Button from '../../../components/Button';
 import { storePicture } from '../../../data/photos/pictures';
 import { useMe } from '../../../data/records';
@@ -65,10 +65,10 @@ export default function PhotoSources({ count, errand, onPicked }: Props): ReactE
 
   if (room <= 0) return <Banner tone="warn" text={failure.text ?? limitText} />;
   return (
-    <View className="gap-2">
-      <View className="flex-row gap-2">
+    <Box className="gap-2">
+      <Box className="flex-row gap-2">
         {SOURCES.map((source) => (
-          <View key={source.name} className="flex-1">
+          <Box key={source.name} className="flex-1">
             <Button
               small
               look="outlined"
@@ -77,11 +77,11 @@ export default function PhotoSources({ count, errand, onPicked }: Props): ReactE
               busy={busy === source}
               onPress={() => void add(source)}
             />
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       {failure.camera && <CameraTroubleBanner trouble={failure.camera} />}
       {failure.text && <Banner tone="danger" text={failure.text} />}
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Image, View } from 'react-native';
+import { Image } from 'react-native';
+import Box from '../../../components/Box';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import { usePicture } from '../../../data/photos/hooks';
@@ -24,13 +25,13 @@ export default function Picture({ photo, whole }: PictureProps): ReactElement {
       />
     );
   return (
-    <View className="flex-1 items-center justify-center gap-2">
+    <Box className="flex-1 items-center justify-center gap-2">
       <Icon name={failed ? 'cloud-offline-outline' : 'image-outline'} tone={whole ? 'page' : 'muted'} />
       {whole && (
         <Text tone="page" centered className="px-6">
           {t(failed ? 'photo.notFetched' : 'loading')}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Icon, { type IconName } from '../../../components/Icon';
 import Tappable from '../../../components/Tappable';
 import type { Tone } from '../../../theme';
@@ -22,9 +22,9 @@ export default function Thumbnail({ photo, label, badge, onPress }: Props): Reac
     >
       <Picture photo={photo} />
       {badge && (
-        <View className="absolute end-1 top-1 h-6 w-6 items-center justify-center rounded-full bg-page">
+        <Box className="absolute end-1 top-1 h-6 w-6 items-center justify-center rounded-full bg-page">
           <Icon {...badge} size={16} />
-        </View>
+        </Box>
       )}
     </Tappable>
   );

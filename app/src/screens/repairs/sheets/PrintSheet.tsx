@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import Box from '../../../components/Box';
 import Button from '../../../components/Button';
 import Choices from '../../../components/Choices';
 import Sheet from '../../../components/Sheet';
@@ -50,9 +50,9 @@ export default function PrintSheet({ id, kind, offersAnother }: Props): ReactEle
   const footer = facts && (
     <>
       <Button icon="print-outline" label={t('print')} onPress={() => output(print)} />
-      <View className="flex-row gap-2">
+      <Box className="flex-row gap-2">
         {kind === 'intake' && (
-          <View className="flex-1">
+          <Box className="flex-1">
             <Button
               small
               look="outlined"
@@ -60,12 +60,12 @@ export default function PrintSheet({ id, kind, offersAnother }: Props): ReactEle
               label={t('print.label')}
               onPress={() => output(print, 'label')}
             />
-          </View>
+          </Box>
         )}
-        <View className="flex-1">
+        <Box className="flex-1">
           <Button small look="outlined" icon="share-outline" label={t('sharePdf')} onPress={() => output(sharePdf)} />
-        </View>
-      </View>
+        </Box>
+      </Box>
       {offersAnother && (
         <Button
           small
