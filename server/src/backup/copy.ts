@@ -1,6 +1,7 @@
+import { SEARCHED_TYPES } from '@repair-shop/core';
 import { sql } from 'kysely';
 import type { Connection, Row } from '../store/connection';
-import { SEARCHED_TYPES, type Database } from '../store/database';
+import type { Database } from '../store/database';
 
 const ROWS_A_PAGE = 400;
 const PHOTOS_A_PAGE = 4;
