@@ -26,6 +26,7 @@ module.exports = {
   corePlugins: Object.fromEntries(WITH_VARIABLES.map((plugin) => [plugin, false])),
   theme: {
     colors: { ...colors, transparent: 'transparent' },
+    fontFamily: { sans: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif' },
     fontSize: mapped(type, (name) => [`var(--${name})`, `var(--${name}-line)`]),
     extend: { borderRadius: mapped(corners, (_name, size) => `${size}px`) },
   },

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import Box from './Box';
-import memoByLook from './memoByLook';
 import Tappable from './Tappable';
 import Text from './Text';
 
@@ -12,7 +11,7 @@ interface Props {
   role?: 'radio' | 'checkbox';
 }
 
-function Chip({ label, chosen, onPress, count, role = 'radio' }: Props): ReactElement {
+export default function Chip({ label, chosen, onPress, count, role = 'radio' }: Props): ReactElement {
   const text = count === undefined ? label : `${label} ${count}`;
   return (
     <Tappable
@@ -43,5 +42,3 @@ function Chip({ label, chosen, onPress, count, role = 'radio' }: Props): ReactEl
     </Tappable>
   );
 }
-
-export default memoByLook(Chip);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import Chip from './Chip';
 import ChipRow from './ChipRow';
 import Labelled, { type LabelProps } from './Labelled';
+import memoByLook from './memoByLook';
 
 interface Props<T> extends Partial<LabelProps> {
   options: readonly T[];
@@ -12,7 +13,7 @@ interface Props<T> extends Partial<LabelProps> {
 }
 
 /** Chips of which one is chosen. */
-export default function Choices<T extends string | number>({
+function Choices<T extends string | number>({
   options,
   value,
   labelOf = String,
@@ -32,3 +33,5 @@ export default function Choices<T extends string | number>({
   );
   return label ? <Labelled {...{ label, required, error, hint }}>{chips}</Labelled> : chips;
 }
+
+export default memoByLook(Choices) as typeof Choices;

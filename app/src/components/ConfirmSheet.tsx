@@ -54,12 +54,12 @@ export function askToDiscard(onConfirm: () => void): void {
   );
 }
 
-export function askFirst(doubts: string[], onConfirm: () => void): void {
+export function askFirst(doubts: string, onConfirm: () => void): void {
   openSheet(
     <ConfirmSheet
       harmless
       title={t('doubtTitle')}
-      detail={doubts.join('\n')}
+      detail={doubts}
       confirm={t('saveAnyway')}
       keep={t('keepEditing')}
       onConfirm={onConfirm}

@@ -1,13 +1,23 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { startTransition, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { afterPaint } from './afterPaint';
 
 interface Props {
-  /** Only the first drawing waits; changes show at once. */
+  /** For the part just under the first screenful: only its first drawing waits, and it goes before the parts below. */
   atFirst?: boolean;
   children: ReactNode;
 }
 
+function NextDown({ children }: Props): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
+
+function FarDown({ children }: Props): ReactNode {
+  const [isDue, setIsDue] = useState(false);
+  useEffect(() => afterPaint(() => startTransition(() => setIsDue(true))), []);
+  return useDeferredValue(isDue && children);
+}
+
 /** For the lower part of a screen: it is drawn, and redrawn, only after the rest has been shown. */
 export default function Later({ atFirst, children }: Props): ReactNode {
-  const deferred = useDeferredValue(atFirst || children, null);
-  return atFirst ? deferred && children : deferred;
+  return atFirst ? <NextDown>{children}</NextDown> : <FarDown>{children}</FarDown>;
 }

@@ -1,4 +1,4 @@
-import { useCallback, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { FlatList, Platform } from 'react-native';
 import Box from './Box';
 import LoadState, { type Loading } from './LoadState';
@@ -6,7 +6,7 @@ import { useRowPlaces } from './useRowPlaces';
 
 /** About a phone's screenful. */
 const FIRST_ROWS = 8;
-const SCREENFULS_KEPT = 7;
+const SCREENFULS_KEPT = 5;
 /** A browser takes any scroll for a drag, even the jump of a list that a search has shortened. */
 const KEYBOARD_ON_SCROLL = Platform.OS === 'web' ? 'none' : 'on-drag';
 const keyOf = ({ id }: { id: string }): string => id;
@@ -32,13 +32,13 @@ export default function RecordList<T extends { id: string }>({
   status = 'ready',
   retry = () => undefined,
 }: Props<T>): ReactElement {
-  const renderItem = useCallback(({ item }: { item: T }) => renderRow(item), [renderRow]);
   const places = useRowPlaces<T>();
-  return (
+  // Redrawn after the box or chip that changed it, so that typing never waits for rows.
+  return useDeferredValue(
     <FlatList
       data={rows}
       keyExtractor={keyOf}
-      renderItem={renderItem}
+      renderItem={({ item }) => renderRow(item)}
       {...places}
       onEndReached={loadMore}
       initialNumToRender={FIRST_ROWS}
@@ -52,6 +52,6 @@ export default function RecordList<T extends { id: string }>({
           <LoadState status={status} retry={retry} partial={rows.length > 0} />
         </Box>
       }
-    />
+    />,
   );
 }

@@ -26,7 +26,7 @@ class Relay {
 /** As `memo`, but a new handler is no reason to redraw. Otherwise each key typed in a form would redraw all of it. */
 export default function memoByLook<Props extends object>(Component: ComponentType<Props>): ComponentType<Props> {
   const Memoised = memo(Component) as unknown as ComponentType<Props>;
-  return function Steady(props: Props): ReactElement {
+  return function MemoByLook(props: Props): ReactElement {
     const [relay] = useState(() => new Relay(props));
     useInsertionEffect(() => relay.follow(props));
     return <Memoised {...props} {...relay.handlersFor(props)} />;

@@ -25,12 +25,13 @@ export interface Form<V> extends Submittable {
   errorAt: (path: string) => string | undefined;
 }
 
+/** Thrown by a save that looks like a slip. The form asks, and saves again with `isSure`. */
+export class Doubted extends Error {}
+
 export interface FormOptions<V> {
   initial: V;
   /** `key` is made when the form opens and renewed after each save. */
-  save: (values: V, key: string) => Promise<void>;
-  /** What looks like a slip. The form asks about these before it saves. */
-  doubts?: (values: V, key: string) => string[];
+  save: (values: V, key: string, isSure: boolean) => Promise<void>;
   onSaved?: (key: string) => void;
   /** The form's name for an input that the action names otherwise. */
   errorField?: Record<string, string>;
@@ -74,16 +75,11 @@ export function useForm<V extends object>({ initial, save, doubts, onSaved, erro
     phase.current = 'saving';
     const spinner = setTimeout(() => formik.setSubmitting(true), SPINNER_AFTER_MS);
     try {
-      const questions = isSure ? [] : (doubts?.(formik.values, key) ?? []);
-      if (questions.length > 0) {
-        phase.current = 'editing';
-        return askFirst(questions, () => void submit(true));
-      }
-      await save(formik.values, key);
+      await save(formik.values, key, isSure);
     } catch (error) {
       phase.current = 'editing';
       formik.setSubmitting(false);
-      return show(error);
+      return error instanceof Doubted ? askFirst(error.message, () => void submit(true)) : show(error);
     } finally {
       clearTimeout(spinner);
     }

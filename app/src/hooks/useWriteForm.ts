@@ -18,7 +18,7 @@ import type { QueuedWrite } from '../data/sync/queue';
 import type { NewWrite } from '../data/sync/replica';
 import { t } from '../i18n';
 import { doubtText } from '../i18n/problems';
-import { useForm, type Form, type FormOptions } from './useForm';
+import { Doubted, useForm, type Form, type FormOptions } from './useForm';
 
 type Keyless<W> = W extends unknown ? Omit<W, 'key'> : never;
 export type Write = Keyless<NewWrite>;
@@ -73,7 +73,7 @@ export function changedFields<T extends object>(record: NoInfer<{ [K in keyof T]
   ) as Partial<T>;
 }
 
-interface Options<V> extends Omit<FormOptions<V>, 'save' | 'doubts'> {
+interface Options<V> extends Omit<FormOptions<V>, 'save'> {
   /** The writes that the form stands for. They are saved together or not at all. */
   writes: (values: V, typed: TypedAmounts, id: (label?: string) => string) => (Write | false)[];
   /** A refused write that this form puts right. Its write of the same action takes that one's key and place. */
@@ -102,13 +102,13 @@ export function useWriteForm<V extends object>({
       showDone(t('saved'));
       onSaved(key);
     },
-    doubts(values, key) {
-      const view = { shop, tables: replica.store.getState().tables, now: replica.clock.now() };
-      const doubts = writesOf(values, key).flatMap((write) => doubtsAbout(write, view));
-      return [...new Set(doubts.map((doubt) => doubtText(doubt, shop.currency)))];
-    },
-    async save(values, key) {
+    async save(values, key, isSure) {
       const wanted = writesOf(values, key);
+      const view = { shop, tables: replica.store.getState().tables, now: replica.clock.now() };
+      const doubts = wanted
+        .flatMap((write) => doubtsAbout(write, view))
+        .map((doubt) => doubtText(doubt, shop.currency));
+      if (doubts.length > 0 && !isSure) throw new Doubted([...new Set(doubts)].join('\n'));
       const correction = wanted.find(({ action }) => action === correcting?.action);
       if (correcting && correction) await replica.retry(correcting.key, correction.input);
       await replica.submit(...wanted.filter((write) => write !== correction));

@@ -1,15 +1,14 @@
 import { isSetUp } from '@repair-shop/core';
 import type { LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState, type ReactElement } from 'react';
-import { afterPaint } from '../components/afterPaint';
+import { useState, type ReactElement } from 'react';
 import deferred from '../components/deferred';
 import { PageStrip } from '../components/Page';
 import SheetHost from '../components/SheetHost';
-import { useIsOwner, useShop, useShopState } from '../data/records';
+import { useIsOwner, useShop } from '../data/records';
 import { useOpenForms } from '../hooks/openForms';
 import ShopSetup from '../screens/access/ShopSetup';
-import { fromRest, loadRest } from '../screens/fromRest';
+import { fromRest } from '../screens/fromRest';
 import BackgroundWork from './BackgroundWork';
 import SyncStrip from '../screens/sync/SyncStrip';
 import Tabs from './Tabs';
@@ -69,12 +68,6 @@ function withSyncStrip({ route, children }: { route: { name: string }; children:
   return <PageStrip value={route.name === 'Unsent' ? null : SYNC_STRIP}>{children}</PageStrip>;
 }
 
-function RestLoader(): null {
-  const loading = useShopState((state) => state.loading);
-  useEffect(() => (loading ? undefined : afterPaint(loadRest)), [loading]);
-  return null;
-}
-
 export default function ShopRoutes(): ReactElement {
   const shop = useShop();
   const isOwner = useIsOwner();
@@ -109,7 +102,6 @@ export default function ShopRoutes(): ReactElement {
       </SheetHost>
       {celebrates && !settingUp && <Confetti onEnd={() => setCelebrates(false)} />}
       <BackgroundWork />
-      <RestLoader />
     </Themed>
   );
 }

@@ -1,5 +1,5 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAppearance } from '../../context/AppearanceContext';
 import Box from '../components/Box';
@@ -14,6 +14,7 @@ import Repairs from '../screens/repairs/Repairs';
 import ShopBar from './ShopBar';
 import { typeSizes } from '../theme';
 import type { TabRoutes } from './types';
+import { useHeadStart } from './useHeadStart';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Customers = fromRest('Customers');
@@ -32,6 +33,7 @@ const ICONS = {
 const LABEL_EMS = 5.5;
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  useHeadStart(navigation);
   const fontSize = Math.min(
     typeSizes.caption * useAppearance().fontScale,
     useWindowDimensions().width / state.routes.length / LABEL_EMS,
@@ -62,12 +64,21 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
   );
 }
 
+/** A tab that is drawn ahead of its first visit gives way to taps. */
+function TabBody({ isWanted, children }: { isWanted: boolean; children: ReactNode }): ReactNode {
+  return (useDeferredValue(true, isWanted) || isWanted) && children;
+}
+
 export default function Tabs(): ReactElement {
   const isOwner = useIsOwner();
   return (
     <>
       <ShopBar />
-      <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ navigation, children }) => <TabBody isWanted={navigation.isFocused()}>{children}</TabBody>}
+      >
         <Tab.Screen name="Dashboard" component={Dashboard} />
         <Tab.Screen name="Repairs" component={Repairs} />
         <Tab.Screen name="Inventory" component={Inventory} />
