@@ -4,7 +4,7 @@ import { compareText, storedOrder } from '../records/sorting';
 import { isOpenStage } from '../repairs/stages';
 import type { Condition } from './conditions';
 import { isSearched, LISTS, type ListDescription, type ListedType, type Sort } from './lists';
-import { readQuery, type Query } from './query';
+import { readQuery, type Query } from '../search/query';
 
 type FiltersOf<Description> = Description extends { filters: infer Filters }
   ? {

@@ -2,7 +2,7 @@ import type { Customer, Records } from '../records/schemas';
 import { findIn, type Table, type Tables } from '../records/tables';
 import { testOf, type Condition } from './conditions';
 import type { ListedType, SearchedType } from './lists';
-import type { Query } from './query';
+import type { Query } from '../search/query';
 import {
   customerSearchText,
   itemSearchText,
@@ -11,7 +11,7 @@ import {
   repairSearchText,
   saleSearchText,
   type Rank,
-} from './search-text';
+} from '../search/search-text';
 
 /** What orders and sales are found by, beside their own fields. */
 type SearchSources = Pick<Tables, 'customer' | 'saleLine'>;

@@ -1,0 +1,4 @@
+export * from './conditions';
+export * from './in-memory';
+export * from './lists';
+export * from './plan';
