@@ -17,7 +17,7 @@ export interface Account extends MemberKey {
   signUpKey: string | null;
 }
 
-export interface SignUp {
+interface SignUp {
   email: string;
   password: string;
   name?: string | null;

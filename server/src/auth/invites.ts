@@ -6,7 +6,7 @@ import type { MemberKey } from './sessions';
 
 const LIFETIME_MS = 7 * DAY_MS;
 
-export interface Invite {
+interface Invite {
   hash: string;
   shopId: string;
   name: string;

@@ -45,7 +45,7 @@ export interface Table {
   rows: AsyncIterator<(string | null)[][]>;
 }
 
-export interface Workbook extends Look {
+interface Workbook extends Look {
   tables: Iterable<Table>;
   rowsPerSheet?: number;
 }

@@ -11,7 +11,7 @@ import { bearerToken, type Route, type Services } from './route';
 import { SECURITY_HEADERS } from './security-headers';
 import { Throttle } from './throttle';
 
-export interface AppOptions {
+interface AppOptions {
   database: Database;
   rateLimit?: boolean;
   /** The addresses of reverse proxies whose X-Forwarded-For is believed. */

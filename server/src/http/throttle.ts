@@ -18,7 +18,7 @@ export const RATES = {
   invites: { points: 60, duration: 3600 },
   exports: { points: 20, duration: 3600 },
 };
-export type Rate = keyof typeof RATES;
+type Rate = keyof typeof RATES;
 
 export class Throttle {
   private readonly limiters = new Map(
