@@ -21,6 +21,7 @@ export * from './input/phone';
 export * from './input/refusal';
 export * from './input/typed-number';
 export * from './input/typed-text';
+export * from './lists';
 export * from './money/currency';
 export { sum } from './money/sums';
 export { isVoidable, isVoidableOn } from './payments/payments';

@@ -1,4 +1,3 @@
-export * from '../lists';
 export { fold, searchSpelling } from './fold';
 export * from './query';
 export * from './search-text';
