@@ -94,7 +94,7 @@ test('a first download shows its progress, is usable early, and goes on from whe
   server,
   owner,
 }) => {
-  await fillShop(server.database, owner, { customers: 2500, openOrders: 1 });
+  await fillShop(server.database, owner, { customers: 5000, openOrders: 1 });
   const pagesAsked = [];
   page.on('request', (request) => request.url().includes('/download') && pagesAsked.push(request.url()));
   await page.route(/\/download/, (route) => pagesAsked.length <= 2 && route.continue());
