@@ -2,8 +2,11 @@ import { execFileSync } from 'node:child_process';
 import { copyFileSync, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { signIn as signInToApi } from '../server/test/support/client.js';
+import { openShop, PASSWORD, signIn as signInToApi } from '../server/test/support/client.js';
 import { outputOf, signInPrinted, spawnServer, tempFolder } from '../server/test/support/command.js';
+import { openFor } from '../server/test/support/databases.js';
+import { AT_THE_LIMITS, fillShop } from '../server/test/support/large-shop.js';
+import { startServer } from '../server/test/support/server.js';
 import { addItem } from './shop.js';
 
 /** Builds an earlier commit outside the repository, where Metro does not see it. Gives its folder and its command. */
@@ -27,6 +30,16 @@ export async function shopOf({ folder, command }, repairs, seed) {
     writeFileSync(signInFile, JSON.stringify(signInPrinted(printed)));
   }
   return { file, account: JSON.parse(readFileSync(signInFile, 'utf8')) };
+}
+
+/** A shop with as much of everything as a device is stated to hold. */
+export async function shopAtTheLimits() {
+  const DATA_DIR = tempFolder();
+  const server = await startServer({ database: await openFor({ DATA_DIR }) });
+  const owner = await openShop(server);
+  await fillShop(server.database, owner, AT_THE_LIMITS);
+  await server.close();
+  return { file: join(DATA_DIR, 'repair-shop.sqlite'), account: { email: owner.email, password: PASSWORD } };
 }
 
 export async function serve({ file, account }, command) {

@@ -1,3 +1,3 @@
 import base from './playwright.config.js';
 
-export default { ...base, testMatch: 'speed.run.js', timeout: 1_800_000, workers: 1 };
+export default { ...base, testMatch: 'speed*.run.js', timeout: 3_600_000, workers: 1 };

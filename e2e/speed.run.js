@@ -1,14 +1,17 @@
 import { BUILT, tempFolder } from '../server/test/support/command.js';
-import { control, fill, press, sheet, tap, test, text } from './shop.js';
-import { buildCommit, serve, shopOf } from './speed-builds.js';
+import { waitForStoredShop } from './device-storage.js';
+import { control, fill, line, press, sheet, tap, test, text } from './shop.js';
+import { buildCommit, serve, shopAtTheLimits, shopOf } from './speed-builds.js';
 import { median, openBrowser, stopwatchFor, tapOn } from './timing.js';
 
-const { AGAINST = 'c7735ae', REPAIRS = '10000', SEED = '1', ROUNDS = '7', SIDES = 'before,now' } = process.env;
+const { AGAINST = 'c7735ae', REPAIRS = '10000', SEED = '1', ROUNDS = '7', SIDES = 'before,now,limits' } = process.env;
 /** Chromium keeps a script's compiled code from its second load on. */
 const WARM_UPS = 3;
+/** A look at the Dashboard before the first tap. */
+const GLANCE_MS = 500;
 const DASHBOARD = ['[aria-label=Revenue]', 'SAR'];
 const ORDER_ROW = ['button', '#'];
-const TAB_RESULTS = { Inventory: ['button', 'SAR'], Sales: ['button', 'SAR'], Customers: ['button', '+966'] };
+const TAB_ROWS = { Repairs: '#', Inventory: 'in stock', Sales: 'Cash', Customers: '+966' };
 
 /** Starts the app in a new page, and gives ways to time taps and keys there. */
 async function start({ name: side, browser, server, times }, name, path, result) {
@@ -30,8 +33,8 @@ async function start({ name: side, browser, server, times }, name, path, result)
 }
 
 async function lookAround({ page, timeTap, timeKey }) {
-  for (const [tab, shown] of Object.entries({ Repairs: ORDER_ROW, ...TAB_RESULTS }))
-    await timeTap(`${tab} tab`, control(page, tab, 'tab'), shown);
+  for (const [tab, words] of Object.entries(TAB_ROWS))
+    await timeTap(`${tab} tab`, control(page, tab, 'tab'), ['button', words]);
   await tap(page, 'Repairs', 'tab');
   await page.getByRole('searchbox').fill('sa');
   await page.waitForTimeout(1000);
@@ -59,6 +62,7 @@ async function workOnOrders({ page, timeTap, timeKey }) {
 async function timeRound(side) {
   await (await start(side, 'Start to Repairs', '/repairs', ORDER_ROW)).page.close();
   const app = await start(side, 'Start to Dashboard', '/', DASHBOARD);
+  await app.page.waitForTimeout(GLANCE_MS);
   await lookAround(app);
   await workOnOrders(app);
   await workOnOrders(app);
@@ -71,8 +75,8 @@ async function openSide(name, shop, command) {
   const page = await browser.newPage();
   await page.goto(server.url);
   await fill(page, { 'E-mail': shop.account.email, Password: shop.account.password });
-  // Both builds ask for changes once they hold the shop.
-  await Promise.all([page.waitForRequest(/\/changes/, { timeout: 120_000 }), tap(page, 'Sign in')]);
+  await tap(page, 'Sign in');
+  await (name === 'before' ? line(page, 'Profit').waitFor() : waitForStoredShop(page, 300_000));
   for (let load = 0; load < WARM_UPS; load++) {
     await page.waitForTimeout(4000);
     await page.reload();
@@ -98,7 +102,11 @@ function report(sides) {
 test('times this build and an earlier one, in turns', async () => {
   const earlier = buildCommit(AGAINST);
   const shop = await shopOf(earlier, REPAIRS, SEED);
-  const sides = await Promise.all(SIDES.split(',').map((name) => openSide(name, shop, name === 'before' ? earlier.command : BUILT)));
+  const sides = await Promise.all(
+    SIDES.split(',').map(async (name) =>
+      openSide(name, name === 'limits' ? await shopAtTheLimits() : shop, name === 'before' ? earlier.command : BUILT),
+    ),
+  );
   for (let round = 0; round < ROUNDS; round++)
     for (const side of round % 2 ? sides.toReversed() : sides) await timeRound(side);
   report(sides);

@@ -5,15 +5,19 @@ const { SLOWDOWN = '4', TRACES } = process.env;
 /** Long enough for a tap's reply, and the redrawing of covered screens, to be over. */
 const SETTLE_MS = 800;
 
-/** Runs in the page: notes the time of the first frame in which the number of elements that match has changed. */
+/** Runs in the page: notes the time of the first frame in which one more element that matches is on show, or with no selector, of the next. */
 function watchFor([selector, words = '']) {
   const count = () =>
-    [...document.querySelectorAll(selector)].filter((node) => (node.value || node.textContent).includes(words)).length;
+    [...document.querySelectorAll(selector)].filter(
+      (node) => (node.value || node.textContent).includes(words) && !node.closest('[aria-hidden=true]'),
+    ).length;
   const before = count();
-  window.shown = new Promise((resolve) => {
+  window.asked = undefined;
+  window.shown = new Promise((resolve, reject) => {
+    setTimeout(() => reject(new Error(`Never shown: ${selector} ${words}`)), 30_000);
     const afterFrame = () =>
       scheduler.postTask(() => resolve(performance.mark('shown').startTime), { priority: 'user-blocking' });
-    const look = () => (count() === before ? requestAnimationFrame(look) : afterFrame());
+    const look = () => ((selector ? count() > before : window.asked) ? afterFrame() : requestAnimationFrame(look));
     requestAnimationFrame(look);
   });
   for (const type of ['pointerup', 'keydown'])
@@ -44,7 +48,7 @@ export async function stopwatchFor(page, label) {
     (await session.send('Performance.getMetrics')).metrics.find(({ name }) => name === 'TaskDuration').value * 1000;
   const settle = async (ms) => {
     await page.waitForTimeout(ms);
-    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve())));
+    await page.evaluate(() => new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: 10_000 })));
   };
   return async (name, act, result) => {
     const isStart = page.url() === 'about:blank';

@@ -8,7 +8,12 @@ export async function demoStops(owner) {
     const items = await owner.list(path);
     return (items.find(wanted) ?? items[0]).id;
   };
-  const repair = `/repairs/${await first('/repairs?status=repairing', (order) => order.partsCostCents > 0)}`;
+  const order = async (status, wanted) => `/repairs/${await first(`/repairs?limit=200&status=${status}`, wanted)}`;
+  const repair = await order('repairing', ({ partsCostCents, hold }) => partsCostCents > 0 && !hold);
+  const ready = await order('ready', ({ hold, unrepaired }) => !hold && !unrepaired);
+  const delivered = await order('delivered', ({ unrepaired }) => !unrepaired);
+  const held = await order('diagnosing', ({ hold }) => hold === 'customer');
+  const waiting = `/repairs/${(await owner.list('/wanted-parts'))[0].repairId}`;
   const item = `/inventory/${await first('/items')}`;
   const sale = `/sales/${await first('/sales?limit=200', ({ payType }) => payType === 'installment')}`;
   const customer = `/customers/${await first('/customers?limit=200', ({ owedCents }) => owedCents > 0)}`;
@@ -20,7 +25,7 @@ export async function demoStops(owner) {
     repair: [repair],
     'repair-middle': [repair, { see: 'shopOnly' }],
     'repair-end': [repair, 'end'],
-    'repair-delivered': [`/repairs/${await first('/repairs?status=delivered')}`],
+    'repair-delivered': [delivered],
     'new-repair': ['/new-repair'],
     'new-repair-errors': ['/new-repair', 'newCustomer', 'saveRepair'],
     'new-repair-end': ['/new-repair', { type: 'deposit', text: '50' }, 'end'],
@@ -34,11 +39,32 @@ export async function demoStops(owner) {
     'add-note': [repair, 'addNote'],
     'add-deposit': [repair, 'addDeposit'],
     'mark-ready': [repair, 'move.ready'],
-    'other-moves': [`/repairs/${await first('/repairs?status=received')}`, 'otherMoves'],
+    'other-moves': [await order('received'), 'otherMoves'],
     'cancel-order': [repair, 'otherMoves', 'move.cancelled'],
     whatsapp: [repair, 'sendWhatsApp'],
     print: [repair, 'print.intake'],
-    deliver: [`/repairs/${await first('/repairs?status=ready')}`, 'move.delivered'],
+    deliver: [ready, 'move.delivered'],
+    'deliver-split': [ready, 'move.delivered', ['radio', 'splitPayment']],
+    'repair-ready': [ready],
+    'repair-held': [held],
+    'repair-waiting': [waiting],
+    'repair-comeback': [`/repairs/${await first('/repairs?limit=200', ({ comebackOf }) => comebackOf)}`],
+    'sort-and-filter': ['/repairs', 'sortAndFilter'],
+    scan: ['/', 'scan.order'],
+    hold: [repair, 'otherMoves', 'action.holdRepair'],
+    'return-unrepaired': [repair, 'otherMoves', 'action.returnUnrepaired'],
+    'wait-for-parts': [await order('received'), 'otherMoves', 'move.waiting_parts'],
+    abandon: [ready, 'otherMoves', 'closeAbandoned'],
+    quote: [repair, 'giveQuote'],
+    discount: [repair, 'giveDiscount'],
+    'settle-price': [repair, 'action.settlePrice'],
+    'ask-first': [repair, 'addDeposit', { type: 'field.amountCents', text: '96385074' }, ['button', 'save']],
+    'adjust-order': [delivered, 'action.adjustRepair'],
+    'add-photo': [repair, 'action.addPhoto'],
+    photo: [held, 'photo.numbered'],
+    'to-order': ['/to-order'],
+    'mark-ordered': ['/to-order', 'markOrdered'],
+    'receive-part': ['/to-order', 'receivePart'],
     inventory: ['/inventory'],
     item: [item],
     'edit-item': [item, 'action.editItem'],
@@ -54,6 +80,7 @@ export async function demoStops(owner) {
     customer: [customer],
     'edit-customer': [customer, 'action.editCustomer'],
     'record-payment': [customer, 'action.recordPayment'],
+    'merge-customer': [customer, 'mergeInto'],
     'add-debt': ['/', 'addDebt'],
     reports: ['/reports'],
     'reports-day': ['/reports', ['radio', 'span.day']],
@@ -62,7 +89,10 @@ export async function demoStops(owner) {
     alerts: ['/alerts'],
     settings: ['/settings'],
     'settings-end': ['/settings', 'end'],
-    'shop-profile': ['/settings', 'edit'],
+    'shop-profile': ['/settings', 'shopProfile'],
+    country: ['/settings', 'shopProfile', 'field.country'],
+    'slip-details': ['/settings', 'slipDetails'],
+    'export-photos': ['/settings', 'exportPhotos'],
     invite: ['/settings', 'invite'],
     'invite-code': ['/settings', 'invite', { type: 'field.name', text: 'Sami' }, 'makeCode', { see: 'inviteHow' }],
     member: ['/settings', { row: 'team' }],

@@ -1,37 +1,36 @@
-import { fileURLToPath } from 'node:url';
-import { buildSync } from 'esbuild';
 import { addDemoShop } from '../server/src/demo/demo';
 import { signIn as signInToApi, signUp } from '../server/test/support/client.js';
 import { storedText } from './device-storage.js';
-import { addItem, control, cutOff, expect, sheet, signIn, tap, text } from './shop.js';
+import { addItem, control, cutOff, expect, press, sheet, signIn, text } from './shop.js';
 import { demoStops, EMPTY_SHOP_STOPS, STAFF_STOPS } from './tour-stops.js';
-
-// Bundled, as Node takes the app's files for CommonJS.
-const entryPoints = [fileURLToPath(new URL('../app/src/i18n/strings/index.ts', import.meta.url))];
-const [strings] = buildSync({ entryPoints, bundle: true, format: 'esm', write: false }).outputFiles;
-const { STRINGS } = await import(`data:text/javascript,${encodeURIComponent(strings.text)}`);
+import { wordsIn } from './words.js';
 
 function scrollToEnd() {
   for (const node of document.querySelectorAll('div'))
     if (getComputedStyle(node).overflowY === 'auto') node.scrollTop = 1e6;
 }
 
-function guideFor(page, server, locale, visit) {
-  const word = (key) => STRINGS[key][locale === 'en' ? 0 : 1];
+/** The control that a step taps or types in. */
+export function controlOf(page, step, word) {
+  if (step === 'pick') return sheet(page).getByRole('button', { name: /SAR/ }).first();
+  if (Array.isArray(step)) return control(page, word(step[1]), step[0]);
+  if (step.type) return control(page, word(step.type), 'textbox');
+  if (step.row) return control(page, word(step.row), 'region').getByRole('button').nth(1);
+  // A wording is known as far as its first value.
+  return page
+    .getByRole('button', { name: word(step).split('{{')[0] })
+    .filter({ visible: true })
+    .last();
+}
+
+export function guideFor(page, server, locale, visit) {
+  const word = wordsIn(locale);
   const settle = () => page.evaluate(() => document.fonts.ready).then(() => page.waitForTimeout(300));
   const take = async (step) => {
     if (step === 'end') return settle().then(() => page.evaluate(scrollToEnd));
-    if (step === 'pick') return sheet(page).getByRole('button', { name: /SAR/ }).first().click();
-    if (typeof step === 'string')
-      return page
-        .getByRole('button', { name: word(step) })
-        .filter({ visible: true })
-        .last()
-        .click();
-    if (Array.isArray(step)) return tap(page, word(step[1]), step[0]);
-    if (step.type) return control(page, word(step.type), 'textbox').fill(step.text);
     if (step.see) return text(page, word(step.see)).scrollIntoViewIfNeeded();
-    return control(page, word(step.row), 'region').getByRole('button').nth(1).click();
+    const target = controlOf(page, step, word);
+    return step.type ? target.fill(step.text) : press(target);
   };
   const show = async (name, ...steps) => {
     for (const step of steps) await take(step);
@@ -41,8 +40,10 @@ function guideFor(page, server, locale, visit) {
   const open = async (path) => {
     await page.goto(server.url + path);
     await page.getByRole('heading').first().waitFor();
+    await expect(control(page, word('loading'), 'progressbar')).toHaveCount(0);
   };
   return {
+    word,
     show,
     take,
     open,
@@ -60,12 +61,14 @@ function guideFor(page, server, locale, visit) {
 async function tourNewShop({ open, show, take, showAll, enterAs }, server, look) {
   await open('/');
   await show('sign-in', ...(look.locale === 'ar' ? ['locale.ar'] : []));
+  await show('forgot-password', 'forgotPassword');
   await show('sign-up', 'needAccount');
   const founder = await signUp(server);
   await founder.write('editShop', look);
   await enterAs(founder);
   await show('setup-language');
-  await show('setup-shop', 'continue');
+  await show('join-shop', 'haveInviteCode');
+  await show('setup-shop', 'close', 'continue');
   await show('setup-look', { type: 'shopName', text: 'Noor Mobile' }, 'continue');
   await take('finish');
   await showAll(EMPTY_SHOP_STOPS);

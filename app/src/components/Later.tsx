@@ -1,5 +1,7 @@
 import { startTransition, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
-import { afterPaint } from './afterPaint';
+
+/** Sooner than anyone scrolls there, and late enough for the parts above to be drawn by themselves. */
+const FAR_DOWN_MS = 150;
 
 interface Props {
   /** For the part just under the first screenful: only its first drawing waits, and it goes before the parts below. */
@@ -13,7 +15,10 @@ function NextDown({ children }: Props): ReactNode {
 
 function FarDown({ children }: Props): ReactNode {
   const [isDue, setIsDue] = useState(false);
-  useEffect(() => afterPaint(() => startTransition(() => setIsDue(true))), []);
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setIsDue(true)), FAR_DOWN_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return useDeferredValue(isDue && children);
 }
 

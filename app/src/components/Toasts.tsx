@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { afterPaint } from './afterPaint';
 import Icon from './Icon';
 import { useSheets } from './sheets';
 import Tappable from './Tappable';
@@ -15,15 +16,15 @@ const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
 function ToastCard({ type, text1, text2, hide, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
   if (!isVisible) return null;
-  const done = type === 'done';
+  const isDone = type === 'done';
   return (
     <Tappable
       role="alert"
-      disabled={done}
+      disabled={isDone}
       onPress={() => hide()}
-      className={`mx-4 max-w-[92%] flex-row flex-wrap items-center gap-x-2 rounded-card bg-ink px-4 py-2.5 ${done ? '!pointer-events-none' : ''}`}
+      className={`mx-4 max-w-[92%] flex-row flex-wrap items-center gap-x-2 rounded-card bg-ink px-4 py-2.5 ${isDone ? '!pointer-events-none' : ''}`}
     >
-      <Icon name={done ? 'checkmark-circle' : 'alert-circle'} size={18} tone="page" />
+      <Icon name={isDone ? 'checkmark-circle' : 'alert-circle'} size={18} tone="page" />
       <Text size="secondary" weight="bold" tone="page" className="max-w-[88%]">
         {text1}
       </Text>
@@ -38,19 +39,24 @@ function ToastCard({ type, text1, text2, hide, isVisible }: ToastConfigParams<un
 
 const CARDS: ToastConfig = { done: (toast) => <ToastCard {...toast} />, notice: (toast) => <ToastCard {...toast} /> };
 
-let doneOnShow: string | null = null;
+let done = { text: '', until: 0 };
 
-/** Shown at the bottom, clear of the title, unless a sheet is there. */
-export function showDone(text: string): void {
+/** At the bottom, clear of the title, unless a sheet is there. */
+function placeDone(): void {
+  const visibilityTime = done.until - Date.now();
   const position = useSheets.getState().open.length > 0 ? 'top' : 'bottom';
-  doneOnShow = text;
-  Toast.show({ type: 'done', text1: text, position, visibilityTime: DONE_MS, onHide: () => (doneOnShow = null) });
+  if (visibilityTime > 0) Toast.show({ type: 'done', text1: done.text, position, visibilityTime });
+}
+useSheets.subscribe(() => done.until > Date.now() && afterPaint(placeDone));
+
+/** What was done is shown first, and the word for it in the next frame. */
+export function showDone(text: string): void {
+  done = { text, until: Date.now() + DONE_MS };
+  afterPaint(placeDone);
 }
 
-useSheets.subscribe(() => doneOnShow && showDone(doneOnShow));
-
 export function showNotice(title: string, detail?: string): void {
-  doneOnShow = null;
+  done.until = 0;
   Toast.show({ type: 'notice', text1: title, text2: detail, visibilityTime: NOTICE_MS });
 }
 

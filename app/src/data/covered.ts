@@ -2,24 +2,27 @@ import type { NavigationProp, ParamListBase } from '@react-navigation/native';
 
 const CATCH_UP_MS = 500;
 
-/** Each redraw that waits, with the way to stop listening for its screen. */
-const behind = new Map<() => void, () => void>();
-let timer: ReturnType<typeof setTimeout> | undefined;
+type Screen = NavigationProp<ParamListBase>;
 
-function catchUp(): void {
-  clearTimeout(timer);
-  timer = undefined;
-  const waiting = [...behind];
-  behind.clear();
-  for (const [redraw, stopListening] of waiting) {
+/** The redraws that each covered screen owes. */
+const behind = new Map<Screen, Set<() => void>>();
+
+function fallBehind(screen: Screen): Set<() => void> {
+  const redraws = new Set<() => void>();
+  const catchUp = (): void => {
+    clearTimeout(timer);
     stopListening();
-    redraw();
-  }
+    behind.delete(screen);
+    for (const redraw of redraws) redraw();
+  };
+  const timer = setTimeout(catchUp, CATCH_UP_MS);
+  const stopListening = screen.addListener('focus', catchUp);
+  behind.set(screen, redraws);
+  return redraws;
 }
 
 /** Redraws now, unless the screen is covered. Then it waits a moment, or until it is uncovered, so that the one in view goes first. */
-export function redrawInTurn(screen: NavigationProp<ParamListBase> | undefined, redraw: () => void): void {
-  if (!screen || screen.isFocused()) return redraw();
-  if (!behind.has(redraw)) behind.set(redraw, screen.addListener('focus', catchUp));
-  timer ??= setTimeout(catchUp, CATCH_UP_MS);
+export function redrawInTurn(screen: Screen | undefined, redraw: () => void): void {
+  if (!screen || (!behind.has(screen) && screen.isFocused())) return redraw();
+  (behind.get(screen) ?? fallBehind(screen)).add(redraw);
 }

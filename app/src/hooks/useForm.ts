@@ -38,7 +38,7 @@ export interface FormOptions<V> {
 }
 
 /** A Formik form whose refusals land beside their fields. What was typed is kept whatever goes wrong. */
-export function useForm<V extends object>({ initial, save, doubts, onSaved, errorField }: FormOptions<V>): Form<V> {
+export function useForm<V extends object>({ initial, save, onSaved, errorField }: FormOptions<V>): Form<V> {
   useCountedAsOpen();
   const [opened] = useState(initial);
   const [key, setKey] = useState(newId);
@@ -92,7 +92,8 @@ export function useForm<V extends object>({ initial, save, doubts, onSaved, erro
 
   const set = (values: Partial<V>): void => {
     if (phase.current === 'saved') phase.current = 'editing';
-    void formik.setValues((current) => ({ ...current, ...values }));
+    // Not `setValues`, which starts from the values last drawn and would undo a change made since.
+    for (const [name, value] of Object.entries(values)) void formik.setFieldValue(name, value);
     const stale = Object.keys(errors).filter((path) => (path.split('.')[0] ?? '') in values);
     if (stale.length > 0)
       formik.setErrors(

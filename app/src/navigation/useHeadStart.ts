@@ -1,5 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { Tables } from '@repair-shop/core';
 import { useEffect } from 'react';
+import { useSync } from '../../context/ShopContext';
 import { afterPaint } from '../components/afterPaint';
 import { useShopState } from '../data/records';
 import { loadRest } from '../screens/fromRest';
@@ -7,8 +9,15 @@ import { loadRest } from '../screens/fromRest';
 const LIST_TABS = ['Repairs', 'Inventory', 'Sales', 'Customers'];
 const APART_MS = 200;
 
+/** A table builds an index when it is first asked by that field. These are what opening an order asks. */
+function indexOrders(tables: Tables): void {
+  for (const type of ['repairEvent', 'repairFinding', 'repairPart'] as const) tables[type].find({ repairId: 'none' });
+  tables.payment.find({ targetId: 'none' });
+}
+
 /** Once the first screen is up, fetches the other screens' code and draws the top of each list, unseen. */
 export function useHeadStart(tabs: BottomTabBarProps['navigation']): void {
+  const { store } = useSync().replica;
   const loading = useShopState((state) => state.loading);
   useEffect(() => (loading ? undefined : afterPaint(loadRest)), [loading]);
   // During a download, each page of it would sort every list again.
@@ -21,7 +30,8 @@ export function useHeadStart(tabs: BottomTabBarProps['navigation']): void {
       // Preloading a tab that is in use would clear its filter.
       if (route !== routes[index] && !route?.params) tabs.preload(name);
     };
-    const timers = LIST_TABS.map((name, index) => setTimeout(() => preload(name), (index + 1) * APART_MS));
+    const steps = [() => indexOrders(store.getState().tables), ...LIST_TABS.map((name) => () => preload(name))];
+    const timers = steps.map((step, index) => setTimeout(step, index * APART_MS));
     return () => timers.forEach(clearTimeout);
-  }, [isWhole, tabs]);
+  }, [isWhole, store, tabs]);
 }
