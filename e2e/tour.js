@@ -52,7 +52,10 @@ export function guideFor(page, server, locale, visit) {
     },
     async enterAs(account) {
       await page.goto(`${server.url}/health`);
-      await page.evaluate(() => localStorage.clear());
+      await page.evaluate(() => {
+        localStorage.clear();
+        return new Promise((resolve) => (indexedDB.deleteDatabase('repair-shop').onsuccess = () => resolve()));
+      });
       await signIn(page, server, account);
     },
   };

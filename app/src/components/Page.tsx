@@ -36,7 +36,7 @@ export default function Page({ title, actions, body = 'cards', footer, onBack, c
           className={`min-h-14 flex-row items-center gap-1 border-b border-line pe-2 ${onBack === null ? 'ps-6' : 'ps-2'}`}
         >
           {onBack !== null && <IconButton icon="arrow-back" label={t('back')} onPress={onBack ?? navigation.goBack} />}
-          <BarTitle title={title} room={26} />
+          <BarTitle title={title} room={22} />
           {actions}
         </Box>
         {strip}
