@@ -2,7 +2,6 @@ import type { Query, SearchedType } from '@repair-shop/core';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Bind, Connection, Row } from './connection';
 
-export { SEARCHED_TYPES } from '@repair-shop/core';
 export type Select = SelectQueryBuilder<Record<string, Row>, string, Row>;
 export type Work<T> = (connection: Connection) => Promise<T>;
 export type Hold = <T>(work: Work<T>) => Promise<T>;
