@@ -1,5 +1,6 @@
 import { isOpen } from '@repair-shop/core';
 import type { Cache } from './cache';
+import type { PreparedWrite } from './new-write';
 import { StorageFull, type DeviceStorage, type Secrets } from './ports';
 import type { ShopState } from './state';
 
@@ -36,6 +37,11 @@ export class Passcodes {
     } catch {
       throw new StorageFull();
     }
+  }
+
+  async keepFor(writes: readonly PreparedWrite[]): Promise<void> {
+    for (const { write, passcodeNote } of writes)
+      if (passcodeNote && write.repairId) await this.set(write.repairId, passcodeNote);
   }
 
   /** The orders whose note is to go. It stays while it is unsent and, with `keepsCopies`, for as long as its order has one. */

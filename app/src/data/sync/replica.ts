@@ -98,7 +98,7 @@ export class Replica {
         added.push(
           await prepared(prediction, { action, input, key, at, order: (this.lastOrder = order + added.length) }),
         );
-      await this.keepPasscodes(added);
+      await this.passcodes.keepFor(added);
       await this.outbox.queue.add(added.map(({ write }) => write));
       for (const { write } of added) this.submitted.add(write.key);
       this.show(prediction);
@@ -121,7 +121,7 @@ export class Replica {
         ...write,
         input: 'id' in write.input ? { ...input, id: write.input.id } : input,
       });
-      await this.keepPasscodes([corrected]);
+      await this.passcodes.keepFor([corrected]);
       await queue.replace(corrected.write);
     });
   }
@@ -264,11 +264,6 @@ export class Replica {
         await this.save().catch(() => undefined);
       }
     }
-  }
-
-  private async keepPasscodes(added: readonly PreparedWrite[]): Promise<void> {
-    for (const { write, passcodeNote } of added)
-      if (passcodeNote && write.repairId) await this.passcodes.set(write.repairId, passcodeNote);
   }
 
   private async erasePasscodes(keepsCopies = this.options.secrets.isSecure): Promise<void> {
