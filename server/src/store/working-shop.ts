@@ -7,7 +7,7 @@ import { toColumn } from './rows';
 /** About as many records as are read in a millisecond or two. */
 const SLICE_SIZE = 100;
 
-export interface Stage {
+interface Stage {
   type: RecordType;
   /** Recent history, as against what a device must hold. */
   recent?: true;
@@ -61,7 +61,7 @@ export async function sizeOf(reader: ShopReader, stage: Stage, now: string): Pro
   return (row?.count ?? 0) * stage.weight;
 }
 
-export interface Slice {
+interface Slice {
   records: RecordLists;
   size: number;
   /** The position to go on from, or null at the stage's end. */

@@ -2,7 +2,7 @@ import { Refusal, REFUSAL_MESSAGES, type ErrorReply, type Problem, type SessionR
 import axios, { isAxiosError, type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import axiosRetry, { exponentialDelay, isNetworkError } from 'axios-retry';
 
-export const TIMEOUT_MS = 15_000;
+const TIMEOUT_MS = 15_000;
 
 /** No answer came from the shop's server: no network, a timeout, or another's page such as a Wi-Fi login. */
 export class Unreachable extends Error {}

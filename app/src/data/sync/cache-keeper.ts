@@ -15,7 +15,7 @@ const READ_TRIES = 3;
 /** Between two steps of reading, so that the screen can draw what it has. */
 const DRAW_MS = 50;
 
-export interface Reading {
+interface Reading {
   cache: Cache;
   /** The kinds that are still on disk only. */
   unread: readonly RecordType[];

@@ -12,9 +12,9 @@ import { Prediction, type Author } from './prediction';
 import { firstThatFit, type QueuedWrite } from './queue';
 import { changedParts, firstFree, holdingsOf, type ShopState, type View } from './state';
 
-export type { NewWrite, ShopState };
+export type { NewWrite };
 
-export interface ReplicaOptions {
+interface ReplicaOptions {
   scope: Scope;
   deviceId: string;
   storage: DeviceStorage;

@@ -5,13 +5,13 @@ import { Api, Server } from '../../../src/data/sync/api';
 import { Replica } from '../../../src/data/sync/replica';
 import { ShopSync } from '../../../src/data/sync/shop-sync';
 
-export const SERVER_URL = 'https://shop.test';
+const SERVER_URL = 'https://shop.test';
 
 /**
  * A device's storage over a map. `beforeChange(key, value)` runs before each row is written or removed, and may throw.
  * Like AsyncStorage on iOS, it writes several rows one by one.
  */
-export function storageOver(rows, beforeChange) {
+function storageOver(rows, beforeChange) {
   const change = (key, value) => {
     beforeChange(key, value);
     if (value === null) rows.delete(key);
