@@ -8,6 +8,13 @@ const forbid = (files, group, message) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
 });
 
+/** Each of core's folders imports only from those before it. */
+const CORE_LAYERS =
+  'input records time money search actions conflicts shop stock customers expenses repairs sales payments alerts lists reports sync'.split(
+    ' ',
+  );
+const IMPURE = ['react*', 'node:*', 'kysely', 'axios', '**/server/**', '**/app/**'];
+
 export default defineConfig(
   { ignores: ['dist', 'data', '.cache', '**/.expo', 'app/android', 'app/ios', 'test-results'] },
   {
@@ -16,8 +23,6 @@ export default defineConfig(
     rules: {
       'import/no-unresolved': 'off',
       'import/no-named-as-default-member': 'off',
-      // Only matters with the React Compiler, which is off.
-      'react-hooks/preserve-manual-memoization': 'off',
     },
   },
   { files: ['**/*.{ts,tsx}'], ignores: ['app/**'], extends: [typescript.configs.recommended] },
@@ -37,7 +42,14 @@ export default defineConfig(
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
 
   // Imports run one way: screens → data → core, and routes → store → core.
-  forbid(['core/src/**'], ['react*', 'node:*', 'kysely', 'axios', '**/server/**', '**/app/**'], 'Core is pure.'),
+  forbid(['core/src/**'], IMPURE, 'Core is pure.'),
+  ...CORE_LAYERS.map((folder, index) =>
+    forbid(
+      [`core/src/${folder}/**`],
+      [...IMPURE, ...[...CORE_LAYERS.slice(index + 1), 'catalogue'].map((later) => `../${later}`)],
+      'Core is pure, and its folders depend one way.',
+    ),
+  ),
   forbid(
     ['server/src/store/**'],
     ['**/routes/**', '**/http/**', '**/cli/**', 'fastify'],

@@ -1,13 +1,6 @@
 export * from './actions/action';
 export * from './actions/draft';
-export {
-  alertsAt,
-  alertSourceId,
-  newestAlertFirst,
-  READY_ALERT_MS,
-  remindersAfter,
-  type Reminder,
-} from './alerts/alerts';
+export { alertsAt, alertSourceId, READY_ALERT_MS, remindersAfter, type Reminder } from './alerts/alerts';
 export * from './catalogue';
 export { EDITABLE_TYPES, lostValuesOf, writeUsing } from './conflicts/lost-values';
 export { refundMethods } from './customers/cash';

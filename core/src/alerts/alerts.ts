@@ -53,7 +53,7 @@ export interface AlertSources {
   wantedParts: Iterable<WantedPart>;
 }
 
-export function newestAlertFirst(a: Alert, b: Alert): number {
+function newestAlertFirst(a: Alert, b: Alert): number {
   return compareText(b.createdAt, a.createdAt) || compareText(b.id, a.id);
 }
 

@@ -74,7 +74,7 @@ export interface Dashboard {
   month?: MoneyTotals;
 }
 
-export function moneyTotals(tallies: Tallies, bucket: string): MoneyTotals {
+function moneyTotals(tallies: Tallies, bucket: string): MoneyTotals {
   const { revenueCents = 0, costCents = 0, expensesCents = 0, interestCents = 0 } = tallies[bucket] ?? {};
   return {
     revenueCents,
@@ -102,7 +102,7 @@ function technicianMonths(measures: Tallies[string]): TechnicianMonth[] {
   return [...byMember.values()].sort((a, b) => b.revenueCents - a.revenueCents || compareText(a.memberId, b.memberId));
 }
 
-export function repairMoney(tallies: Tallies, month: string): RepairMoney {
+function repairMoney(tallies: Tallies, month: string): RepairMoney {
   const measures = tallies[month] ?? {};
   const {
     laborCents = 0,

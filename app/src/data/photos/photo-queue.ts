@@ -1,18 +1,16 @@
-import { compareText, DAY_MS, Refusal, type Problem, type RefusalCode } from '@repair-shop/core';
+import { compareText, DAY_MS, Refusal, type Problem } from '@repair-shop/core';
 import { createStore } from 'zustand/vanilla';
 import { photoFiles } from '../../device/photo-files';
 import { storage } from '../../device/storage';
 import { backOff, Pause } from '../sync/pause';
 import { scopePrefix, StorageFull } from '../sync/ports';
-import { PAUSING } from '../sync/shop-api';
+import { PASSING } from '../sync/shop-api';
 import type { ShopSync } from '../sync/shop-sync';
 import { keepCopy, PHOTO_TIMEOUT_MS, photoPath, type PhotoRef } from './pictures';
 
 const BACK_OFF_MS = 30_000;
 /** After this, a picture that was never queued belongs to a form that was given up. */
 const STRAY_AFTER_MS = DAY_MS;
-/** These are no fault of the photo, so it stays in line. */
-const PASSING: RefusalCode[] = [...PAUSING, 'too_fast', 'server_error'];
 
 export interface PhotoTarget {
   repairId: string;

@@ -10,14 +10,11 @@ import { Mutex } from 'async-mutex';
 import { refusalOf } from './api';
 import type { QueuedWrite } from './queue';
 import type { Replica } from './replica';
-import { PAUSING, type ShopApi } from './shop-api';
+import { PASSING, type ShopApi } from './shop-api';
 
 export type Notice =
   | { kind: 'conflict'; write: QueuedWrite; lostValues: LostValue[] }
   | { kind: 'refused'; write: QueuedWrite; problem: Problem };
-
-/** These say nothing against the write, which stays queued. */
-const PASSING: readonly string[] = [...PAUSING, 'too_fast', 'server_error'];
 
 /** Sends a replica's queue, in order and in batches. */
 export class Sender {

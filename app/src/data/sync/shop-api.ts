@@ -2,7 +2,9 @@ import { planStatusAt, Refusal, SYNC_LIMITS, type AppliedReply } from '@repair-s
 import { Unreachable, type Api, type Call } from './api';
 import type { Replica } from './replica';
 
-export const PAUSING = ['signed_out', 'deactivated', 'trial_expired'] as const;
+const PAUSING = ['signed_out', 'deactivated', 'trial_expired'] as const;
+/** These refusals say nothing against what was sent, which stays queued. */
+export const PASSING: readonly string[] = [...PAUSING, 'too_fast', 'server_error'];
 
 /** Calls routes under the shop, and notes what each outcome says about the connection. */
 export class ShopApi {

@@ -66,7 +66,7 @@ export const repairs = {
     'Broken screen|Not charging|Weak battery|No power|Water damage|No sound',
     'شاشة مكسورة|لا يشحن|البطارية ضعيفة|لا يعمل|دخله ماء|لا يوجد صوت',
   ],
-  'starters.condition': ['Good|Scratched|Cracked back|Dented|With case', 'سليم|خدوش|الظهر مكسور|صدمات|مع غطاء'],
+  'starters.condition': ['Good|Scratched|Cracked back|Dented', 'سليم|خدوش|الظهر مكسور|صدمات'],
   'area.screen': ['Screen', 'الشاشة'],
   'area.battery': ['Battery', 'البطارية'],
   'area.charging': ['Charging', 'الشحن'],
