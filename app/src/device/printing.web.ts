@@ -15,4 +15,6 @@ export async function print({ html, title }: Printable): Promise<void> {
 }
 
 /** A browser makes its PDFs in the print dialog. */
-export const sharePdf = print;
+export function sharePdf(page: Printable): Promise<void> {
+  return print(page);
+}

@@ -341,7 +341,6 @@ export type RepairEvent = Records['repairEvent'];
 export type RepairFinding = Records['repairFinding'];
 export type RepairPart = Records['repairPart'];
 export type WantedPart = Records['wantedPart'];
-export type RepairAdjustment = Records['repairAdjustment'];
 export type RepairPhoto = Records['repairPhoto'];
 export type Sale = Records['sale'];
 export type SaleLine = Records['saleLine'];

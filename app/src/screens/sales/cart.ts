@@ -13,7 +13,7 @@ export interface CartLine {
 }
 
 /** For the running total: a quantity that cannot be read counts as none until it is put right. */
-export function unitsOf({ qty }: CartLine): number {
+function unitsOf({ qty }: CartLine): number {
   const units = Number(plainText(qty));
   return Number.isSafeInteger(units) && units > 0 ? units : 0;
 }
