@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-export function whatsAppLink(phone: string, text: string): string {
+function whatsAppLink(phone: string, text: string): string {
   return `https://wa.me/${phone.replace(/\D/g, '')}?text=${encodeURIComponent(text)}`;
 }
 

@@ -118,6 +118,13 @@ describe('direction', () => {
     expect(phone.reloads).toBe(1);
   });
 
+  test('nor is one that shows the old language only while it reads its queue', async () => {
+    phone.forcesRtl = true;
+    const { applyDirection } = afterStart('direction');
+    await applyDirection('en', () => applyDirection('ar', async () => undefined));
+    expect(phone).toMatchObject({ reloads: 0, forcesRtl: true });
+  });
+
   test('nor is one that starts from a cache with the old language', async () => {
     await startAndShow('en', 'ar');
     await startAndShow('en', 'ar');

@@ -12,7 +12,7 @@ const timers = new Set();
 let library;
 
 /** Ends the process as the system does: nothing more is stored, sent or drawn. */
-export function kill() {
+function kill() {
   phone.processId++;
   library?.screen.unmount();
   library = undefined;
@@ -93,10 +93,15 @@ export const see = (words, role) =>
     role ? screen.queryAllByRole(role, { name: words, disabled: false }) : screen.queryAllByText(words),
   );
 
+/** Waits until React has no work left, since no finger is quicker than the effects of the screen that it taps. */
+function reactIsIdle() {
+  const scheduler = require('scheduler');
+  return new Promise((resolve) => scheduler.unstable_scheduleCallback(scheduler.unstable_IdlePriority, resolve));
+}
+
 export async function tap(name, role = 'button') {
   await see(name, role);
-  // No finger is quicker than the effects of the screen that it taps.
-  await nextFrame();
+  await reactIsIdle();
   const control = await see(name, role);
   library.fireEvent.press(control);
 }
