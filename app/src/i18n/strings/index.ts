@@ -4,7 +4,6 @@ import { care } from './care';
 import { common } from './common';
 import { doubts } from './doubts';
 import { fields } from './fields';
-import { phone } from './phone';
 import { refusals } from './refusals';
 import { repairs } from './repairs';
 import { slips } from './slips';
@@ -18,7 +17,6 @@ export const STRINGS = {
   ...common,
   ...doubts,
   ...fields,
-  ...phone,
   ...refusals,
   ...repairs,
   ...slips,

@@ -1,3 +1,0 @@
-import type { Wordings } from './wording';
-
-export const phone = {} satisfies Wordings;
