@@ -60,7 +60,6 @@ export async function stopwatchFor(page, label) {
     if (TRACES)
       await browser.startTracing(page, {
         path: `${TRACES}/${label}/${name} ${Date.now()}.json`,
-        ...(process.env.CATS && { categories: process.env.CATS.split(',') }),
       });
     await act();
     const shown = await page.evaluate(async () => (await window.shown) - (window.asked ?? 0));
