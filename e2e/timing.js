@@ -57,10 +57,7 @@ export async function stopwatchFor(page, label) {
     await slowDown(Number(SLOWDOWN));
     const before = isStart ? 0 : await busy();
     const browser = page.context().browser();
-    if (TRACES)
-      await browser.startTracing(page, {
-        path: `${TRACES}/${label}/${name} ${Date.now()}.json`,
-      });
+    if (TRACES) await browser.startTracing(page, { path: `${TRACES}/${label}/${name} ${Date.now()}.json` });
     await act();
     const shown = await page.evaluate(async () => (await window.shown) - (window.asked ?? 0));
     await settle(SETTLE_MS);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { afterPaint } from './afterPaint';
+import Box from './Box';
 import Icon from './Icon';
 import { useSheets } from './sheets';
 import Tappable from './Tappable';
@@ -18,22 +19,24 @@ function ToastCard({ type, text1, text2, hide, isVisible }: ToastConfigParams<un
   if (!isVisible) return null;
   const isDone = type === 'done';
   return (
-    <Tappable
-      role="alert"
-      disabled={isDone}
-      onPress={() => hide()}
-      className={`mx-4 max-w-[92%] flex-row flex-wrap items-center gap-x-2 rounded-card bg-ink px-4 py-2.5 ${isDone ? '!pointer-events-none' : ''}`}
-    >
-      <Icon name={isDone ? 'checkmark-circle' : 'alert-circle'} size={18} tone="page" />
-      <Text size="secondary" weight="bold" tone="page" className="max-w-[88%]">
-        {text1}
-      </Text>
-      {text2 ? (
-        <Text size="secondary" tone="page" className="w-full">
-          {text2}
+    <Box role="alert" className={`mx-4 max-w-[92%] ${isDone ? '!pointer-events-none' : ''}`}>
+      <Tappable
+        role="button"
+        disabled={isDone}
+        onPress={() => hide()}
+        className="flex-row flex-wrap items-center gap-x-2 rounded-card bg-ink px-4 py-2.5"
+      >
+        <Icon name={isDone ? 'checkmark-circle' : 'alert-circle'} size={18} tone="page" />
+        <Text size="secondary" weight="bold" tone="page" className="max-w-[88%]">
+          {text1}
         </Text>
-      ) : null}
-    </Tappable>
+        {text2 ? (
+          <Text size="secondary" tone="page" className="w-full">
+            {text2}
+          </Text>
+        ) : null}
+      </Tappable>
+    </Box>
   );
 }
 
