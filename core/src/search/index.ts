@@ -1,3 +1,3 @@
-export { fold, searchSpelling } from './fold';
+export { fold } from './fold';
 export * from './query';
 export * from './search-text';

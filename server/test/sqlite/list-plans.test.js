@@ -32,6 +32,7 @@ test.each([
   ['repair', { filters: { held: true } }, 'closedDay='],
   ['repair', { filters: { comebackOf: id } }, 'comebackOf='],
   ['repair', { filters: { technicianId: id } }, 'technicianId='],
+  ['repair', { filters: { technicianId: 'none' } }, 'technicianId='],
   ['repair', { filters: { technicianId: id, open: true } }, 'closedDay='],
   ['repair', { filters: { customerId: id, status: 'delivered' } }, 'customerId='],
   ['repair', { filters: { imei: '490154203237518' } }, 'imei='],

@@ -7,6 +7,7 @@ const DROPPED = [
   'repair_shopId_closedDay_stageSince_position',
   'repair_shopId_status_createdAt_position',
   'repair_shopId_comebackOf',
+  'repair_shopId_technicianId_createdAt_position',
   'stockMovement_shopId_createdAt_position',
   'sale_shopId_customerId_createdAt_position',
   'saleLine_shopId_customerId',
@@ -31,6 +32,9 @@ const ADDED: [table: string, columns: string, where: string][] = [
 
 export async function up({ sql: db }: Connection): Promise<void> {
   for (const index of DROPPED) await db.schema.dropIndex(index).execute();
+  // It now holds the orders with no technician too: a shop with few of them would read all its history to list them.
+  await sql`create index "repair_shopId_technicianId_createdAt_position"
+    on repair ("shopId", "technicianId", "createdAt", position)`.execute(db);
   for (const [table, names, where] of ADDED) {
     const columns = ['shopId', ...names.split(' ')];
     await db.schema
