@@ -56,7 +56,7 @@ async function ownerOn(server) {
   return signIn(server, 'owner@example.com');
 }
 
-// Never write a fixture again. For each release that migrates, add its backup of the last one, once migrated.
+// Never write a fixture again. Each release that migrates adds a shop of its own to `DEMO_SHOPS`.
 const RELEASES = ['0.1.0', '0.1.1'];
 const CASES = RELEASES.flatMap((release) => Object.keys(WAYS_IN).map((way) => [release, way]));
 
@@ -91,7 +91,9 @@ test.each(Object.keys(WAYS_IN))('an order cancelled under release 0.1.0 is found
 
 // Each is a small demo shop, with the months' reports as its release gave them. One payment is voided, and one was
 // made in the hours when it is already January in Riyadh.
-const DEMO_SHOPS = ['0.1.1-demo'].flatMap((shop) => ['in place', 'as a backup'].map((way) => [shop, way]));
+const DEMO_SHOPS = ['0.1.1-demo', '0.2.0-demo'].flatMap((shop) =>
+  ['in place', 'as a backup'].map((way) => [shop, way]),
+);
 
 test.each(DEMO_SHOPS)('the shop %s opens %s, whole and with the same past', async (shop, way) => {
   const file = releasedFile(shop);
