@@ -118,7 +118,7 @@ test.each(DEMO_SHOPS)('the shop %s opens %s, whole and with the same past', asyn
   const creations = records.flatMap(([type, all]) => all.map((record) => ({ type, after: record })));
   expect(tallies).toEqual(tallied({}, creations, owner.shop.timeZone));
   expect(after.payment).toContainEqual(expect.objectContaining({ at: '2026-12-31T21:30:00.000Z', day: '2027-01-01' }));
-  expect((await owner.get('/reports?month=2026-12')).repairs.technicians).not.toEqual([]);
+  expect((await owner.get('/reports?month=2027-01')).repairs.technicians).not.toEqual([]);
   const tables = records.reduce((filled, [type, all]) => tablesWith(filled, type, all), emptyTables());
   for (const type of SEARCHED_TYPES)
     for (const { id, search } of after[type]) expect(search).toBe(searchTextIn(tables, tables[type].get(id)));
