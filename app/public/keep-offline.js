@@ -1,6 +1,7 @@
 // Keeps the app's files in the browser, and moves to a new release only as the app starts.
 
 const OPEN_TABS = 'open tabs';
+const STORED_AGAIN = 'script stored again';
 const CHECK_EVERY_MS = 60 * 60 * 1000;
 
 let isInUse = false;
@@ -15,17 +16,36 @@ async function takeUpNewRelease(isOnlyTab) {
   waiting.postMessage({ type: 'SKIP_WAITING' });
 }
 
+/**
+ * Chromium compiles all of a script that is stored while a worker installs, and loads all of that at each start.
+ * Of one that is stored again afterwards, it keeps only the code that a start uses.
+ */
+async function storeScriptAgain() {
+  const { src } = document.querySelector('script[defer]');
+  if (localStorage.getItem(STORED_AGAIN) === src) return;
+  await navigator.serviceWorker.ready;
+  for (const name of await caches.keys()) {
+    const cache = await caches.open(name);
+    const script = await cache.match(src);
+    if (script) await cache.put(src, script).then(() => localStorage.setItem(STORED_AGAIN, src));
+  }
+}
+
 async function keepOffline() {
   const loaded = new Promise((resolve) => addEventListener('load', resolve));
   await navigator.locks.request(OPEN_TABS, { ifAvailable: true }, (lock) => takeUpNewRelease(lock !== null));
   void navigator.locks.request(OPEN_TABS, { mode: 'shared' }, () => new Promise(() => undefined));
   await loaded;
-  // These fail while the server is away, and the next try makes up for it.
-  const install = () => navigator.serviceWorker.register('/service-worker.js').catch(() => undefined);
-  const fetchNewRelease = async () => (await install())?.update().catch(() => undefined);
-  await install();
+  // This fails while the server is away, and the next try makes up for it.
+  const fetchNewRelease = () =>
+    navigator.serviceWorker
+      .register('/service-worker.js')
+      .then((worker) => worker.update())
+      .catch(() => undefined);
+  void fetchNewRelease();
   addEventListener('focus', fetchNewRelease);
   setInterval(fetchNewRelease, CHECK_EVERY_MS);
+  await storeScriptAgain().catch(() => undefined);
 }
 
 // Browsers have service workers only on https and localhost.

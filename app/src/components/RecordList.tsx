@@ -33,8 +33,7 @@ export default function RecordList<T extends { id: string }>({
   retry = () => undefined,
 }: Props<T>): ReactElement {
   const places = useRowPlaces<T>();
-  // Redrawn after the box or chip that changed it, so that typing never waits for rows.
-  return useDeferredValue(
+  const list = (
     <FlatList
       data={rows}
       keyExtractor={keyOf}
@@ -52,6 +51,10 @@ export default function RecordList<T extends { id: string }>({
           <LoadState status={status} retry={retry} partial={rows.length > 0} />
         </Box>
       }
-    />,
+    />
   );
+  // Redrawn after the box or chip that changed it, so that typing never waits for rows.
+  const drawn = useDeferredValue({ list, isWaiting: status === 'loading' && rows.length === 0 });
+  // Rows that the user is waiting for must not queue behind the reading of the rest of the cache.
+  return drawn.isWaiting ? list : drawn.list;
 }

@@ -38,7 +38,7 @@ interface Session {
 
 export const useSession = create<Session>(() => ({
   ready: false,
-  device: { id: newId(), serverUrl: defaultServerUrl, locale: deviceLocale(), paper: 'roll', hideFigures: false },
+  device: { id: newId(), serverUrl: defaultServerUrl, locale: 'en', paper: 'roll', hideFigures: false },
   sync: null,
   ended: null,
 }));
@@ -125,7 +125,7 @@ export function resumeSession(): Promise<void> {
         AsyncStorage.getItem(SESSION_KEY),
         keptTokens(),
       ]);
-      await remember(parsedRow<Device>(device) ?? {});
+      await remember(parsedRow<Device>(device) ?? { locale: deviceLocale() });
       const scope = parsedRow<Scope>(session);
       await useSession.getState().sync?.stop();
       useSession.setState(scope && tokens ? { sync: await openShop(scope, tokens), ended: null } : { sync: null });
