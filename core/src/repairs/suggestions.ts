@@ -46,6 +46,9 @@ function namesModel(words: readonly string[], model: string): boolean {
   });
 }
 
+/** Spelling out ten thousand names is most of the work of opening the part picker. */
+const spelledNames = new WeakMap<Item, string>();
+
 /** How well an item's name fits the device, 0 for not at all. The model counts most, then its words, then the brand. */
 export function deviceFit({ brand, model }: Pick<Repair, 'brand' | 'model'>): (item: Item) => number {
   const whole = wordsOf(model).join('');
@@ -55,7 +58,8 @@ export function deviceFit({ brand, model }: Pick<Repair, 'brand' | 'model'>): (i
     .filter((word) => word.length > 1);
   const maker = searchSpelling(brand);
   return (item) => {
-    const name = searchSpelling(item.name);
+    const name = spelledNames.get(item) ?? searchSpelling(item.name);
+    spelledNames.set(item, name);
     return (
       (name.includes(whole) && namesModel(wordsOf(item.name), whole) ? FITS_MODEL : 0) +
       words.filter((word) => name.includes(word)).length * 2 +
