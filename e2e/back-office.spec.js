@@ -11,6 +11,7 @@ import {
   fill,
   line,
   printed,
+  press,
   sheet,
   signIn,
   tap,
@@ -158,6 +159,11 @@ test('at the largest font, a long customer, item or shop name can be read whole'
       .poll(() => page.getByText(name).filter({ visible: true }).evaluateAll(anyWhole), { message: path })
       .toBe(true);
   }
+  await page.goto(`${server.url}/new-sale`);
+  await tap(page, 'Add to cart');
+  await press(sheet(page).getByText(name));
+  await expect(sheet(page)).toHaveCount(0);
+  expect(await page.getByText(name).last().evaluateAll(anyWhole)).toBe(true);
 });
 
 test('Settings gives the last good backup, and warns after two days', async ({ page, server, owner }) => {

@@ -34,6 +34,8 @@ export default function Row({
   flush,
 }: Props): ReactElement {
   const layout = `min-h-12 flex-1 flex-row items-center gap-3 py-2 ${flush ? '' : trailing ? 'ps-4' : 'px-4'}`;
+  // A list's row opens a screen with all of its text. In a card or a cart there may be no other place to read it.
+  const lines = flush ? undefined : 2;
   const content = (
     <>
       {icon && (
@@ -42,11 +44,11 @@ export default function Row({
         </Box>
       )}
       <Box className="flex-1">
-        <Text weight="medium" numberOfLines={2}>
+        <Text weight="medium" numberOfLines={lines}>
           {title}
         </Text>
         {detail ? (
-          <Text size="secondary" tone="muted" numberOfLines={flush ? undefined : 2}>
+          <Text size="secondary" tone="muted" numberOfLines={lines}>
             {detail}
           </Text>
         ) : null}
