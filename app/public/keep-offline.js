@@ -36,13 +36,10 @@ async function keepOffline() {
   await navigator.locks.request(OPEN_TABS, { ifAvailable: true }, (lock) => takeUpNewRelease(lock !== null));
   void navigator.locks.request(OPEN_TABS, { mode: 'shared' }, () => new Promise(() => undefined));
   await loaded;
-  // This fails while the server is away, and the next try makes up for it.
-  const fetchNewRelease = () =>
-    navigator.serviceWorker
-      .register('/service-worker.js')
-      .then((worker) => worker.update())
-      .catch(() => undefined);
-  void fetchNewRelease();
+  // These fail while the server is away, and the next try makes up for it.
+  const install = () => navigator.serviceWorker.register('/service-worker.js').catch(() => undefined);
+  const fetchNewRelease = async () => (await install())?.update().catch(() => undefined);
+  await install();
   addEventListener('focus', fetchNewRelease);
   setInterval(fetchNewRelease, CHECK_EVERY_MS);
   await storeScriptAgain().catch(() => undefined);
