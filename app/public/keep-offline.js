@@ -2,17 +2,31 @@
 
 const OPEN_TABS = 'open tabs';
 const STORED_AGAIN = 'script stored again';
+const TRIED = 'tried to take up a release';
+const TAKE_UP_MS = 3000;
 const CHECK_EVERY_MS = 60 * 60 * 1000;
 
 let isInUse = false;
 for (const event of ['pointerdown', 'keydown', 'input'])
   addEventListener(event, () => (isInUse = true), { capture: true, once: true });
 
+/** A request that reaches the old worker as it stops wakes it again, and Chromium then puts the new one off. */
+function silencePage() {
+  const policy = { httpEquiv: 'Content-Security-Policy', content: "default-src 'none'" };
+  document.head.append(Object.assign(document.createElement('meta'), policy));
+  document.body.hidden = true;
+}
+
 /** Another tab may hold an open form, and still needs its own release's files. */
 async function takeUpNewRelease(isOnlyTab) {
   const { waiting } = (await navigator.serviceWorker.getRegistration()) ?? {};
+  if (sessionStorage.getItem(TRIED)) return sessionStorage.removeItem(TRIED);
   if (!waiting || !isOnlyTab || isInUse) return;
-  navigator.serviceWorker.addEventListener('controllerchange', () => isInUse || location.reload());
+  sessionStorage.setItem(TRIED, 'yes');
+  silencePage();
+  navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+  // If the new release does not come, the old one starts.
+  setTimeout(() => location.reload(), TAKE_UP_MS);
   waiting.postMessage({ type: 'SKIP_WAITING' });
 }
 
