@@ -9,6 +9,8 @@ const { AGAINST = 'c7735ae', REPAIRS = '10000', SEED = '1', ROUNDS = '5', SIDES 
 const WARM_UPS = 3;
 /** A look at the Dashboard before the first tap. */
 const GLANCE_MS = 500;
+/** Long enough for a write to be sent, and the cache that holds it to be saved. */
+const DRAIN_MS = 2500;
 const DASHBOARD = ['[aria-label=Revenue]', 'SAR'];
 const ORDER_ROW = ['button', '#'];
 const TAB_ROWS = { Repairs: '#', Inventory: 'in stock', Sales: 'Cash', Customers: '+966' };
@@ -59,6 +61,17 @@ async function workOnOrders({ page, timeTap, timeKey }) {
   await tap(page, 'Back');
 }
 
+async function closeWithAWriteUnsent({ page }) {
+  await page.context().setOffline(true);
+  await tap(page, 'Dashboard', 'tab');
+  await tap(page, 'New customer');
+  await fill(page, { Name: 'Huda' });
+  await tap(page, 'Save');
+  await sheet(page).waitFor({ state: 'detached' });
+  await page.close();
+  await page.context().setOffline(false);
+}
+
 async function timeRound(side) {
   await (await start(side, 'Start to Repairs', '/repairs', ORDER_ROW)).page.close();
   const app = await start(side, 'Start to Dashboard', '/', DASHBOARD);
@@ -66,7 +79,10 @@ async function timeRound(side) {
   await lookAround(app);
   await workOnOrders(app);
   await workOnOrders(app);
-  await app.page.close();
+  await closeWithAWriteUnsent(app);
+  const { page } = await start(side, 'Start to Repairs, with a write unsent', '/repairs', ORDER_ROW);
+  await page.waitForTimeout(DRAIN_MS);
+  await page.close();
 }
 
 async function openSide(name, shop, command) {
