@@ -15,6 +15,7 @@ import {
   test,
   text,
 } from './shop.js';
+import { daysAgo } from './trade.js';
 import { wordsIn } from './words.js';
 
 /** The steps of a repair, with each control named by its string's key. */
@@ -160,7 +161,10 @@ for (const locale of ['en', 'ar']) {
       await expect(page.getByRole('region', { name: 'A52 screen' })).toContainText(/#1.*#2/s);
       await at.tap('shareList');
       await expect(at.field('messageText')).toHaveValue(/2 × \W?A52 screen/);
-      await at.tap('close', 'markOrdered');
+      await page.evaluate(() => void (navigator.share = async (shared) => (window.shared = shared)));
+      await at.confirm('shareList');
+      expect(await page.evaluate(() => window.shared.text)).toMatch(/2 × \W?A52 screen/);
+      await at.tap('markOrdered');
       await at.choose('promise.1');
       await at.confirm('markOrdered');
       await at.tap('receivePart');
@@ -445,4 +449,16 @@ test('a photo of a finding shows on the finding and in the timeline', async ({ p
   await expect(at.card('timeline')).toContainText('Photo added · Screen');
   for (const card of ['findings', 'timeline'])
     await expect(at.card(card).getByRole('button', { name: 'Photo 1 of 1' })).toBeVisible();
+});
+
+test('the tracker shows the time on hold within the stage’s time', async ({ page, server, owner }) => {
+  const { customerId, brand, model, reportedFault } = await addRepair(owner);
+  const { id: repairId } = await owner.write(
+    'createRepair',
+    { customerId, brand, model, reportedFault },
+    { at: daysAgo(5) },
+  );
+  await owner.write('holdRepair', { repairId, reason: 'customer' }, { at: daysAgo(3) });
+  await signIn(page, server, owner, `/repairs/${repairId}`);
+  await expect(text(page, '3 d held').locator('..')).toContainText('5 d');
 });

@@ -98,6 +98,23 @@ test('another device’s photo is fetched once, opens, is shared and is removed'
   await expect(text(page, /Photo removed/)).toBeVisible();
 });
 
+test('a new device fetches a closed order’s photos when it shows the order, and says so if it cannot', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const repair = await addRepair(owner, {}, 'cancelled');
+  await upload(server, owner, repair, await cameraPicture(page));
+  await signIn(page, server, owner);
+  const reconnect = await cutOff(page, server);
+  await page.goto(`${server.url}/repairs/${repair.id}`);
+  await expect(text(page, 'This order’s photos need a connection.')).toBeVisible();
+  await reconnect();
+  await expect(control(page, 'Photo 1 of 1').locator('img')).toBeAttached({ timeout: 30_000 });
+  await expect(control(page, 'Timeline', 'region')).toContainText('Photo added');
+  await expect(text(page, 'photos need a connection')).toHaveCount(0);
+});
+
 test('a file that is no picture and a thirteenth photo are each refused with the reason', async ({
   page,
   server,

@@ -10,6 +10,7 @@ import {
   addRepair,
   confirm,
   control,
+  cutOff,
   expect,
   fill,
   line,
@@ -161,6 +162,23 @@ test('the list fits six rows, filters, searches and advances an order in two tap
   await page.getByRole('searchbox').fill('5');
   await page.keyboard.press('Enter');
   await expect(control(page, '#5 Samsung A52', 'heading')).toBeVisible();
+});
+
+test('a hand scanner’s reference and Enter in the search open that order, also offline', async ({
+  page,
+  server,
+  owner,
+}) => {
+  const { reference } = await addRepair(owner, { model: 'S9' });
+  await addRepair(owner);
+  await signIn(page, server, owner, '/repairs');
+  await cutOff(page, server);
+  await expect(text(page, '#1 Samsung S9')).toBeVisible();
+  for (const typed of [reference, reference.replace('-', '').toLowerCase()]) {
+    await page.getByRole('searchbox').pressSequentially(`${typed}\n`);
+    await expect(control(page, '#1 Samsung S9', 'heading')).toBeVisible();
+    await tap(page, 'Back');
+  }
 });
 
 test('quotes warn, damaged parts cost without being charged, and cancelling refunds', async ({

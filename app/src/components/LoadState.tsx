@@ -10,8 +10,15 @@ export interface Loading {
   retry: () => void;
 }
 
-/** Says that something is on its way, or why it did not come. `partial` when some of it is shown from the cache. */
-export default function LoadState({ status, retry, partial }: Loading & { partial?: boolean }): ReactElement | null {
+interface Props extends Loading {
+  /** Some of it is shown from the cache. */
+  partial?: boolean;
+  /** In place of the usual words for having no connection. */
+  unreachableText?: string;
+}
+
+/** Says that something is on its way, or why it did not come. */
+export default function LoadState({ status, retry, partial, unreachableText }: Props): ReactElement | null {
   if (status === 'ready') return null;
   return (
     <Box className="py-3">
@@ -20,7 +27,7 @@ export default function LoadState({ status, retry, partial }: Loading & { partia
       {status === 'unreachable' && (
         <Banner
           tone="muted"
-          text={t(partial ? 'olderNeedServer' : 'needsServer')}
+          text={unreachableText ?? t(partial ? 'olderNeedServer' : 'needsServer')}
           action={<Button small look="quiet" label={t('retry')} onPress={retry} />}
         />
       )}

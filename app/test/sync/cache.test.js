@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { setPlan } from '../../../server/src/auth/operator';
 import { openTrade } from '../../../server/test/api/trade';
 import { signIn } from '../../../server/test/support/client';
+import { SMALL_JPEG } from '../../../server/test/support/pictures';
 import { stagedServer, START } from '../../../server/test/support/stage';
 import { Device, LOSES_REPLY, ONLINE } from './support/device';
 import { storeAsOtherRelease } from './support/other-releases';
@@ -80,6 +81,49 @@ describe('history', () => {
     await phone.write('addRepairEvent', { repairId: old.id, kind: 'note', note: 'Came back' });
     await phone.sync.loadWhole('repair', old.id);
     expect(phone.state.tables.repairEvent.find({ repairId: old.id }).at(-1).note).toBe('Came back');
+  });
+});
+
+describe('the photos of a closed order', () => {
+  let open, closed;
+  const photograph = ({ id }) => owner.write('addPhoto', { repairId: id }, { bytes: SMALL_JPEG });
+  const heldOf = ({ id: repairId }) => [
+    phone.state.tables.repairPhoto.find({ repairId }).length,
+    phone.state.tables.repairEvent.find({ repairId, kind: 'photo' }).length,
+  ];
+
+  beforeEach(async () => {
+    open = await owner.takeIn();
+    closed = await owner.deliver((await owner.takeIn({ laborCents: 100_00 })).id, 100_00);
+    await owner.deliver((await owner.takeIn()).id, 0);
+    for (const order of [open, closed, closed]) await photograph(order);
+    phone = await Device.of(server, owner);
+    await phone.restart();
+  });
+
+  test('are left out of a download, known to be lacking, and kept once fetched', async () => {
+    expect([heldOf(open), heldOf(closed), [...phone.state.withoutPhotos]]).toEqual([[1, 1], [0, 0], [closed.id]]);
+    await phone.sync.loadPhotos(closed.id);
+    await phone.replica.save();
+    await phone.restart();
+    expect([heldOf(closed), phone.state.withoutPhotos.size]).toEqual([[2, 2], 0]);
+  });
+
+  test('are still lacking after the feed brings a new one', async () => {
+    await photograph(closed);
+    await phone.sync.pull();
+    expect([heldOf(closed), phone.state.withoutPhotos.size]).toEqual([[1, 1], 1]);
+  });
+
+  test('come without a payment that the feed has yet to bring', async () => {
+    await owner.write('adjustRepair', { repairId: closed.id, amountCents: -20_00, reason: 'Overcharged' });
+    await phone.sync.loadPhotos(closed.id);
+    expect(phone.all('payment').map(({ amountCents }) => amountCents)).toEqual([100_00]);
+  });
+
+  test('are in a download that does not ask to leave them out', async () => {
+    const { slices } = await owner.get('/download');
+    expect(slices.flatMap(({ repairPhoto = [] }) => repairPhoto)).toHaveLength(3);
   });
 });
 

@@ -1,8 +1,12 @@
+import { Refusal } from '@repair-shop/core';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { randomInput } from '../../../core/test/support/random-writes';
+import { Dice } from '../../../server/src/demo/dice';
 import { openShop } from '../../../server/test/support/client';
 import { fillShop, phoneOf } from '../../../server/test/support/large-shop';
 import { allRecords, stagedServer } from '../../../server/test/support/stage';
 import { Device, noAnswer, OFFLINE, ONLINE } from './support/device';
+import { QUEUED_ACTIONS } from './support/simulation';
 import { lackingOn } from './support/working-shop';
 
 const server = stagedServer();
@@ -56,16 +60,50 @@ test('the first screen does not wait for the rest of the cache, nor pass it off 
   expect([device.state.loading, device.state.tables.customer.get(id).name]).toEqual([false, 'Early']);
 });
 
-test('a start shows the open orders with their customers before it has read the others', async () => {
-  const device = new Device(server, owner, { rows: new Map(downloaded.rows) });
+/** Starts the device, and gives the first state that has the open orders. */
+async function firstListOn(device) {
   await device.open();
   const shown = [];
   device.replica.store.subscribe((state) => shown.push(state));
   await device.replica.loaded;
-  const { tables, complete, loading } = shown.find((state) => state.complete.has('repair'));
+  return shown.find((state) => state.complete.has('repair'));
+}
+
+test('a start shows the open orders with their customers before it has read the others', async () => {
+  const device = new Device(server, owner, { rows: new Map(downloaded.rows) });
+  const { tables, complete, loading } = await firstListOn(device);
   const named = tables.repair.find({ closedDay: null }).filter(({ customerId }) => tables.customer.has(customerId));
   expect([named.length, tables.customer.size, complete.has('customer'), loading]).toEqual([20, 50, false, true]);
   expect(device.state.tables.repair.get(named[0].id)).toBe(named[0]);
+});
+
+test('a start shows unsent writes in that first list, and still reads only what they need', async () => {
+  const device = await restarted();
+  const [{ id: repairId }] = device.state.tables.repair.find({ closedDay: null });
+  await device.write('addPart', { repairId, itemId: device.all('item')[0].id, qty: 1 });
+  const { tables, loading } = await firstListOn(device);
+  expect([tables.repair.get(repairId).partsPriceCents, tables.customer.size, loading]).toEqual([100_00, 50, true]);
+});
+
+test.each([1, 2, 3])('after any unsent write, that list and the figures are the final ones (seed %i)', async (seed) => {
+  const dice = new Dice(seed);
+  const device = await restarted();
+  const onShow = ({ tables, tallies }) => ({
+    tallies,
+    orders: tables.repair.find({ closedDay: null }).map((order) => [order, tables.customer.get(order.customerId)]),
+  });
+  for (const action of QUEUED_ACTIONS) {
+    const input = randomInput(action, {
+      tables: device.state.tables,
+      roll: (below) => dice.between(0, below - 1),
+      newId: () => dice.id(),
+      now: device.replica.clock.now(),
+    });
+    if (input) await device.write(action, input).catch((error) => expect(error).toBeInstanceOf(Refusal));
+    expect(onShow(await firstListOn(device)), action).toEqual(onShow(device.state));
+    // A longer queue soon needs every kind, and would hide a write that reads one too early.
+    for (const { key } of device.replica.writes.slice(0, 1 - seed || Infinity)) await device.replica.discard(key);
+  }
 });
 
 test('a download brings the open orders first, shows its progress, and goes on from where it was cut', async () => {

@@ -98,10 +98,15 @@ export interface SnapshotReply extends Bundle, SyncReply {
   appliedKeys: string[];
 }
 
+/** Whole orders and whole sales. */
+export interface DownloadSlice extends RecordLists {
+  /** The closed orders among them whose photos were left out. */
+  withoutPhotos?: string[];
+}
+
 /** One page of the working shop. Its records were read after `cursor`, and the feed from there makes them agree. */
 export interface DownloadPage extends SyncReply {
-  /** Each holds whole orders and whole sales. */
-  slices: RecordLists[];
+  slices: DownloadSlice[];
   cursor: string;
   mark: string;
   tallies: Tallies;

@@ -1,5 +1,5 @@
 import { DESCRIPTIONS } from '../records/descriptions';
-import type { AnyRecord, RecordType } from '../records/schemas';
+import type { AnyRecord, RecordType, RepairEvent } from '../records/schemas';
 import { matches } from '../records/table';
 import { addDays } from '../time/days';
 
@@ -14,6 +14,11 @@ export type BundleType = (typeof BUNDLE_TYPES)[number];
 export function mustBeHeld(type: RecordType, record: AnyRecord): boolean {
   const { heldWhile } = DESCRIPTIONS[type];
   return heldWhile !== undefined && matches(record, heldWhile);
+}
+
+/** A photo's record, or its entry in the timeline. A closed order can be downloaded without these. */
+export function isAboutPhoto(type: RecordType, record: AnyRecord): boolean {
+  return type === 'repairPhoto' || (type === 'repairEvent' && (record as RepairEvent).kind === 'photo');
 }
 
 /** The first day of recent history. One more is taken, so that no time zone is left short. */

@@ -8,7 +8,16 @@ import type { Database } from '../store/database';
 import { markAt } from '../store/feed';
 import { ShopReader } from '../store/reader';
 import { deviceTallies } from '../store/tallies';
-import { readSlice, sizeOf, STAGES } from '../store/working-shop';
+import { readSlice, sizeOf, STAGES, withoutClosedPhotos } from '../store/working-shop';
+
+const pageQuery = z.object({
+  from: z
+    .string()
+    .regex(/^\d{1,2}\.\d{1,16}$/, 'bad_cursor')
+    .optional(),
+  size: z.coerce.number().int().min(1).max(SYNC_LIMITS.pageRecords).default(SYNC_LIMITS.pageRecords),
+  photos: z.enum(['all', 'open']).default('all'),
+});
 
 let lastTurn: Promise<unknown> = Promise.resolve();
 
@@ -26,7 +35,7 @@ async function* pageJson({
   query,
   now,
   clock,
-}: Call<'member', { from?: string; size: number }, unknown>): AsyncGenerator<string> {
+}: Call<'member', z.output<typeof pageQuery>, unknown>): AsyncGenerator<string> {
   const { shopId, role } = caller;
   const read = <T>(work: (reader: ShopReader) => Promise<T>): Promise<T> => inTurn(database, shopId, work);
   const stages = STAGES.filter(({ type }) => maySee(role, type));
@@ -47,7 +56,8 @@ async function* pageJson({
     if (!stage) break;
     const rest = { ...range, after: Math.max(after, range.after) };
     const slice = await read((reader) => readSlice(reader, stage, rest, query.size - size, now));
-    if (slice.size > 0) yield (size > 0 ? ',' : '') + JSON.stringify(slice.records);
+    const records = query.photos === 'open' ? withoutClosedPhotos(slice.records) : slice.records;
+    if (slice.size > 0) yield (size > 0 ? ',' : '') + JSON.stringify(records);
     size += slice.size;
     after = slice.reached ?? 0;
     if (slice.reached === null) index++;
@@ -73,13 +83,7 @@ export const download = route({
   path: `${SHOP}/download`,
   access: 'member',
   compressed: true,
-  query: z.object({
-    from: z
-      .string()
-      .regex(/^\d{1,2}\.\d{1,16}$/, 'bad_cursor')
-      .optional(),
-    size: z.coerce.number().int().min(1).max(SYNC_LIMITS.pageRecords).default(SYNC_LIMITS.pageRecords),
-  }),
+  query: pageQuery,
   async handle(call) {
     call.reply.type('application/json');
     return Readable.from(pageJson(call), { objectMode: false });

@@ -1,4 +1,13 @@
-import { DESCRIPTIONS, HISTORY, historyStart, type RecordLists, type RecordType } from '@repair-shop/core';
+import {
+  DESCRIPTIONS,
+  HISTORY,
+  historyStart,
+  isAboutPhoto,
+  isOpen,
+  type DownloadSlice,
+  type RecordLists,
+  type RecordType,
+} from '@repair-shop/core';
 import { sql } from 'kysely';
 import { Gathering } from './bundles';
 import type { Narrow, ShopReader } from './reader';
@@ -97,4 +106,23 @@ export async function readSlice(
   // Open orders come before the customers, and are shown with their names.
   if (stage.type === 'repair' && !stage.recent) await gathering.addNamed('customer');
   return { records: gathering.lists, size: found.length * stage.weight, reached: found[limit - 1]?.position ?? null };
+}
+
+/** Their pictures need a connection anyway, so a device asks for a closed order's photos when it shows that order. */
+export function withoutClosedPhotos(records: RecordLists): DownloadSlice {
+  const { repair = [], repairEvent = [], repairPhoto = [] } = records;
+  // Every photo has an event, which outlasts it.
+  const photographed = new Set(
+    repairEvent.flatMap((event) => (isAboutPhoto('repairEvent', event) ? event.repairId : [])),
+  );
+  const withoutPhotos = repair.flatMap((order) => (photographed.has(order.id) && !isOpen(order) ? order.id : []));
+  if (withoutPhotos.length === 0) return records;
+  return {
+    ...records,
+    repairEvent: repairEvent.filter(
+      (event) => !isAboutPhoto('repairEvent', event) || !withoutPhotos.includes(event.repairId),
+    ),
+    repairPhoto: repairPhoto.filter(({ repairId }) => !withoutPhotos.includes(repairId)),
+    withoutPhotos,
+  };
 }

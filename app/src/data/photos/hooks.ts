@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useSync } from '../../../context/ShopContext';
 import { useRecords, useShopState } from '../records';
+import { useRemote, type Remote } from '../remote';
 import { photoQueueOf, type PhotoQueue, type QueuedPhoto } from './photo-queue';
 import { pictureAddress, type PhotoRef } from './pictures';
 
@@ -38,6 +39,14 @@ export function usePhotos(repairId: string): Photo[] {
   const stored = useRecords('repairPhoto', { repairId });
   const queued = useQueuedPhotos().filter((photo) => photo.repairId === repairId);
   return [...new Map<string, Photo>([...stored, ...queued].map((photo) => [photo.id, photo])).values()];
+}
+
+/** Fetches the photos of a closed order that was downloaded without them. */
+export function useLeftOutPhotos(repairId: string): Remote<void> {
+  const sync = useSync();
+  const isWithout = useShopState(({ withoutPhotos }) => withoutPhotos.has(repairId));
+  const load = useCallback(() => sync.loadPhotos(repairId), [sync, repairId]);
+  return useRemote(isWithout ? load : null);
 }
 
 /** A photo's picture. One that could not be fetched is tried again when the connection returns. */

@@ -6,6 +6,7 @@ import { trimmed } from './cache-trim';
 import { readEarlierCache } from './earlier-cache';
 import { OpenedRecords, type Opening } from './opened';
 import { scopePrefix } from './ports';
+import { StillOnDisk } from './prediction';
 import { idsNamedBy } from './queue';
 import type { Replica } from './replica';
 
@@ -15,11 +16,8 @@ const READ_TRIES = 3;
 /** Between two steps of reading, so that the screen can draw what it has. */
 const DRAW_MS = 50;
 
-interface Reading {
-  cache: Cache;
-  /** The kinds that are still on disk only. */
-  unread: readonly RecordType[];
-}
+/** Publishes a cache with the pending writes laid over it, or throws `StillOnDisk`. */
+type Show = (cache: Cache) => Promise<void>;
 
 /** Keeps a replica's cache on disk: reads it in steps, saves it, drops old history, and gives way when storage is short. */
 export class CacheKeeper {
@@ -39,28 +37,23 @@ export class CacheKeeper {
   }
 
   /** As much as the first screen needs, or nothing if no readable cache is stored. */
-  async readFirst(): Promise<Reading | undefined> {
+  async readFirst(): Promise<Cache | undefined> {
     const { storage, scope } = this.replica.options;
     const cache = await this.stored.open();
-    if (cache)
-      return this.readMore(
-        { cache, unread: RECORD_TYPES },
-        this.stored.pageCount > FEW_PAGES ? BASIC_TYPES : RECORD_TYPES,
-      );
-    const earlier = await readEarlierCache(storage, this.prefix, scope.shopId);
-    return earlier && { cache: earlier, unread: [] };
+    if (!cache) return readEarlierCache(storage, this.prefix, scope.shopId);
+    return this.readMore(cache, this.stored.pageCount > FEW_PAGES ? BASIC_TYPES : RECORD_TYPES);
   }
 
   /** Reads what `readFirst` left: at once or, `inSteps`, the Repairs list's needs, the other lists', and then the rest. */
-  async readRest(first: Reading, inSteps: boolean, onStep: (reading: Reading) => Promise<void>): Promise<void> {
-    let reading = first;
-    const steps = [() => this.readOpenOrders(reading), () => this.readMore(reading, ['repair', 'customer', 'item'])];
+  async readRest(first: Cache, inSteps: boolean, show: Show): Promise<void> {
+    let cache = first;
+    const steps = [() => this.readOpenOrders(cache), () => this.readMore(cache, ['repair', 'customer', 'item'])];
     for (const step of inSteps ? steps : []) {
-      if (reading.unread.length === 0) break;
-      await onStep((reading = await step()));
+      if (cache.unread.length === 0) break;
+      cache = await this.readUntilShown(await step(), show);
       await new Promise((resolve) => setTimeout(resolve, DRAW_MS));
     }
-    await onStep(await this.readMore(reading, reading.unread));
+    await show(await this.readMore(cache, RECORD_TYPES));
   }
 
   /** Gives the cache that it saved, or nothing if that must wait: for room or, if it `mayWait`, for a tab that is saving. */
@@ -120,31 +113,34 @@ export class CacheKeeper {
     });
   }
 
-  private async readOpenOrders({ cache, unread }: Reading): Promise<Reading> {
+  /** A list without the pending writes would be wrong, so whatever they need is read out of turn. */
+  private async readUntilShown(cache: Cache, show: Show): Promise<Cache> {
+    try {
+      await show(cache);
+      return cache;
+    } catch (error) {
+      if (!(error instanceof StillOnDisk)) throw error;
+      return this.readUntilShown(await this.readMore(cache, [error.type]), show);
+    }
+  }
+
+  private async readOpenOrders(cache: Cache): Promise<Cache> {
     const first = await this.stored.readFirstPages().catch(() => undefined);
-    if (!first?.repair) return { cache, unread };
-    const tables = { ...cache.tables, ...first };
-    return this.readMore({ cache: { ...cache, tables }, unread: unread.filter((type) => type !== 'repair') }, [
-      'wantedPart',
-      'debt',
-    ]);
+    return this.readMore({ ...cache, tables: { ...cache.tables, ...first } }, ['wantedPart', 'debt']);
   }
 
   /** If another tab saves meanwhile, it starts again. A cache that cannot be read is only a copy, and is downloaded again. */
-  private async readMore(
-    { cache, unread }: Reading,
-    types: readonly RecordType[],
-    tries = READ_TRIES,
-  ): Promise<Reading> {
+  private async readMore(cache: Cache, types: readonly RecordType[], tries = READ_TRIES): Promise<Cache> {
+    const { unread } = cache;
     try {
-      const tables = { ...cache.tables, ...(await this.stored.read(types)) };
-      return { cache: { ...cache, tables }, unread: unread.filter((type) => !types.includes(type)) };
+      const tables = { ...cache.tables, ...(await this.stored.read(unread.filter((type) => types.includes(type)))) };
+      return { ...cache, tables, unread: unread.filter((type) => !types.includes(type)) };
     } catch {
       const { storage, scope } = this.replica.options;
       this.stored = new StoredCache(storage, this.prefix, scope.shopId);
       const latest = await this.stored.open();
-      if (!latest || tries === 1) return { cache: basicsOf(cache), unread: [] };
-      return this.readMore({ cache: { ...latest, tables: cache.tables }, unread }, RECORD_TYPES, tries - 1);
+      if (!latest || tries === 1) return basicsOf(cache);
+      return this.readMore({ ...latest, tables: cache.tables }, RECORD_TYPES, tries - 1);
     }
   }
 

@@ -16,11 +16,12 @@ const CACHE_FORMAT = 2;
 /** So that the screen is never held up for long. */
 const ROWS_A_READ = 20;
 
-interface Head extends Omit<Cache, 'tables' | 'partial' | 'gone' | 'applied' | 'lineage'> {
+interface Head extends Omit<Cache, 'tables' | 'unread' | 'partial' | 'withoutPhotos' | 'gone' | 'applied' | 'lineage'> {
   format: number;
   /** Counts the saves. */
   save: number;
   partial: string[];
+  withoutPhotos?: string[];
   applied: string[];
   first: PageNumbers;
   kinds: Partial<Record<RecordType, { columns: string[]; pages: number }>>;
@@ -61,8 +62,15 @@ export class StoredCache {
     await this.look();
     const { head } = this;
     if (!head) return undefined;
-    const { format, save, first, kinds, partial, applied, ...rest } = head;
-    const cache = { ...emptyCache(head.role), ...rest, partial: new Set(partial), applied: new Set(applied) };
+    const { format, save, first, kinds, partial, withoutPhotos, applied, ...rest } = head;
+    const cache = {
+      ...emptyCache(head.role),
+      ...rest,
+      unread: RECORD_TYPES,
+      partial: new Set(partial),
+      withoutPhotos: new Set(withoutPhotos),
+      applied: new Set(applied),
+    };
     if (RECORD_TYPES.every((type) => hasOurColumns(head, type))) return cache;
     const complete = (head.download?.complete ?? HELD_TYPES).filter((type) => type in kinds);
     return { ...cache, download: { done: 0, total: 0, complete }, trimmedOn: undefined };
@@ -102,13 +110,14 @@ export class StoredCache {
   }
 
   /** False if another tab came first. */
-  async save({ tables, partial, applied, gone, lineage, ...rest }: Cache): Promise<boolean> {
+  async save({ tables, unread, partial, withoutPhotos, applied, gone, lineage, ...rest }: Cache): Promise<boolean> {
     const save = (this.head?.save ?? 0) + 1;
     const head: Head = {
       ...rest,
       format: CACHE_FORMAT,
       save,
       partial: [...partial],
+      withoutPhotos: [...withoutPhotos],
       applied: [...applied],
       first: firstPagesOf(tables),
       kinds: {},

@@ -50,5 +50,6 @@ export function trimmed(cache: Cache, needed: ReadonlySet<unknown>, since?: stri
       dropped.map(({ id }) => id),
     );
   }
-  return { ...cache, tables, partial: new Set([...cache.partial].filter((id) => kept.has(id))) };
+  const keptOf = (ids: ReadonlySet<string>): Set<string> => new Set([...ids].filter((id) => kept.has(id)));
+  return { ...cache, tables, partial: keptOf(cache.partial), withoutPhotos: keptOf(cache.withoutPhotos) };
 }

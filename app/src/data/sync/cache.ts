@@ -1,6 +1,7 @@
 import {
   DESCRIPTIONS,
   emptyTables,
+  isAboutPhoto,
   RECORD_TYPES,
   tablesWith,
   type AnyRecord,
@@ -36,8 +37,12 @@ export interface Cache {
   mark?: string;
   download: Download | null;
   tables: Tables;
+  /** During a start, the kinds that are on disk and not yet here in full. */
+  unread: readonly RecordType[];
   /** The orders and sales that the feed has brought without their parts. */
   partial: ReadonlySet<string>;
+  /** The closed orders that were downloaded without their photos. */
+  withoutPhotos: ReadonlySet<string>;
   /** Records known to be deleted, as against not cached. */
   gone: ReadonlySet<string>;
   /** The queued writes that these records already hold. */
@@ -65,7 +70,9 @@ export function emptyCache(role: Role): Cache {
     cursor: null,
     download: null,
     tables: emptyTables(),
+    unread: [],
     partial: new Set(),
+    withoutPhotos: new Set(),
     gone: new Set(),
     applied: new Set(),
     tallies: {},
@@ -92,10 +99,10 @@ export function setWith(
   return changed;
 }
 
-function withWholes(cache: Cache, lists: RecordLists, takes: (type: RecordType, id: string) => boolean): Cache {
+function withWholes(cache: Cache, lists: RecordLists, takes: (type: RecordType, record: AnyRecord) => boolean): Cache {
   let { tables } = cache;
   for (const type of RECORD_TYPES) {
-    const taken = ((lists[type] ?? []) as AnyRecord[]).filter(({ id }) => takes(type, id));
+    const taken = ((lists[type] ?? []) as AnyRecord[]).filter((record) => takes(type, record));
     tables = tablesWith(
       tables,
       type,
@@ -106,9 +113,25 @@ function withWholes(cache: Cache, lists: RecordLists, takes: (type: RecordType, 
   return { ...cache, tables, partial: setWith(cache.partial, [], wholes) };
 }
 
-/** Adds whole records. Those already here stay, since only the feed may move them on. */
+/** Records that are already here stay, since only the feed may move them on. */
+const isNewTo = ({ tables, gone }: Cache, type: RecordType, id: string): boolean =>
+  !tables[type].has(id) && !gone.has(id);
+
+/** Adds whole records. */
 export function withRecords(cache: Cache, lists: RecordLists): Cache {
-  return withWholes(cache, lists, (type, id) => !cache.tables[type].has(id) && !cache.gone.has(id));
+  return withWholes(cache, lists, (type, { id }) => isNewTo(cache, type, id));
+}
+
+/** Adds only the photos of an order that is held. A payment from ahead of the feed would not agree with its totals. */
+export function withPhotos(cache: Cache, lists: RecordLists): Cache {
+  const ids = (lists.repair ?? []).map(({ id }) => id);
+  if (!ids.some((id) => cache.withoutPhotos.has(id))) return cache;
+  const filled = withWholes(
+    cache,
+    lists,
+    (type, record) => isAboutPhoto(type, record) && isNewTo(cache, type, record.id),
+  );
+  return { ...filled, withoutPhotos: setWith(cache.withoutPhotos, [], ids) };
 }
 
 /** Adds a page of the download. If the shop has changed since the cache's cursor, the news must follow in the same step. */
@@ -122,6 +145,10 @@ export function withPage(cache: Cache, page: DownloadPage): Cache {
   };
   return {
     ...page.slices.reduce((filled, lists) => withWholes(filled, lists, () => true), cache),
+    withoutPhotos: setWith(
+      cache.withoutPhotos,
+      page.slices.flatMap(({ withoutPhotos = [] }) => withoutPhotos),
+    ),
     download: page.next ? { ...progress, from: page.next } : null,
   };
 }

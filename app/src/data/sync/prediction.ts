@@ -22,6 +22,13 @@ import type { QueuedWrite } from './queue';
 
 class NotCached extends Error {}
 
+/** A write needs a kind of record that a start has not yet read from storage. */
+export class StillOnDisk extends Error {
+  constructor(readonly type: RecordType) {
+    super(type);
+  }
+}
+
 /** Stands in for a passcode note, whose text no rule looks at. */
 const HIDDEN_NOTE = '…';
 /** A long queue is replayed in runs, between which the screen can answer a tap. */
@@ -50,6 +57,7 @@ export class Prediction extends MemoryBooks {
   override async get<T extends RecordType>(type: T, id: string): Promise<Records[T] | undefined> {
     const { partial, gone, cursor } = this.cache;
     const record = this.tables[type].get(id);
+    if (!record) this.requireRead(type);
     const isKnown = record ? !partial.has(id) : gone.has(id) || (cursor !== null && BASIC_TYPES.includes(type));
     if (!isKnown) throw new NotCached();
     return record;
@@ -57,6 +65,7 @@ export class Prediction extends MemoryBooks {
 
   /** Other lookups go by what is held: at worst they miss a refusal, which the server then gives. */
   override async find<T extends RecordType>(type: T, match: Match<T>): Promise<Records[T][]> {
+    this.requireRead(type);
     if ((type === 'debt' || type === 'installment') && 'customerId' in match)
       this.requireAllDues(match.customerId as string);
     return super.find(type, match);
@@ -91,7 +100,12 @@ export class Prediction extends MemoryBooks {
     return this;
   }
 
+  private requireRead(...types: RecordType[]): void {
+    for (const type of types) if (this.cache.unread.includes(type)) throw new StillOnDisk(type);
+  }
+
   private requireAllDues(customerId: string): void {
+    this.requireRead('debt', 'installment', 'customer');
     const { debt, installment, customer } = this.tables;
     const dues = [...debt.find({ customerId }), ...installment.find({ customerId })];
     if (sum(dues, outstanding) !== customer.get(customerId)?.owedCents) throw new NotCached();

@@ -2,6 +2,8 @@ import { actions, compareText, type ActionName, type Problem } from '@repair-sho
 import { parsedRow, StorageFull, type DeviceStorage } from './ports';
 
 export const QUEUE_FORMAT = 1;
+/** Each change of the cache replays the whole queue, so one longer than this is worth fewer, larger changes. */
+export const LONG_QUEUE = 100;
 /** Well within what the server takes in one request, and what Android can read back as one row. */
 const MOST_CHARACTERS = 100_000;
 

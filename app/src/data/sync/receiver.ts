@@ -48,15 +48,15 @@ export class Receiver {
   }
 
   /** Fetches a record that the cache does not hold, with its parts. */
-  async fetchWhole({ type, id }: RecordRef): Promise<void> {
+  async fetchWhole({ type, id }: RecordRef, add = withRecords): Promise<void> {
     const { replica } = this;
     const { cursor: started, lineage } = replica.cache;
     const { records, cursor } = await this.api.call<Bundle>({ url: `/${type}s/${id}/bundle`, expect: 'records' });
     // The feed keeps every record that it brings, so whatever has changed since `started` is here already.
     const fits = (cache: Cache): boolean => cache.lineage === lineage && (!started || cursorCovers(cursor, started));
-    await replica.confirm((cache) => (fits(cache) ? withRecords(cache, records) : cache));
+    await replica.confirm((cache) => (fits(cache) ? add(cache, records) : cache));
     replica.keeper.markFetched();
-    if (replica.cache.lineage !== lineage) await this.fetchWhole({ type, id });
+    if (replica.cache.lineage !== lineage) await this.fetchWhole({ type, id }, add);
   }
 
   /** The writes that the server has answered and the feed has not yet brought. */
@@ -88,7 +88,7 @@ export class Receiver {
     this.pageSize = Math.max(SMALLEST_PAGE, Math.floor(size / 2));
     const page = await this.api.call<DownloadPage>({
       url: '/download',
-      params: { from, size },
+      params: { from, size, photos: 'open' },
       expect: 'slices',
       once: true,
     });

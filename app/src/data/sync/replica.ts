@@ -1,4 +1,4 @@
-import { planStatusAt, refuse, type Member, type Problem, type RecordType, type Shop } from '@repair-shop/core';
+import { planStatusAt, refuse, type Member, type Problem, type Shop } from '@repair-shop/core';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { emptyCache, setWith, withRecords, type Cache } from './cache';
@@ -9,7 +9,7 @@ import { Outbox } from './outbox';
 import { Passcodes } from './passcodes';
 import { scopePrefix, StorageFull, type DeviceStorage, type Scope, type Secrets } from './ports';
 import { Prediction, type Author } from './prediction';
-import { firstThatFit, type QueuedWrite } from './queue';
+import { firstThatFit, LONG_QUEUE, type QueuedWrite } from './queue';
 import { changedParts, firstFree, holdingsOf, type ShopState, type View } from './state';
 
 export type { NewWrite };
@@ -34,7 +34,6 @@ export class Replica {
   cache: Cache = emptyCache('staff');
   /** Settles once all of the stored cache has been read. */
   loaded: Promise<void> = Promise.resolve();
-  private unread: readonly RecordType[] = [];
   private lastOrder = 0;
   private readonly author: Author;
   private readonly submitted = new Set<string>();
@@ -63,8 +62,8 @@ export class Replica {
     const { keeper, outbox, clock, passcodes } = replica;
     const { signedIn, scope } = options;
     const [stored] = await Promise.all([keeper.readFirst(), outbox.load(), clock.load(), passcodes.load()]);
-    const shop = stored?.cache.tables.shop.get(scope.shopId);
-    if (stored && shop && (!signedIn || signedIn.member.role === stored.cache.role)) Object.assign(replica, stored);
+    const shop = stored?.tables.shop.get(scope.shopId);
+    if (stored && shop && (!signedIn || signedIn.member.role === stored.role)) replica.cache = stored;
     else if (signedIn)
       replica.cache = withRecords(emptyCache(signedIn.member.role), {
         shop: [signedIn.shop],
@@ -74,7 +73,7 @@ export class Replica {
     await outbox.noteCurrency(shop?.currency);
     replica.show(replica.cache);
     replica.loaded = replica.lock.runExclusive(() => replica.readRest());
-    if (replica.unread.length === 0) await replica.loaded;
+    if (replica.cache.unread.length === 0) await replica.loaded;
     return replica;
   }
 
@@ -225,22 +224,21 @@ export class Replica {
     return {
       tables,
       tallies,
-      ...holdingsOf(this.cache, this.unread),
+      ...holdingsOf(this.cache),
       ...this.outbox.lists(this.cache.applied, this.clock.now()),
     };
   }
 
-  private replay(writes: readonly QueuedWrite[] = this.writes): Promise<Prediction> {
-    const pending = writes.filter(({ key, problems }) => !problems && !this.cache.applied.has(key));
-    return new Prediction(this.cache, this.author).replay(pending);
+  private replay(writes: readonly QueuedWrite[] = this.writes, cache = this.cache): Promise<Prediction> {
+    const pending = writes.filter(({ key, problems }) => !problems && !cache.applied.has(key));
+    return new Prediction(cache, this.author).replay(pending);
   }
 
   private readRest(): Promise<void> {
-    // A pending write can be laid only over all of it, and lists without it would be wrong.
-    const inSteps = this.store.getState().waiting.length === 0;
-    return this.keeper.readRest({ cache: this.cache, unread: this.unread }, inSteps, async (reading) => {
-      Object.assign(this, reading);
-      this.show(await this.replay());
+    return this.keeper.readRest(this.cache, this.writes.length <= LONG_QUEUE, async (cache) => {
+      const view = await this.replay(this.writes, cache);
+      this.cache = cache;
+      this.show(view);
     });
   }
 

@@ -1,7 +1,9 @@
 import type { BundleType } from '@repair-shop/core';
 import type { Api, Call } from './api';
+import { withPhotos } from './cache';
 import { ordersWithUnsentNote } from './passcodes';
 import { backOff, Pause } from './pause';
+import { LONG_QUEUE } from './queue';
 import { Receiver } from './receiver';
 import type { Replica } from './replica';
 import { Sender, type Notice } from './sender';
@@ -17,8 +19,6 @@ const OTHER_TAB_MS = 3000;
 const UNSENT_CHECK_MS = 500;
 const SEND_BACK_OFF_MS = 30_000;
 const PULL_BACK_OFF_MS = 4000;
-/** Each pull replays the whole queue, so with a long one, pulls are spaced out by a millisecond a write. */
-const LONG_QUEUE = 100;
 
 /** Keeps a replica in step with the server, by sending, pulling and saving whenever there is cause. */
 export class ShopSync {
@@ -90,6 +90,12 @@ export class ShopSync {
     this.saveSoon();
   }
 
+  /** Fetches the photos' records of an order that was downloaded without them. */
+  async loadPhotos(repairId: string): Promise<void> {
+    await this.receiver.fetchWhole({ type: 'repair', id: repairId }, withPhotos);
+    this.saveSoon();
+  }
+
   /** The note as the server has it, unless this device has a newer one to send. A phone keeps a copy for offline use. */
   async fetchPasscode(repairId: string): Promise<string | null> {
     const { store, passcodes, options } = this.replica;
@@ -143,6 +149,7 @@ export class ShopSync {
         await this.pull(store.getState().connection === 'online' && failures === 0 ? WAIT_SECONDS : 0);
         failures = 0;
         const queued = store.getState().waiting.length;
+        // A millisecond for each write.
         if (queued > LONG_QUEUE) await this.pullPause.for(queued);
       } catch {
         await this.pullPause.for(backOff(++failures, PULL_BACK_OFF_MS));

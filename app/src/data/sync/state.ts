@@ -21,7 +21,7 @@ export interface View {
   tallies: Tallies;
 }
 
-interface Holdings extends Pick<Cache, 'partial' | 'gone' | 'role' | 'cursor' | 'figuresAt'> {
+interface Holdings extends Pick<Cache, 'partial' | 'withoutPhotos' | 'gone' | 'role' | 'cursor' | 'figuresAt'> {
   /** The stored cache is still being read. */
   loading: boolean;
   /** The kinds of which every record that a device must hold is here: see `heldWhile` in their descriptions. */
@@ -39,17 +39,20 @@ export interface ShopState extends View, Holdings, WriteLists {
   paused: 'signed_out' | 'deactivated' | 'trial_expired' | null;
 }
 
-export function holdingsOf(cache: Cache, unread: readonly RecordType[]): Holdings {
-  const { partial, gone, role, cursor, figuresAt } = cache;
+export function holdingsOf(cache: Cache): Holdings {
+  const { tables, unread, partial, withoutPhotos, gone, role, cursor, figuresAt } = cache;
   const download = cursor ? cache.download : { done: 0, total: 0, complete: [] };
+  // The open orders are the first of their kind to be read.
+  const isRead = (type: RecordType): boolean => !unread.includes(type) || (type === 'repair' && tables.repair.size > 0);
   return {
     partial,
+    withoutPhotos,
     gone,
     role,
     cursor,
     figuresAt,
     loading: unread.length > 0,
-    complete: new Set((download?.complete ?? HELD_TYPES).filter((type) => !unread.includes(type))),
+    complete: new Set((download?.complete ?? HELD_TYPES).filter(isRead)),
     download: download && { done: download.done, total: download.total },
   };
 }

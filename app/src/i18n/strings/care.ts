@@ -22,6 +22,7 @@ export const care = {
   'photo.allUnsent': ['Photos not sent yet', 'صور لم تُرسَل بعد'],
   'photo.refused': ['Photo refused: {{reason}}', 'رُفضت الصورة: {{reason}}'],
   'photo.notFetched': ['This photo needs a connection.', 'عرض هذه الصورة يحتاج إلى اتصال.'],
+  'photo.noneFetched': ['This order’s photos need a connection.', 'عرض صور هذا الطلب يحتاج إلى اتصال.'],
   'photo.unreadable': [
     'That file could not be read as a picture. Choose a JPEG or PNG.',
     'تعذّرت قراءة الملف كصورة. اختر صورة JPEG أو PNG.',

@@ -234,6 +234,7 @@ class Simulation {
       for (const { key } of device.replica.writes) await device.replica.discard(key);
       await device.replica.save();
       if (!device.state.storageTooSmall) await device.restart();
+      for (const id of device.state.withoutPhotos) await device.sync.loadPhotos(id);
       const { tables, tallies, role } = device.state;
       assert.deepEqual(tallies, (await device.sync.call({ url: '/download?size=1', expect: 'slices' })).tallies);
       assert.deepEqual(lackingOn(device, records), [], 'a device lacks part of the working shop');

@@ -4,9 +4,11 @@ import Box from '../../../components/Box';
 import Card from '../../../components/Card';
 import IconButton from '../../../components/IconButton';
 import Line from '../../../components/Line';
+import LoadState from '../../../components/LoadState';
 import Row from '../../../components/Row';
 import { openSheet } from '../../../components/sheets';
 import Text from '../../../components/Text';
+import { useLeftOutPhotos } from '../../../data/photos/hooks';
 import { useRecord } from '../../../data/records';
 import { useFormat } from '../../../hooks/useFormat';
 import { isolated, joined, phoneText } from '../../../i18n/format';
@@ -48,6 +50,7 @@ export default function SummaryCard({ repair, events }: { repair: Repair; events
   const isHandedOver = useStuckDelivery(repair) !== undefined;
   const quote = quoteState(repair);
   const note = latestNote(repair, events);
+  const leftOutPhotos = useLeftOutPhotos(repair.id);
   return (
     <Card>
       <Box className="-mt-2 border-b border-line pb-1">
@@ -72,6 +75,7 @@ export default function SummaryCard({ repair, events }: { repair: Repair; events
       {note && <LatestNote event={note} />}
       {repair.hasPasscode && <Passcode key={repair.updatedAt} repairId={repair.id} />}
       <PhotoStrip repairId={repair.id} />
+      <LoadState {...leftOutPhotos} unreachableText={t('photo.noneFetched')} />
     </Card>
   );
 }
