@@ -41,6 +41,9 @@ async function lookAround({ page, timeTap, timeKey }) {
   await page.getByRole('searchbox').fill('sa');
   await page.waitForTimeout(1000);
   for (const typed of ['sam', 'sams', 'samsu']) await timeKey('Key in search', typed.at(-1), ['input', typed]);
+  await page.keyboard.press('q');
+  await page.getByRole('button', { name: /^#\d/ }).first().waitFor({ state: 'hidden' });
+  await timeKey('Search results', 'Backspace', ORDER_ROW);
   await tap(page, 'Clear');
 }
 

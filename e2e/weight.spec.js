@@ -70,6 +70,24 @@ test('scrolling a long list of uneven rows passes every one, and never draws the
   await expect(page.getByRole('button', { name: /^#1 / })).toBeInViewport();
 });
 
+test('a spinner turns with no script, which would starve the drawing of what it waits for', async ({
+  page,
+  server,
+  owner,
+}) => {
+  await addRepair(owner, { customerId: (await addCustomer(owner)).id });
+  await signIn(page, server, owner, '/repairs');
+  await page.route(/\/repairs\?.*q=/, () => undefined);
+  await page.getByRole('searchbox').fill('sa');
+  const seen = await control(page, 'Loading', 'progressbar').evaluate(async (spinner) => {
+    let changes = 0;
+    new MutationObserver(() => changes++).observe(spinner, { attributes: true, subtree: true });
+    for (let frame = 0; frame < 20; frame++) await new Promise(requestAnimationFrame);
+    return { changes, animations: spinner.getAnimations({ subtree: true }).length };
+  });
+  expect(seen).toEqual({ changes: 0, animations: 1 });
+});
+
 test('the keyboard does not reach a tab that is out of sight', async ({ page, server, owner }) => {
   await signIn(page, server, owner);
   await tap(page, 'Repairs', 'tab');

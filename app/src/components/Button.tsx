@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 import { colors, type Tone } from '../theme';
 import Icon, { type IconName } from './Icon';
 import Tappable from './Tappable';
@@ -37,7 +37,7 @@ export default function Button({ label, onPress, look = 'primary', icon, small, 
       className={`flex-row items-center justify-center gap-2 rounded-full border py-1 active:opacity-70 ${box} ${small ? 'min-h-11 px-3' : 'min-h-[52px] px-5'}`}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden size={18} color={colors[tone]} />
+        <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (
         icon && <Icon name={icon} size={small ? 18 : 20} tone={tone} />
       )}

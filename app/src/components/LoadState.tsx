@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
+// Paper's is turned by script in a browser, where on a slow device it holds up the very rows that it waits for.
+import { ActivityIndicator } from 'react-native';
 import { t } from '../i18n';
+import { colors } from '../theme';
 import Banner from './Banner';
 import Box from './Box';
 import Button from './Button';
@@ -22,7 +24,9 @@ export default function LoadState({ status, retry, partial, unreachableText }: P
   if (status === 'ready') return null;
   return (
     <Box className="py-3">
-      {status === 'loading' && <ActivityIndicator aria-label={t('loading')} />}
+      {status === 'loading' && (
+        <ActivityIndicator accessible role="progressbar" aria-label={t('loading')} color={colors.primary} />
+      )}
       {status === 'missing' && <Banner tone="warn" text={t('refusal.not_found')} />}
       {status === 'unreachable' && (
         <Banner
