@@ -23,15 +23,16 @@ import { useNow, useShop, useShopState } from './records';
 import type { Remote } from './remote';
 import { useSearchWarmUp } from './search';
 import { useServerPages, type Fetched, type Listed } from './server-pages';
+import { highestFirst, sortBy, sortedWhere, type Order } from './sorting';
 import { holdsWhole } from './sync/wholes';
 
 export type { Listed };
 
-type Order<T extends RecordType> = (a: Records[T], b: Records[T]) => number;
-
 interface ListOptions<T extends ListedType> extends ListRequest<T> {
   /** A screen's own order, in place of the list's. Exact matches still come first. Keep its identity stable. */
   order?: Order<T>;
+  /** With an `order`: higher scores go ahead of it. Keep its identity stable. */
+  score?: (record: Records[T]) => number;
   /** How many rows to give at first, and to add with each `loadMore`. */
   pageSize?: number;
   enabled?: boolean;
@@ -87,7 +88,7 @@ function serverRanks({ items, exactCount }: Fetched<RecordType>): Map<string, Ra
 /** The device's records and the server's as one list. It is sorted before it is searched, so a key costs one pass. */
 function useRows<T extends ListedType>(
   type: T,
-  { enabled = true, order }: ListOptions<T>,
+  { enabled = true, order, score }: ListOptions<T>,
   { where, sort, query }: ListPlan,
   fetched: Fetched<T>,
 ): Listed<T>[] {
@@ -97,16 +98,17 @@ function useRows<T extends ListedType>(
   const saleLine = useTableIf('saleLine', searching && type === 'sale');
   const gone = useShopState((state) => state.gone);
 
-  const passing = useMemo(() => {
-    const onlyFetched = fetched.items.filter(({ id }) => !table.has(id) && !gone.has(id));
-    return recordsWhere(table, where).concat(onlyFetched.filter(testOf({ all: where })));
-  }, [table, gone, fetched, where]);
+  const usual = useMemo(() => comparerOf(sort), [sort]);
+  const inOrder = order ?? usual;
   const sorted = useMemo(() => {
-    const usual = comparerOf(sort);
-    return passing.slice().sort(order ? (a, b) => order(a, b) || usual(a, b) : usual);
-  }, [passing, sort, order]);
+    const held = sortedWhere(table, where, inOrder);
+    const onlyFetched = fetched.items.filter(({ id }) => !table.has(id) && !gone.has(id));
+    const rows =
+      onlyFetched.length > 0 ? sortBy(held.concat(onlyFetched.filter(testOf({ all: where }))), inOrder) : held;
+    return score ? highestFirst(rows, score) : rows;
+  }, [table, gone, fetched, where, inOrder, score]);
   const search = useMemo(
-    () => searching && searchOver({ customer, saleLine }, sorted as Records[SearchedType][]),
+    () => searching && searchOver({ customer, saleLine }, sorted as readonly Records[SearchedType][]),
     [searching, customer, saleLine, sorted],
   );
   return useMemo(

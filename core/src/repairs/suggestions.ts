@@ -1,5 +1,6 @@
 import type { Item, Repair } from '../records/schemas';
 import { fold, searchSpelling } from '../search/fold';
+import { itemNameField } from '../search/search-text';
 
 /** The fit of an item whose name names this very model. */
 export const FITS_MODEL = 100;
@@ -46,9 +47,6 @@ function namesModel(words: readonly string[], model: string): boolean {
   });
 }
 
-/** Spelling out ten thousand names is most of the work of opening the part picker. */
-const spelledNames = new WeakMap<Item, string>();
-
 /** How well an item's name fits the device, 0 for not at all. The model counts most, then its words, then the brand. */
 export function deviceFit({ brand, model }: Pick<Repair, 'brand' | 'model'>): (item: Item) => number {
   const whole = wordsOf(model).join('');
@@ -58,12 +56,9 @@ export function deviceFit({ brand, model }: Pick<Repair, 'brand' | 'model'>): (i
     .filter((word) => word.length > 1);
   const maker = searchSpelling(brand);
   return (item) => {
-    const name = spelledNames.get(item) ?? searchSpelling(item.name);
-    spelledNames.set(item, name);
-    return (
-      (name.includes(whole) && namesModel(wordsOf(item.name), whole) ? FITS_MODEL : 0) +
-      words.filter((word) => name.includes(word)).length * 2 +
-      Number(name.includes(maker))
-    );
+    const name = itemNameField(item);
+    let fit = name.includes(whole) && namesModel(wordsOf(item.name), whole) ? FITS_MODEL : 0;
+    for (const word of words) if (name.includes(word)) fit += 2;
+    return fit + Number(name.includes(maker));
   };
 }

@@ -47,8 +47,17 @@ export function customerSearchText({ name, phone }: Pick<Customer, 'name' | 'pho
   return textOf(field(name), phone ? FIELD_BREAK + phone.slice(1) + FIELD_BREAK + dialledAtHome(phone) : '');
 }
 
-export function itemSearchText({ name, sku }: Pick<Item, 'name' | 'sku'>): string {
-  return textOf(field(name) + field(sku), '');
+const nameFields = new WeakMap<object, string>();
+
+/** Kept, so that the part picker finds ten thousand names already spelled for search. */
+export function itemNameField(item: Pick<Item, 'name'>): string {
+  let spelled = nameFields.get(item);
+  if (spelled === undefined) nameFields.set(item, (spelled = field(item.name)));
+  return spelled;
+}
+
+export function itemSearchText(item: Pick<Item, 'name' | 'sku'>): string {
+  return textOf(itemNameField(item) + field(item.sku), '');
 }
 
 export function repairSearchText(

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { compareText, isLow, type Category, type Item } from '@repair-shop/core';
+import { isLow, type Category, type Item } from '@repair-shop/core';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import Box from '../../components/Box';
 import Button from '../../components/Button';
@@ -18,9 +18,8 @@ import { t } from '../../i18n';
 import { joined } from '../../i18n/format';
 import { go } from '../../navigation/go';
 import type { TabRoutes } from '../../navigation/types';
+import { byName } from './item-order';
 import ItemSheet from './ItemSheet';
-
-const byName = (a: Item, b: Item): number => compareText(a.name, b.name);
 
 /** Each category followed by its items. An archived item may have outlived its category, and then goes first. */
 function underCategories(items: Item[], categories: Category[]): (Category | Item)[] {

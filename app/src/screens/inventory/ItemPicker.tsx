@@ -1,4 +1,4 @@
-import { compareText, findIn, FITS_MODEL, skuKeyOf, type Item } from '@repair-shop/core';
+import { findIn, FITS_MODEL, skuKeyOf, type Item } from '@repair-shop/core';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useSync } from '../../../context/ShopContext';
 import Box from '../../components/Box';
@@ -13,6 +13,7 @@ import { useList } from '../../data/lists';
 import { useFormat } from '../../hooks/useFormat';
 import { t } from '../../i18n';
 import ScanButton from '../scan/ScanButton';
+import { byName } from './item-order';
 
 /** About a phone's screenful. */
 const AT_FIRST = 8;
@@ -35,18 +36,6 @@ interface Props {
   footer?: ReactNode | ((typed: string) => ReactNode);
 }
 
-function bestFitFirst(fit: Fit | undefined): { scoreOf: Fit; order: (a: Item, b: Item) => number } {
-  // A sort asks about each item many times.
-  const scores = new WeakMap<Item, number>();
-  const scoreOf: Fit = (item) => {
-    if (!fit || item.kind !== 'part') return -1;
-    let score = scores.get(item);
-    if (score === undefined) scores.set(item, (score = fit(item)));
-    return score;
-  };
-  return { scoreOf, order: (a, b) => scoreOf(b) - scoreOf(a) || compareText(a.name, b.name) };
-}
-
 export default function ItemPicker({
   onPick,
   onScanned,
@@ -60,8 +49,8 @@ export default function ItemPicker({
   const { store } = useSync().replica;
   const [q, setQ] = useState('');
   const { money } = useFormat();
-  const { scoreOf, order } = useMemo(() => bestFitFirst(fit), [fit]);
-  const list = useList('item', { q, order });
+  const score = useMemo(() => fit && ((item: Item) => (item.kind === 'part' ? fit(item) : -1)), [fit]);
+  const list = useList('item', { q, order: byName, score });
   const typed = q.trim();
   // A scanner is done before the list has caught up, so the cache is asked directly.
   const chooseBySku = (code: string): void => {
@@ -81,7 +70,7 @@ export default function ItemPicker({
       valueNote={t('inStock', { qty: item.qty })}
       onPress={() => onPick(item)}
     >
-      {scoreOf(item) >= FITS_MODEL && <Pill label={t('fitsDevice')} tone="success" />}
+      {score && score(item) >= FITS_MODEL && <Pill label={t('fitsDevice')} tone="success" />}
       {outOfStockLabel && item.qty === 0 && <Pill label={outOfStockLabel} tone="warn" />}
     </Row>
   );
