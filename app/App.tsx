@@ -1,4 +1,5 @@
 import './global.css';
+import './src/device/storage';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { Activity, useEffect, type ReactElement } from 'react';
@@ -12,7 +13,7 @@ import { watchHost } from './src/device/host';
 import { startAfresh } from './src/navigation/go';
 import ShopRoutes from './src/navigation/ShopRoutes';
 import Themed from './src/navigation/Themed';
-import SignIn from './src/screens/access/SignIn';
+import { SignIn } from './src/screens/access';
 
 void SplashScreen.preventAutoHideAsync();
 // A sheet belongs to the shop it was opened in, and must go in the same step.

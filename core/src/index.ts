@@ -1,7 +1,8 @@
 export * from './actions/action';
 export * from './actions/draft';
 export { alertsAt, alertSourceId, READY_ALERT_MS, remindersAfter, type Reminder } from './alerts/alerts';
-export * from './catalogue';
+// By name, so that the app builds the actions' schemas only after its first screen.
+export { actions, type ActionInput, type ActionName } from './catalogue';
 export { EDITABLE_TYPES, lostValuesOf, writeUsing } from './conflicts/lost-values';
 export { refundMethods } from './customers/cash';
 export { isErased } from './customers/customers';

@@ -38,6 +38,8 @@ async function open(): Promise<IDBPDatabase> {
 }
 
 const opened = (): Promise<IDBPDatabase> => (opening ??= open());
+// The browser opens it while the rest of the script runs. A failure reaches whoever first uses it.
+opened().catch(() => undefined);
 
 export const storage: DeviceStorage = {
   get: async (key) => (await (await opened()).get(ROWS, key)) ?? null,

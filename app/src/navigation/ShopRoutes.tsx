@@ -7,7 +7,7 @@ import { PageStrip } from '../components/Page';
 import SheetHost from '../components/SheetHost';
 import { useIsOwner, useShop } from '../data/records';
 import { useOpenForms } from '../hooks/openForms';
-import ShopSetup from '../screens/access/ShopSetup';
+import { ShopSetup } from '../screens/access';
 import { fromRest } from '../screens/fromRest';
 import BackgroundWork from './BackgroundWork';
 import SyncStrip from '../screens/sync/SyncStrip';

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { Tables } from '@repair-shop/core';
+import { actions, type Tables } from '@repair-shop/core';
 import { useEffect } from 'react';
 import { useSync } from '../../context/ShopContext';
 import { afterPaint } from '../components/afterPaint';
@@ -9,8 +9,9 @@ import { loadRest } from '../screens/fromRest';
 const LIST_TABS = ['Repairs', 'Inventory', 'Sales', 'Customers'];
 const APART_MS = 200;
 
-/** A table builds an index when it is first asked by that field. These are what opening an order asks. */
-function indexOrders(tables: Tables): void {
+/** The actions, and a table's index by a field, are built when first asked for. These are what work on an order asks. */
+function readyForOrders(tables: Tables): void {
+  Object.keys(actions);
   for (const type of ['repairEvent', 'repairFinding', 'repairPart'] as const) tables[type].find({ repairId: 'none' });
   tables.payment.find({ targetId: 'none' });
 }
@@ -30,7 +31,7 @@ export function useHeadStart(tabs: BottomTabBarProps['navigation']): void {
       // Preloading a tab that is in use would clear its filter.
       if (route !== routes[index] && !route?.params) tabs.preload(name);
     };
-    const steps = [() => indexOrders(store.getState().tables), ...LIST_TABS.map((name) => () => preload(name))];
+    const steps = [() => readyForOrders(store.getState().tables), ...LIST_TABS.map((name) => () => preload(name))];
     const timers = steps.map((step, index) => setTimeout(step, index * APART_MS));
     return () => timers.forEach(clearTimeout);
   }, [isWhole, store, tabs]);

@@ -16,6 +16,7 @@ import Reports from './reports/Reports';
 import NewSale from './sales/NewSale';
 import SaleDetail from './sales/SaleDetail';
 import Sales from './sales/Sales';
+import ScanSheet from './scan/ScanSheet';
 import Settings from './settings/Settings';
 import Unsent from './sync/Unsent';
 
@@ -39,6 +40,7 @@ export const rest = {
   NewSale,
   SaleDetail,
   Sales,
+  ScanSheet,
   Settings,
   Unsent,
 };

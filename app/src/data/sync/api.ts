@@ -1,5 +1,5 @@
 import { Refusal, REFUSAL_MESSAGES, type ErrorReply, type Problem, type SessionReply } from '@repair-shop/core';
-import axios, { isAxiosError, type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import { create, isAxiosError, type AxiosAdapter, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import axiosRetry, { exponentialDelay, isNetworkError } from 'axios-retry';
 
 const TIMEOUT_MS = 15_000;
@@ -49,14 +49,20 @@ function failureOf(error: unknown): Refusal | Unreachable {
 
 /** Calls a server. It throws a `Refusal` when the server says no, and `Unreachable` otherwise. */
 export class Server {
-  private readonly http: AxiosInstance;
+  private client: AxiosInstance | undefined;
 
   constructor(
     readonly url: string,
-    adapter?: AxiosAdapter,
-  ) {
-    this.http = axios.create({ baseURL: url, timeout: TIMEOUT_MS, ...(adapter && { adapter }) });
-    axiosRetry(this.http, { retries: 2, retryCondition: isNetworkError, retryDelay: exponentialDelay });
+    private readonly adapter?: AxiosAdapter,
+  ) {}
+
+  /** Made at the first call, so that the first screen does not wait for axios to load. */
+  private get http(): AxiosInstance {
+    if (this.client) return this.client;
+    const { url, adapter } = this;
+    this.client = create({ baseURL: url, timeout: TIMEOUT_MS, ...(adapter && { adapter }) });
+    axiosRetry(this.client, { retries: 2, retryCondition: isNetworkError, retryDelay: exponentialDelay });
+    return this.client;
   }
 
   async call<T>({ expect, once, ...config }: Call): Promise<T> {

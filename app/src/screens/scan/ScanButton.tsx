@@ -3,7 +3,9 @@ import type { IconName } from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import { openSheet } from '../../components/sheets';
 import { t } from '../../i18n';
-import ScanSheet from './ScanSheet';
+import { fromRest } from '../fromRest';
+
+const ScanSheet = fromRest('ScanSheet');
 
 interface Props extends Omit<ComponentProps<typeof ScanSheet>, 'title'> {
   label?: string;
