@@ -17,7 +17,7 @@ async function stateLeftBy(release) {
   return { owner, device: new Device(server, owner, { deviceId, rows: new Map(rows), secrets: new Map(secrets) }) };
 }
 
-describe.each(['0.1.0', '0.1.1', '0.2.0'])('what release %s stored', (release) => {
+describe.each(['0.1.0', '0.1.1', '0.2.0', '0.2.1'])('what release %s stored', (release) => {
   test.each(['a phone', 'a browser'])('opens offline in %s, and drains', async (host) => {
     const { owner, device } = await stateLeftBy(release);
     if (host === 'a browser') [device.storage] = await browserTabs(1, device.rows);
