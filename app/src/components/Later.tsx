@@ -1,4 +1,5 @@
 import { startTransition, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
+import { afterPaint } from './afterPaint';
 
 /** Sooner than anyone scrolls there, and late enough for the parts above to be drawn by themselves. */
 const FAR_DOWN_MS = 150;
@@ -9,8 +10,11 @@ interface Props {
   children: ReactNode;
 }
 
+/** Not a transition: on a slow device that would still be under way when the parts below joined it. */
 function NextDown({ children }: Props): ReactNode {
-  return useDeferredValue(true, false) && children;
+  const [isDue, setIsDue] = useState(false);
+  useEffect(() => afterPaint(() => setIsDue(true)), []);
+  return isDue && children;
 }
 
 function FarDown({ children }: Props): ReactNode {
