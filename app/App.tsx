@@ -1,4 +1,5 @@
 import './global.css';
+// Early, so that a browser opens its database while the other modules run.
 import './src/device/storage';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
